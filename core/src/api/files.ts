@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+
+// `PUT` and `GET /files/{key}` carry raw bytes, so they have no Endpoint definition.
+
+export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
+export const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
+
+export type AttachmentMimeType = (typeof ATTACHMENT_MIME_TYPES)[number];
+
+const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+
+export const receiptKeySchema = v.pipe(
+  v.string(),
+  v.regex(new RegExp(`^members/${UUID_PATTERN}/receipts/${UUID_PATTERN}$`)),
+);
+
+/** The response to an upload, and one attachment of a claim. */
+export const attachmentSchema = v.object({
+  storageKey: v.string(),
+  mime: v.picklist(ATTACHMENT_MIME_TYPES),
+  sizeBytes: v.number(),
+});
+
+export type Attachment = v.InferOutput<typeof attachmentSchema>;
+
+export function buildReceiptKey(memberId: string, fileId: string): string {
+  return `members/${memberId}/receipts/${fileId}`;
+}
+
+export function buildFilePath(storageKey: string): string {
+  return `/files/${storageKey}`;
+}

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { createIdentifierSchema } from '../fields';
+import { paymentCardSchema } from '../insurance/insurancePlan';
+import type { Endpoint } from './endpoint';
+
+export const contractNoSchema = createIdentifierSchema(/^\d{6,10}$/, 'contract_no_invalid');
+export const certificateNoSchema = createIdentifierSchema(/^[A-Z\d]{6,12}$/, 'certificate_no_invalid');
+export const groupNoSchema = createIdentifierSchema(/^[A-Z\d]{1,20}$/, 'invalid');
+export const memberNoSchema = createIdentifierSchema(/^[A-Z\d]{1,20}$/, 'invalid');
+
+const planNumbersSchema = v.variant('type', [
+  v.object({ type: v.literal('insurance'), contractNo: contractNoSchema, certificateNo: certificateNoSchema }),
+  v.object({ type: v.literal('savings'), groupNo: groupNoSchema, memberNo: memberNoSchema }),
+]);
+
+export type PlanNumbers = v.InferOutput<typeof planNumbersSchema>;
+export type PlanType = PlanNumbers['type'];
+
+export const linkPlanEndpoint = {
+  method: 'POST',
+  path: '/link',
+  access: 'member',
+  summary: 'Link an insurance or savings plan to the member',
+  body: planNumbersSchema,
+  response: v.object({ planId: v.string(), features: v.array(v.string()), card: v.nullable(paymentCardSchema) }),
+} satisfies Endpoint;

@@ -1,0 +1,55 @@
+import { DateTime, type DurationLikeObject } from 'luxon';
+import { TIME_ZONE_BY_PROVINCE, type Province } from './provinces';
+
+/** A calendar date as `YYYY-MM-DD`. String comparison orders these chronologically. */
+export type IsoDate = string;
+
+/** An inclusive range of calendar dates. */
+export interface Period {
+  startsOn: IsoDate;
+  endsOn: IsoDate;
+}
+
+function parseDate(date: IsoDate): DateTime {
+  return DateTime.fromISO(date, { zone: 'utc' });
+}
+
+function toIsoDate(dateTime: DateTime): IsoDate {
+  const date = dateTime.toISODate();
+  if (date === null) {
+    throw new RangeError(`dateTime is invalid: ${String(dateTime.invalidExplanation)}`);
+  }
+  return date;
+}
+
+export function isValidDate(date: string): boolean {
+  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(date) && parseDate(date).isValid;
+}
+
+/** Returns the calendar date in `province` at the instant `now`. */
+export function getToday(province: Province, now: Date): IsoDate {
+  return toIsoDate(DateTime.fromJSDate(now, { zone: TIME_ZONE_BY_PROVINCE[province] }));
+}
+
+export function shiftDate(date: IsoDate, duration: DurationLikeObject): IsoDate {
+  return toIsoDate(parseDate(date).plus(duration));
+}
+
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return parseDate(endDate).diff(parseDate(startDate), 'days').days;
+}
+
+/** Returns the period that contains `date`, among consecutive periods of `monthCount` months aligned on `anchorDate`. */
+export function getRecurringPeriod(anchorDate: IsoDate, monthCount: number, date: IsoDate): Period {
+  const elapsedMonths = parseDate(date).diff(parseDate(anchorDate), 'months').months;
+  const startOffsetMonths = Math.floor(elapsedMonths / monthCount) * monthCount;
+  return {
+    startsOn: shiftDate(anchorDate, { months: startOffsetMonths }),
+    endsOn: shiftDate(shiftDate(anchorDate, { months: startOffsetMonths + monthCount }), { days: -1 }),
+  };
+}
+
+/** A `null` `endsOn` means that the period has no end. */
+export function isWithinPeriod(date: IsoDate, period: { startsOn: IsoDate; endsOn: IsoDate | null }): boolean {
+  return date >= period.startsOn && (period.endsOn === null || date <= period.endsOn);
+}

@@ -1,0 +1,29 @@
+/** The messages of validation issues. The app translates each one and shows it beside its field. */
+export const FIELD_ERROR_CODES = [
+  'required',
+  'invalid',
+  'too_long',
+  'invalid_characters',
+
+  'email_invalid',
+  'password_too_short',
+  'password_too_common',
+  'code_invalid',
+
+  'contract_no_invalid',
+  'certificate_no_invalid',
+
+  'amount_invalid',
+  'claim_amount_out_of_range',
+  'other_plan_amount_too_large',
+  'attachment_count_out_of_range',
+
+  'date_invalid',
+] as const;
+
+export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
+
+/** Maps a validation message to its code. A schema without its own message yields `invalid`. */
+export function toFieldErrorCode(message: string): FieldErrorCode {
+  return FIELD_ERROR_CODES.find((code) => code === message) ?? 'invalid';
+}

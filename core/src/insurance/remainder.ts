@@ -1,0 +1,37 @@
+import type { IsoDate } from '../dates';
+import { isActiveClaim, type ClaimSummary, type Expense, type RejectionReason } from './claim';
+import { findClaimViolation } from './findClaimViolation';
+import { findHsaYear } from './hsa';
+import type { InsurancePlan } from './insurancePlan';
+
+// These rejections are about coverage. The others dispute the expense itself, which the member corrects and resubmits.
+const COVERAGE_REJECTION_REASONS: RejectionReason[] = ['notCovered', 'maximumReached'];
+
+function isRemainderEligible({ status, rejectionReason }: ClaimSummary): boolean {
+  return status === 'Paid' || (rejectionReason !== null && COVERAGE_REJECTION_REASONS.includes(rejectionReason));
+}
+
+/** Returns what the HSA can pay on `today` toward `expense`, after this plan paid `paidCents`. */
+export function calculateHsaShareCents(
+  plan: InsurancePlan,
+  expense: Expense,
+  paidCents: number,
+  today: IsoDate,
+): number {
+  const outOfPocketCents = expense.amountCents - expense.otherPlanPaidCents - paidCents;
+  const amountCents = Math.min(outOfPocketCents, findHsaYear(plan, expense.serviceDate)?.remainingCents ?? 0);
+  const hsaExpense: Expense = { ...expense, type: 'hsa', benefitCode: null, amountCents, otherPlanPaidCents: 0 };
+  return amountCents > 0 && !findClaimViolation(plan, hsaExpense, today) ? amountCents : 0;
+}
+
+export function findRemainderClaim(plan: InsurancePlan, claimId: string): ClaimSummary | undefined {
+  return plan.claims.find((claim) => claim.originalClaimId === claimId && isActiveClaim(claim));
+}
+
+/** Returns the unpaid remainder of `claim` that can be claimed from the HSA on `today`, or 0. */
+export function calculateRemainderCents(plan: InsurancePlan, claim: ClaimSummary, today: IsoDate): number {
+  if (claim.type === 'hsa' || !isRemainderEligible(claim) || findRemainderClaim(plan, claim.id)) {
+    return 0;
+  }
+  return calculateHsaShareCents(plan, claim, claim.paidCents ?? 0, today);
+}
