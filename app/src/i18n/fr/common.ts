@@ -1,0 +1,16 @@
+import type * as en from '../en';
+
+export const common: typeof en.common = {
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  continue: 'Continuer',
+  done: 'Terminé',
+  save: 'Enregistrer',
+  edit: 'Modifier',
+  discard: 'Supprimer',
+  retry: 'Réessayer',
+  seeAll: 'Tout voir',
+  today: 'Aujourd’hui',
+  openSettings: 'Ouvrir les réglages',
+};
