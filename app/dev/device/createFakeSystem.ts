@@ -1,0 +1,78 @@
+import type { Language } from '@tandem/core';
+import type { Device, LocationResult } from '../../src/device/Device';
+import type { FakeFile, FakePhone, Permission, PhoneState } from './fakePhone';
+
+export interface SharedFile extends FakeFile {
+  fileName: string;
+}
+
+export interface SystemControls {
+  setLanguage: (language: Language) => void;
+  setPermission: (permission: Permission, status: 'granted' | 'denied') => void;
+  /** `undefined` leaves the phone without a position fix. */
+  setLocation: (location: PhoneState['location']) => void;
+  isBrightnessMaximized: () => boolean;
+  listSharedFiles: () => SharedFile[];
+  listOpenedUrls: () => string[];
+  countSettingsOpenings: () => number;
+}
+
+type SystemCapabilities = Pick<
+  Device,
+  'getLanguage' | 'getLocation' | 'maximizeBrightness' | 'restoreBrightness' | 'shareFile' | 'openUrl' | 'openSettings'
+>;
+
+function getLocationResult({ permissions, location }: PhoneState): LocationResult {
+  if (permissions.location === 'denied') {
+    return { status: 'denied' };
+  }
+  return location ? { status: 'found', ...location } : { status: 'unavailable' };
+}
+
+export function createFakeSystem(phone: FakePhone): { device: SystemCapabilities; controls: SystemControls } {
+  const sharedFiles: SharedFile[] = [];
+  const openedUrls: string[] = [];
+  let settingsOpeningCount = 0;
+  let isBrightnessMaximized = false;
+
+  return {
+    device: {
+      getLanguage: () => phone.getState().language,
+      getLocation: () => Promise.resolve(getLocationResult(phone.getState())),
+      maximizeBrightness() {
+        isBrightnessMaximized = true;
+        return Promise.resolve();
+      },
+      restoreBrightness() {
+        isBrightnessMaximized = false;
+        return Promise.resolve();
+      },
+      shareFile({ path, fileName, mime }) {
+        const file = phone.getState().files[path];
+        if (!file) {
+          return Promise.reject(new Error(`path (${path}) does not exist`));
+        }
+        sharedFiles.push({ fileName, mime, base64: file.base64 });
+        return Promise.resolve();
+      },
+      openUrl(url) {
+        openedUrls.push(url);
+        return Promise.resolve();
+      },
+      openSettings() {
+        settingsOpeningCount += 1;
+        return Promise.resolve();
+      },
+    },
+    controls: {
+      setLanguage: (language) => phone.setState({ language }),
+      setPermission: (permission, status) =>
+        phone.setState(({ permissions }) => ({ permissions: { ...permissions, [permission]: status } })),
+      setLocation: (location) => phone.setState({ location }),
+      isBrightnessMaximized: () => isBrightnessMaximized,
+      listSharedFiles: () => [...sharedFiles],
+      listOpenedUrls: () => [...openedUrls],
+      countSettingsOpenings: () => settingsOpeningCount,
+    },
+  };
+}
