@@ -1,0 +1,43 @@
+import { buildFilePath, ERROR_STATUSES } from '@tandem/core';
+import { ApiError } from '../api/ApiError';
+import type { ApiClient } from '../api/createApiClient';
+import type { FileSystem } from '../device/Device';
+import type { EntryStore } from './createEntryStore';
+import type { OutboxEntry, OutboxUpload } from './OutboxEntry';
+
+export interface Uploader {
+  /** Skips the files that an earlier attempt uploaded. */
+  uploadFiles(entry: OutboxEntry): Promise<void>;
+  resetUploads(entry: OutboxEntry): void;
+}
+
+export function createUploader(api: ApiClient, files: FileSystem, { state }: EntryStore): Uploader {
+  const uploadedKeys = new Set<string>();
+
+  async function uploadFile(upload: OutboxUpload, onProgress: (fraction: number) => void): Promise<void> {
+    if (uploadedKeys.has(upload.storageKey)) {
+      return;
+    }
+    if (!(await files.exists(upload.path))) {
+      const message = `local file ${upload.path} does not exist`;
+      throw new ApiError(ERROR_STATUSES.attachment_missing, { code: 'attachment_missing', message });
+    }
+    await api.uploadFile({ urlPath: buildFilePath(upload.storageKey), path: upload.path, onProgress }, upload.mime);
+    uploadedKeys.add(upload.storageKey);
+  }
+
+  return {
+    async uploadFiles({ id, uploads }) {
+      try {
+        for (const [index, upload] of uploads.entries()) {
+          await uploadFile(upload, (fraction) =>
+            state.setState({ upload: { entryId: id, progress: (index + fraction) / uploads.length } }),
+          );
+        }
+      } finally {
+        state.setState({ upload: undefined });
+      }
+    },
+    resetUploads: ({ uploads }) => uploads.forEach(({ storageKey }) => uploadedKeys.delete(storageKey)),
+  };
+}

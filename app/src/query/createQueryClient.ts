@@ -1,0 +1,25 @@
+import { QueryClient } from '@tanstack/react-query';
+import { UnreachableError } from '../api/ApiError';
+
+const STALE_TIME_MS = 60_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // `always`: reported connectivity is only a hint, so it never pauses a request.
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity },
+    },
+  });
+}
+
+/** Refetches the matching queries that are on screen. Rejects only when the server is unreachable. */
+export async function refreshQueries(queryClient: QueryClient, queryKeys: string[][]): Promise<void> {
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  const unreachableError = queryKeys
+    .flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey, type: 'active' }))
+    .map((query) => query.state.error)
+    .find((error) => error instanceof UnreachableError);
+  if (unreachableError) {
+    throw unreachableError;
+  }
+}

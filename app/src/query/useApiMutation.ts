@@ -1,0 +1,18 @@
+import type { Endpoint, EndpointInput, EndpointResponse } from '@tandem/core';
+import { useSession } from '../session/SessionContext';
+import { getQueryKey } from './getQueryKey';
+
+/** Returns a function for a write that needs the server's answer. Every other write goes through the outbox. */
+export function useApiMutation<E extends Endpoint>(
+  endpoint: E,
+  invalidatedEndpoints: Endpoint[],
+): (input: EndpointInput<E>) => Promise<EndpointResponse<E>> {
+  const { api, queryClient } = useSession();
+  return async (input) => {
+    const response = await api.callEndpoint(endpoint, input);
+    await Promise.all(
+      invalidatedEndpoints.map((invalidated) => queryClient.invalidateQueries({ queryKey: getQueryKey(invalidated) })),
+    );
+    return response;
+  };
+}

@@ -1,0 +1,56 @@
+import { languageSchema, termsAcceptanceSchema } from '@tandem/core';
+import type { i18n } from 'i18next';
+import * as v from 'valibot';
+import type { StoreApi } from 'zustand';
+import { createApiClient, type ApiClient } from '../api/createApiClient';
+import { createTransport, type Transport } from '../api/createTransport';
+import type { Device } from '../device/Device';
+import { createI18n } from '../i18n/createI18n';
+import { createSessionManager, type SessionManager } from '../session/createSessionManager';
+import { createPersistentStore } from '../storage/createPersistentStore';
+
+/** What the phone remembers whether or not a member is signed in. */
+const preferencesSchema = v.object({
+  /** Absent until the member chooses; the device's language applies until then. */
+  language: v.optional(languageSchema),
+  termsAcceptance: v.optional(termsAcceptanceSchema),
+  hasSignedIn: v.optional(v.boolean()),
+});
+
+/** The objects that live as long as the app. */
+export interface Services {
+  i18n: i18n;
+  preferences: StoreApi<v.InferOutput<typeof preferencesSchema>>;
+  reachability: Transport['reachability'];
+  publicApi: ApiClient;
+  sessionManager: SessionManager;
+  close(): void;
+}
+
+export async function createServices(device: Device, apiUrl: string): Promise<Services> {
+  const storage = await device.openStorage();
+  const preferences = createPersistentStore(storage, 'preferences', preferencesSchema, {});
+  const i18n = createI18n(preferences.getState().language ?? device.getLanguage());
+  preferences.subscribe(({ language }) => void i18n.changeLanguage(language ?? device.getLanguage()));
+
+  const transport = createTransport(device, apiUrl);
+  const publicApi = createApiClient(transport);
+  const sessionManager = createSessionManager({ device, storage, transport, publicApi });
+  sessionManager.state.subscribe(() => preferences.setState({ hasSignedIn: true }));
+  // A reported disconnection shows at once; the next response, if there is one, corrects it.
+  const unsubscribeConnectivity = device.subscribeToConnectivity((isConnected) =>
+    transport.reachability.setState({ isReachable: isConnected }),
+  );
+
+  return {
+    i18n,
+    preferences,
+    reachability: transport.reachability,
+    publicApi,
+    sessionManager,
+    close() {
+      unsubscribeConnectivity();
+      sessionManager.state.getState().session?.close();
+    },
+  };
+}

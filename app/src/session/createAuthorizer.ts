@@ -1,0 +1,84 @@
+import { ERROR_STATUSES, refreshTokensEndpoint } from '@tandem/core';
+import { ApiError, hasErrorCode } from '../api/ApiError';
+import type { ApiClient, Authorize } from '../api/createApiClient';
+import type { Keychain } from '../device/Device';
+
+export const REFRESH_TOKEN_ITEM = 'refreshToken';
+
+interface AuthorizerOptions {
+  publicApi: ApiClient;
+  keychain: Keychain;
+  /** Absent after a cold start: access tokens are never stored. */
+  initialAccessToken: string | undefined;
+  /** A closed session must neither use nor overwrite the refresh token, which may belong to the next member. */
+  isClosed: () => boolean;
+  /** Called for a 401 that one refresh does not resolve. */
+  onExpired: () => void;
+}
+
+function createUnauthenticatedError(message: string): ApiError {
+  return new ApiError(ERROR_STATUSES.unauthenticated, { code: 'unauthenticated', message });
+}
+
+export function createAuthorizer(options: AuthorizerOptions): Authorize {
+  const { publicApi, keychain, isClosed, onExpired } = options;
+  let accessToken = options.initialAccessToken;
+  let pendingRefresh: Promise<string> | undefined;
+
+  function assertOpen(): void {
+    if (isClosed()) {
+      throw createUnauthenticatedError('session is closed');
+    }
+  }
+
+  async function exchangeRefreshToken(): Promise<string> {
+    const refreshToken = await keychain.get(REFRESH_TOKEN_ITEM);
+    assertOpen();
+    if (refreshToken === undefined) {
+      throw createUnauthenticatedError(`keychain has no item ${REFRESH_TOKEN_ITEM}`);
+    }
+    const tokens = await publicApi.callEndpoint(refreshTokensEndpoint, { body: { refreshToken } });
+    assertOpen();
+    await keychain.set(REFRESH_TOKEN_ITEM, tokens.refreshToken);
+    accessToken = tokens.accessToken;
+    return accessToken;
+  }
+
+  /** Concurrent requests share one refresh. */
+  async function getAccessToken(rejectedToken?: string): Promise<string> {
+    assertOpen();
+    if (accessToken !== undefined && accessToken !== rejectedToken) {
+      return accessToken;
+    }
+    pendingRefresh ??= exchangeRefreshToken().finally(() => {
+      pendingRefresh = undefined;
+    });
+    return pendingRefresh;
+  }
+
+  const sendWithRefresh: Authorize = async (send) => {
+    const token = await getAccessToken();
+    try {
+      return await send({ Authorization: `Bearer ${token}` });
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthenticated')) {
+        throw error;
+      }
+      return send({ Authorization: `Bearer ${await getAccessToken(token)}` });
+    }
+  };
+
+  return async (send) => {
+    try {
+      const response = await sendWithRefresh(send);
+      // A late response must not reach the cache of a member who has signed out.
+      assertOpen();
+      return response;
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthenticated') && !isClosed()) {
+        onExpired();
+      }
+      throw error;
+    }
+  };
+}
