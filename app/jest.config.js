@@ -1,0 +1,28 @@
+const TRANSFORMED_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  'react-native',
+  'lucide-react-native',
+  'd3-',
+  'internmap',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    resolver: '<rootDir>/test/resolveModule.js',
+    transform: { '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller: { platform } }] },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpTests.ts'],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 60_000,
+};

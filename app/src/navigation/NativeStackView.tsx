@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { ScreenStack, ScreenStackItem } from 'react-native-screens';
+import type { StackViewProps } from './StackViewProps';
+
+const HIDDEN_HEADER = { hidden: true };
+
+export function NativeStackView({ items, backgroundColor }: StackViewProps): ReactElement {
+  return (
+    <ScreenStack style={styles.stack}>
+      {items.map((item, index) => (
+        <ScreenStackItem
+          key={item.key}
+          screenId={item.key}
+          activityState={2}
+          style={StyleSheet.absoluteFill}
+          contentStyle={{ backgroundColor }}
+          aria-hidden={index < items.length - 1}
+          headerConfig={HIDDEN_HEADER}
+          // A native modal would draw above the lock and the bottom sheets, so a modal is a push with another animation.
+          stackPresentation="push"
+          stackAnimation={item.presentation === 'modal' ? 'slide_from_bottom' : 'default'}
+          replaceAnimation="push"
+          // On Android, React Navigation handles the back gesture.
+          gestureEnabled={Platform.OS === 'ios'}
+          nativeBackButtonDismissalEnabled={false}
+          preventNativeDismiss={item.isRemovalPrevented}
+          onDismissed={(event) => item.onDismiss(event.nativeEvent.dismissCount)}
+          onNativeDismissCancelled={(event) => item.onDismiss(event.nativeEvent.dismissCount)}
+        >
+          {item.element}
+        </ScreenStackItem>
+      ))}
+    </ScreenStack>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { flex: 1 } });
