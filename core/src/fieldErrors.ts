@@ -19,6 +19,25 @@ export const FIELD_ERROR_CODES = [
   'attachment_count_out_of_range',
 
   'date_invalid',
+
+  'institution_invalid',
+  'transit_invalid',
+  'account_number_invalid',
+  'postal_code_invalid',
+
+  'sin_invalid',
+  'birth_date_out_of_range',
+  'date_not_in_future',
+  'goal_target_out_of_range',
+  'share_invalid',
+  'shares_total_invalid',
+  'percent_invalid',
+  'allocation_total_invalid',
+  'contribution_rate_invalid',
+  'contribution_too_small',
+  'contribution_too_large',
+  'amount_not_positive',
+  'amount_exceeds_available',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

@@ -1,3 +1,5 @@
+export * from './address';
+export * from './bankAccount';
 export * from './clock';
 export * from './dates';
 export * from './fieldErrors';
@@ -24,4 +26,29 @@ export * from './insurance/insurancePlan';
 export * from './insurance/reimbursement';
 export * from './insurance/remainder';
 
+export * from './api/address';
+export * from './api/enrolment';
+export * from './api/mandates';
+export * from './api/reauthentication';
+export * from './api/savingsAccounts';
+export * from './api/savingsPlans';
+export * from './api/statements';
+export * from './api/transactions';
+
+export * from './savings/allocation';
+export * from './savings/beneficiaries';
+export * from './savings/contributions';
+export * from './savings/enrolment';
+export * from './savings/fund';
+export * from './savings/goals';
+export * from './savings/mandate';
+export * from './savings/mandateAgreement';
+export * from './savings/payroll';
+export * from './savings/proposeAllocation';
+export * from './savings/returns';
+export * from './savings/savingsAccount';
 export * from './savings/savingsPlan';
+export * from './savings/splitCents';
+export * from './savings/transaction';
+export * from './savings/withdrawals';
+export * from './savings/withholding';

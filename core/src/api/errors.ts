@@ -47,6 +47,21 @@ const MEMBER_ERROR_STATUSES = {
   // Providers and deposits
 
   // Savings
+  already_enrolled: 409,
+  not_enrolled: 409,
+  enrolment_incomplete: 409,
+  savings_plan_ended: 409,
+  too_many_goals: 409,
+  fund_unavailable: 422,
+  beneficiary_consent_required: 409,
+  mandate_required: 409,
+  mandate_not_active: 409,
+  mandate_already_exists: 409,
+  mandate_agreement_outdated: 409,
+  withdrawals_not_allowed: 403,
+  shortfall_outstanding: 409,
+  available_balance_exceeded: 422,
+  deposit_account_required: 409,
 } as const;
 
 const BACK_OFFICE_ERROR_STATUSES = {

@@ -40,4 +40,22 @@ export const errors: typeof en.errors = {
   claim_not_withdrawable: 'L’étude de cette réclamation a commencé; elle ne peut plus être annulée.',
   remainder_unavailable: 'Il ne reste rien à réclamer au compte santé pour cette dépense.',
   documents_not_requested: 'Nous n’avons plus besoin de documents pour cette réclamation.',
+
+  already_enrolled: 'Vous avez déjà adhéré à ce régime.',
+  not_enrolled: 'Terminez d’abord votre adhésion à ce régime.',
+  enrolment_incomplete: 'Il manque une étape. Revenez en arrière pour la remplir.',
+  savings_plan_ended: 'Ce régime a pris fin et n’accepte plus de cotisations.',
+  too_many_goals: 'Vous avez atteint le nombre maximal d’objectifs. Supprimez-en un pour en ajouter un autre.',
+  fund_unavailable: 'Votre régime n’offre pas un de ces fonds. Refaites votre choix.',
+  beneficiary_consent_required:
+    'Votre bénéficiaire irrévocable doit d’abord donner son consentement. Appelez votre assureur pour obtenir le formulaire.',
+  mandate_required: 'Configurez le débit préautorisé avant de cotiser.',
+  mandate_not_active: 'Votre débit préautorisé n’est pas encore actif. Nous vous aviserons dès qu’il le sera.',
+  mandate_already_exists: 'Vous avez déjà un accord de débit préautorisé. Annulez-le pour utiliser un autre compte.',
+  mandate_agreement_outdated: 'L’accord a changé. Mettez l’application à jour pour lire la nouvelle version.',
+  withdrawals_not_allowed: 'Votre régime ne permet pas les retraits de ce compte.',
+  shortfall_outstanding:
+    'Votre institution a refusé une cotisation qui reste à rembourser. Appelez votre assureur avant de faire un retrait.',
+  available_balance_exceeded: 'Vous pouvez retirer jusqu’à {{remaining}}.',
+  deposit_account_required: 'Ajoutez le compte bancaire qui doit recevoir cet argent.',
 };

@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+import { createIdentifierSchema, nameSchema, provinceSchema } from './fields';
+
+/** Yields `G1R4P5`. Canada Post uses none of D, F, I, O, Q and U, and neither W nor Z as the first letter. */
+export const postalCodeSchema = createIdentifierSchema(
+  /^[ABCEGHJ-NPRSTVXY]\d[ABCEGHJ-NPRSTV-Z]\d[ABCEGHJ-NPRSTV-Z]\d$/,
+  'postal_code_invalid',
+);
+
+export const addressSchema = v.object({
+  street: nameSchema,
+  /** An apartment or suite; blank text yields `null`. */
+  unit: v.pipe(
+    v.nullable(v.string()),
+    v.transform((text) => (text?.trim() === '' ? null : text)),
+    v.nullable(nameSchema),
+  ),
+  city: nameSchema,
+  province: provinceSchema,
+  postalCode: postalCodeSchema,
+});
+
+export type Address = v.InferOutput<typeof addressSchema>;
+
+/** `G1R 4P5`. */
+export function formatPostalCode(postalCode: string): string {
+  return `${postalCode.slice(0, 3)} ${postalCode.slice(3)}`;
+}
+
+/** Returns the two lines of a mailing label. */
+export function formatAddressLines({ street, unit, city, province, postalCode }: Address): [string, string] {
+  return [unit === null ? street : `${street}, ${unit}`, `${city} ${province} ${formatPostalCode(postalCode)}`];
+}

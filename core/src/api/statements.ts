@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import type { Endpoint } from './endpoint';
+
+const statementSchema = v.object({
+  planId: v.string(),
+  /** A calendar quarter, as `2026-Q4`. */
+  period: v.string(),
+  startsOn: v.string(),
+  endsOn: v.string(),
+  closingBalanceCents: v.number(),
+});
+
+export type Statement = v.InferOutput<typeof statementSchema>;
+
+export const listStatementsEndpoint = {
+  method: 'GET',
+  path: '/statements',
+  access: 'member',
+  summary: "List the quarterly statements of the member's savings plans, newest first",
+  response: v.object({ statements: v.array(statementSchema) }),
+} satisfies Endpoint;
+
+/** The path of a statement's PDF, in the member's language. */
+export function buildStatementPath({ planId, period }: Pick<Statement, 'planId' | 'period'>): string {
+  return `/statements/${planId}/${period}`;
+}
