@@ -22,6 +22,8 @@ export interface PhoneState {
   biometricKey?: { privateKeyHex: string; isInvalidated: boolean };
 
   language: Language;
+  /** The text size setting. Only the preview applies it. */
+  fontScale: number;
   isServerReachable: boolean;
   isReportedConnected: boolean;
   permissions: Record<Permission, 'granted' | 'denied'>;
@@ -48,6 +50,7 @@ export function createFakePhone(overrides: Partial<PhoneState> = {}): FakePhone 
     temporaryFiles: {},
     hasInstallMarker: false,
     language: 'en',
+    fontScale: 1,
     isServerReachable: true,
     isReportedConnected: true,
     permissions: { camera: 'granted', photoLibrary: 'granted', location: 'granted' },

@@ -1,0 +1,7 @@
+import type { FakeDeviceControls } from '../../device/createFakeDevice';
+import type { FakePhone } from '../../device/fakePhone';
+
+export interface PanelProps {
+  phone: FakePhone;
+  controls: FakeDeviceControls;
+}
