@@ -6,6 +6,7 @@ export * from './fieldErrors';
 export * from './fields';
 export * from './language';
 export * from './money';
+export * from './notifications';
 export * from './provinces';
 export * from './terms';
 

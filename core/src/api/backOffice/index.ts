@@ -1,1 +1,3 @@
-export {};
+export * from './insurance';
+export * from './plans';
+export * from './savings';

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import { dateSchema, emailSchema, nameSchema, provinceSchema } from '../../fields';
+import type { Province } from '../../provinces';
+
+/** A feature of a contract or savings group. Without `provinces` it applies in all of them. */
+export interface FeatureRule<Feature extends string> {
+  feature: Feature;
+  provinces?: Province[];
+}
+
+export function createFeatureRulesSchema<Feature extends string>(
+  features: readonly Feature[],
+): v.GenericSchema<FeatureRule<Feature>[]> {
+  return v.array(v.object({ feature: v.picklist(features), provinces: v.optional(v.array(provinceSchema)) }));
+}
+
+/** The fields that insurance and savings plans share. */
+export const planRecordSchema = v.object({
+  holderFirstName: nameSchema,
+  holderLastName: nameSchema,
+  /** May be `null` only under a contract or savings group with `allowsLinkByNumbersOnly`. */
+  holderEmail: v.optional(v.nullable(emailSchema), null),
+  province: provinceSchema,
+  startsOn: dateSchema,
+  endsOn: v.optional(v.nullable(dateSchema), null),
+});
+
+export type PlanRecord = v.InferOutput<typeof planRecordSchema>;

@@ -1,0 +1,9 @@
+/** What a member can be notified of, in the inbox and by email. Each group names what its `subjectId` identifies. */
+export const NOTIFICATION_KINDS = [
+  // A claim
+  'claimPaid',
+  'claimRejected',
+  'claimDocumentsRequested',
+] as const;
+
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

@@ -1,0 +1,43 @@
+import { connectDatabase } from '../src/db/Database';
+import type { Config, Dependencies } from '../src/Dependencies';
+import { createSmtpMailer } from '../src/email/Mailer';
+import { saveBackOfficeKey } from '../src/security/saveBackOfficeKey';
+import { createDiskFileStore } from '../src/storage/FileStore';
+import { DEV_BACK_OFFICE_KEY } from './backOfficeKey';
+import { SmtpInbox } from './SmtpInbox';
+
+export const DEV_CONFIG: Config = {
+  insurer: { name: 'Tandem Life', phone: '1-800-555-0142' },
+  accessTokenLifetimeMinutes: 15,
+};
+
+/** For a server on a FakeClock: its access tokens stay valid while the clock advances by years. */
+export const FAKE_CLOCK_CONFIG: Config = { ...DEV_CONFIG, accessTokenLifetimeMinutes: 20 * 365 * 24 * 60 };
+
+interface LocalOptions extends Pick<Dependencies, 'clock' | 'logger' | 'config'> {
+  databaseUrl: string;
+  fileDirectory: string;
+}
+
+interface LocalDependencies {
+  dependencies: Dependencies;
+  inbox: SmtpInbox;
+  close: () => Promise<void>;
+}
+
+/** The production adapters, connected to a migrated database, a directory and a local SMTP inbox. */
+export async function createLocalDependencies(options: LocalOptions): Promise<LocalDependencies> {
+  const { databaseUrl, fileDirectory, clock, logger, config } = options;
+  const inbox = new SmtpInbox();
+  const mailer = createSmtpMailer(await inbox.start(), { name: config.insurer.name, address: 'tandem@example.com' });
+  const database = connectDatabase(databaseUrl, logger);
+  await saveBackOfficeKey(database, 'development', DEV_BACK_OFFICE_KEY, clock.now());
+  return {
+    dependencies: { database, mailer, fileStore: createDiskFileStore(fileDirectory), clock, logger, config },
+    inbox,
+    close: async () => {
+      mailer.close();
+      await Promise.all([inbox.close(), database.close()]);
+    },
+  };
+}

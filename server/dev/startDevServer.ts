@@ -1,0 +1,41 @@
+import { buildServer, JOBS } from '../src/buildServer';
+import { startWorker } from '../src/jobs/worker';
+import { createLogger } from '../src/logging/createLogger';
+import { addDevRoutes } from './addDevRoutes';
+import { createLocalDependencies, DEV_CONFIG } from './createLocalDependencies';
+import { prepareDatabase } from './prepareDatabase';
+
+interface DevServerOptions {
+  databaseUrl: string;
+  fileDirectory: string;
+  /** 0 takes a free port. */
+  port: number;
+  hasDemoData: boolean;
+}
+
+export interface DevServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+export async function startDevServer({ port, ...locations }: DevServerOptions): Promise<DevServer> {
+  await prepareDatabase(locations.databaseUrl);
+  const { dependencies, inbox, close } = await createLocalDependencies({
+    ...locations,
+    clock: { now: () => new Date() },
+    logger: createLogger('warn', process.stderr),
+    config: DEV_CONFIG,
+  });
+  const { app } = buildServer(dependencies);
+  addDevRoutes(app, dependencies.database, inbox);
+  const url = await app.listen({ host: '127.0.0.1', port });
+  const worker = await startWorker(dependencies, JOBS);
+  return {
+    url,
+    async close() {
+      await app.close();
+      await worker.stop();
+      await close();
+    },
+  };
+}

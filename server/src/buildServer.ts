@@ -1,0 +1,53 @@
+import helmet from '@fastify/helmet';
+import type { Endpoint } from '@tandem/core';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Dependencies } from './Dependencies';
+import { sendEmailJob } from './email/sendEmailJob';
+import { deleteExpiredAuthRecordsJob } from './features/auth/deleteExpiredAuthRecordsJob';
+import { addAuthRoutes } from './features/auth/routes';
+import { addHomeRoutes } from './features/home/routes';
+import { addInsuranceBackOfficeRoutes } from './features/insurance/backOfficeRoutes';
+import { addLinkingRoutes } from './features/linking/routes';
+import { addSavingsBackOfficeRoutes } from './features/savings/backOfficeRoutes';
+import { ApiError } from './http/ApiError';
+import { handleError } from './http/handleError';
+import { Router } from './http/Router';
+import type { Job } from './jobs/Job';
+
+const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
+  addAuthRoutes,
+  addHomeRoutes,
+  addLinkingRoutes,
+
+  addInsuranceBackOfficeRoutes,
+
+  addSavingsBackOfficeRoutes,
+];
+
+export const JOBS: Job[] = [sendEmailJob, deleteExpiredAuthRecordsJob];
+
+export interface Server {
+  app: FastifyInstance;
+  endpoints: Endpoint[];
+}
+
+export function buildServer(dependencies: Dependencies): Server {
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = Fastify({ loggerInstance, frameworkErrors: handleError });
+  void app.register(helmet);
+  app.addHook('onRequest', (_request, reply, done) => {
+    // Responses hold health and financial data, which the phone's HTTP cache would store unencrypted.
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `no ${request.method} route matches the path`);
+  });
+
+  const router = new Router(app, dependencies.database, dependencies.clock);
+  for (const addRoutes of ROUTE_TABLE) {
+    addRoutes(router, dependencies);
+  }
+  return { app, endpoints: router.endpoints };
+}

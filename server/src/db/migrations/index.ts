@@ -1,0 +1,19 @@
+import type { Migration } from 'kysely';
+import * as infrastructure from './0100_infrastructure';
+import * as auth from './0200_auth';
+import * as notifications from './0300_notifications';
+import * as plans from './0400_plans';
+import * as insurance from './0500_insurance';
+import * as claims from './0600_claims';
+import * as savings from './1000_savings';
+
+/** Applied in the order of their names. The imports are static so that the production build contains them. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0100_infrastructure': infrastructure,
+  '0200_auth': auth,
+  '0300_notifications': notifications,
+  '0400_plans': plans,
+  '0500_insurance': insurance,
+  '0600_claims': claims,
+  '1000_savings': savings,
+};

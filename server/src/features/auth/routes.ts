@@ -1,0 +1,40 @@
+import {
+  refreshTokensEndpoint,
+  resendCodeEndpoint,
+  signInEndpoint,
+  signOutEndpoint,
+  signUpEndpoint,
+  verifySignUpEndpoint,
+} from '@tandem/core';
+import { runMemberTransaction, runOwnerTransaction } from '../../db/transactions';
+import type { Dependencies } from '../../Dependencies';
+import type { Router } from '../../http/Router';
+import { resendCode } from '../verification/resendCode';
+import { refreshTokens } from './refreshTokens';
+import { revokeSession } from './sessions';
+import { signIn } from './signIn';
+import { startSignUp, verifySignUp } from './signUp';
+
+export function addAuthRoutes(router: Router, dependencies: Dependencies): void {
+  const { database } = dependencies;
+
+  router.addPublicRoute(signUpEndpoint, async ({ body, now }) => ({
+    verificationId: await startSignUp(database, body, now),
+  }));
+
+  router.addPublicRoute(resendCodeEndpoint, async ({ body, now }) => {
+    await runOwnerTransaction(database, (transaction) => resendCode(transaction, body.verificationId, now));
+    return {};
+  });
+
+  router.addPublicRoute(verifySignUpEndpoint, ({ body, now }) => verifySignUp(dependencies, body, now));
+
+  router.addPublicRoute(signInEndpoint, ({ body, now }) => signIn(dependencies, body, now));
+
+  router.addPublicRoute(refreshTokensEndpoint, ({ body, now }) => refreshTokens(dependencies, body.refreshToken, now));
+
+  router.addMemberRoute(signOutEndpoint, async ({ session }) => {
+    await runMemberTransaction(database, session.memberId, (transaction) => revokeSession(transaction, session.id));
+    return {};
+  });
+}

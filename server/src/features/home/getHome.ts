@@ -1,0 +1,31 @@
+import type { Home } from '@tandem/core';
+import type { DatabaseTransaction } from '../../db/Database';
+import type { Config } from '../../Dependencies';
+import { getInsurancePlanWithCard } from '../insurance/getInsurancePlanWithCard';
+
+/** `transaction` is a member transaction: row-level security selects the member and their plans. */
+export async function getHome(transaction: DatabaseTransaction, { insurer }: Config, now: Date): Promise<Home> {
+  const member = await transaction
+    .selectFrom('members')
+    .select(['id', 'email', 'language', 'province', 'termsVersion'])
+    .executeTakeFirstOrThrow();
+  const plans = await transaction
+    .selectFrom('plans')
+    .select(['id', 'type', 'holderFirstName'])
+    .orderBy('linkedAt')
+    .orderBy('id')
+    .execute();
+
+  const home: Home = {
+    member: { ...member, firstName: plans[0]?.holderFirstName ?? null },
+    insurer,
+    insurancePlans: [],
+    savingsPlans: [],
+  };
+  for (const { id, type } of plans) {
+    if (type === 'insurance') {
+      home.insurancePlans.push(await getInsurancePlanWithCard(transaction, id, insurer.name, now));
+    }
+  }
+  return home;
+}

@@ -1,0 +1,164 @@
+import { getHomeEndpoint, linkPlanEndpoint } from '@tandem/core';
+import { saveSavingsGroupEndpoint, saveSavingsPlanEndpoint } from '@tandem/core/back-office';
+import { describe, expect, it } from 'vitest';
+import { buildSavingsGroupRequest, buildSavingsPlanRequest } from '../../../dev/backOfficeRequests';
+import type { SignedInMember } from '../../../dev/LocalApi';
+import { createInsuredMember, createTestInsurancePlan } from '../../../test/createInsuredMember';
+import { createTestMember } from '../../../test/createTestMember';
+import { createTestServer } from '../../../test/createTestServer';
+
+const server = await createTestServer();
+
+const UNKNOWN_NUMBERS = { type: 'insurance', contractNo: '000000', certificateNo: 'UNKNOWN' } as const;
+
+async function failLinkAttempts(member: SignedInMember, attemptCount: number) {
+  for (let index = 0; index < attemptCount; index += 1) {
+    await member.client.send(linkPlanEndpoint, { body: UNKNOWN_NUMBERS });
+  }
+}
+
+describe('POST /link', () => {
+  it('returns the card of an insurance plan', async () => {
+    const member = await createTestMember(server);
+    const { numbers } = await createTestInsurancePlan(server);
+
+    const { card } = await member.client.call(linkPlanEndpoint, { body: numbers });
+
+    expect(card).toEqual({
+      insurerName: 'Tandem Life',
+      groupName: 'Atelier Boréal',
+      holderName: 'Camille Tremblay',
+      contractNo: numbers.contractNo,
+      certificateNo: numbers.certificateNo,
+      drugCarrierCode: '12',
+      dentalCarrierCode: '610045',
+      dependants: [
+        { name: 'Noor Haddad', relation: 'spouse' },
+        { name: 'Léo Tremblay', relation: 'child' },
+      ],
+    });
+  });
+
+  it('links a savings plan, which has no card', async () => {
+    const member = await createTestMember(server);
+    const groupRequest = buildSavingsGroupRequest();
+    const planRequest = buildSavingsPlanRequest(groupRequest.params.groupNo);
+    await server.backOffice.call(saveSavingsGroupEndpoint, groupRequest);
+    const { planId } = await server.backOffice.call(saveSavingsPlanEndpoint, planRequest);
+
+    const link = await member.client.call(linkPlanEndpoint, { body: { type: 'savings', ...planRequest.params } });
+
+    expect(link).toMatchObject({ planId, card: null });
+  });
+
+  it("takes the member's province from the first linked plan", async () => {
+    const member = await createInsuredMember(server, { plan: { province: 'ON' } });
+    const secondPlan = await createTestInsurancePlan(server, { plan: { province: 'BC' } });
+
+    await member.client.call(linkPlanEndpoint, { body: secondPlan.numbers });
+
+    expect(await member.client.call(getHomeEndpoint, {})).toMatchObject({ member: { province: 'ON' } });
+  });
+
+  it('returns 404 for unknown numbers', async () => {
+    const member = await createTestMember(server);
+
+    const response = await member.client.send(linkPlanEndpoint, { body: UNKNOWN_NUMBERS });
+
+    expect(response).toMatchObject({ status: 404, body: { code: 'plan_not_found' } });
+  });
+
+  it("links by numbers when the holder's email is the member's", async () => {
+    const member = await createTestMember(server);
+    const { planId, numbers } = await createTestInsurancePlan(server, {
+      contract: { allowsLinkByNumbersOnly: false },
+      plan: { holderEmail: member.email },
+    });
+
+    expect(await member.client.call(linkPlanEndpoint, { body: numbers })).toMatchObject({ planId });
+  });
+
+  it("does not link by numbers when the holder's email is another", async () => {
+    const member = await createTestMember(server);
+    const { numbers } = await createTestInsurancePlan(server, { plan: { holderEmail: 'holder@example.com' } });
+
+    await member.client.send(linkPlanEndpoint, { body: numbers });
+
+    expect(await member.client.call(getHomeEndpoint, {})).toMatchObject({ insurancePlans: [] });
+  });
+
+  it('succeeds when the same member repeats it', async () => {
+    const { client, numbers, planId } = await createInsuredMember(server);
+
+    expect(await client.call(linkPlanEndpoint, { body: numbers })).toMatchObject({ planId });
+  });
+
+  it('links one of two members who send the same certificate at once', async () => {
+    const members = [await createTestMember(server), await createTestMember(server)];
+    const { numbers } = await createTestInsurancePlan(server);
+
+    const responses = await Promise.all(members.map(({ client }) => client.send(linkPlanEndpoint, { body: numbers })));
+
+    expect(responses.toSorted((first, second) => first.status - second.status)).toMatchObject([
+      { status: 200 },
+      { status: 409, body: { code: 'plan_already_linked' } },
+    ]);
+  });
+});
+
+describe('link lockout', () => {
+  it('refuses correct numbers after five failures, also after a restart', async () => {
+    const member = await createTestMember(server);
+    const { numbers } = await createTestInsurancePlan(server);
+    await failLinkAttempts(member, 5);
+
+    const response = await server
+      .restart()
+      .client.withToken(member.accessToken)
+      .send(linkPlanEndpoint, { body: numbers });
+
+    expect(response).toMatchObject({ status: 429, body: { code: 'linking_locked', retryAfterSeconds: 1800 } });
+  });
+
+  it('ends after 30 minutes', async () => {
+    const member = await createTestMember(server);
+    const { planId, numbers } = await createTestInsurancePlan(server);
+    await failLinkAttempts(member, 5);
+
+    server.clock.advance({ minutes: 30 });
+
+    expect(await member.client.call(linkPlanEndpoint, { body: numbers })).toMatchObject({ planId });
+  });
+
+  it('ignores failures that are more than an hour apart', async () => {
+    const member = await createTestMember(server);
+    const { planId, numbers } = await createTestInsurancePlan(server);
+    await failLinkAttempts(member, 4);
+    server.clock.advance({ minutes: 61 });
+
+    await failLinkAttempts(member, 1);
+
+    expect(await member.client.call(linkPlanEndpoint, { body: numbers })).toMatchObject({ planId });
+  });
+
+  it('counts "already linked" as a failure', async () => {
+    const holder = await createInsuredMember(server);
+    const member = await createTestMember(server);
+    await failLinkAttempts(member, 4);
+
+    await member.client.send(linkPlanEndpoint, { body: holder.numbers });
+
+    const response = await member.client.send(linkPlanEndpoint, { body: UNKNOWN_NUMBERS });
+    expect(response.body).toMatchObject({ code: 'linking_locked' });
+  });
+
+  it('evaluates only five of ten concurrent attempts', async () => {
+    const { client } = await createTestMember(server);
+
+    const responses = await Promise.all(
+      Array.from({ length: 10 }, () => client.send(linkPlanEndpoint, { body: UNKNOWN_NUMBERS })),
+    );
+
+    expect(responses.filter(({ status }) => status === 404)).toHaveLength(5);
+  });
+});

@@ -1,0 +1,42 @@
+import type { NotificationKind } from '@tandem/core';
+import type { DatabaseTransaction } from '../../db/Database';
+import { enqueueEmail } from '../../email/sendEmailJob';
+import { NOTIFICATION_EMAILS } from './notificationEmails';
+
+interface NewNotification {
+  kind: NotificationKind;
+  subjectId: string;
+}
+
+/** Adds an entry to the member's inbox and emails them. Both happen only if `transaction` commits. */
+export async function notifyMember(
+  transaction: DatabaseTransaction,
+  memberId: string,
+  { kind, subjectId }: NewNotification,
+  now: Date,
+): Promise<void> {
+  const member = await transaction
+    .selectFrom('members')
+    .select(['email', 'language'])
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  await transaction.insertInto('notifications').values({ memberId, kind, subjectId, createdAt: now }).execute();
+  await enqueueEmail(transaction, member, NOTIFICATION_EMAILS[kind]);
+}
+
+/** Notifies the member who linked the plan. An unlinked plan has nobody to notify. */
+export async function notifyPlanMember(
+  transaction: DatabaseTransaction,
+  planId: string,
+  notification: NewNotification,
+  now: Date,
+): Promise<void> {
+  const { memberId } = await transaction
+    .selectFrom('plans')
+    .select('memberId')
+    .where('id', '=', planId)
+    .executeTakeFirstOrThrow();
+  if (memberId !== null) {
+    await notifyMember(transaction, memberId, notification, now);
+  }
+}

@@ -1,0 +1,15 @@
+import type { DatabaseTransaction } from '../../db/Database';
+import { ApiError } from '../../http/ApiError';
+
+/** Serializes the transactions that check a balance of the plan. Take this lock before reading the balance. */
+export async function lockPlan(transaction: DatabaseTransaction, planId: string): Promise<void> {
+  const plan = await transaction
+    .selectFrom('plans')
+    .select('id')
+    .where('id', '=', planId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!plan) {
+    throw new ApiError('not_found', `plan ${planId} does not exist`);
+  }
+}

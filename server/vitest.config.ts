@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    globalSetup: './test/globalSetup.ts',
+    // Each file has its own database and the server has no module-level state, so files can share loaded modules.
+    isolate: false,
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    // Far from Canada, so that a date that depends on the process's time zone fails a test.
+    env: { TZ: 'Europe/Paris' },
+  },
+});
