@@ -38,7 +38,7 @@ function forbidImports(files, names, ignores = []) {
 const APP_RESTRICTIONS = ['backOfficeApi', 'browser', 'iconBarrel', 'nativeAdapters', 'nativeLibraries'];
 
 export default defineConfig(
-  globalIgnores(['**/build/', '**/dist/', 'app/android/', 'app/ios/']),
+  globalIgnores(['**/build/', '**/dist/', 'app/android/', 'app/ios/', 'app/vendor/']),
   eslint.configs.recommended,
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   { files: ['app/**/*.js'], languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } } },
