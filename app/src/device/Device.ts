@@ -59,7 +59,7 @@ export interface PickedFile {
 
 export type PickResult = { status: 'picked'; files: PickedFile[] } | { status: 'cancelled' } | { status: 'denied' };
 
-/** Each method asks for the permission that it needs. */
+/** Each method asks for the permission that it needs, and rejects when the picked file cannot be read. */
 export interface FilePicker {
   takePhoto(): Promise<PickResult>;
   pickPhotos(maxCount: number): Promise<PickResult>;
@@ -78,7 +78,7 @@ export type SignatureResult =
 
 /** A hardware P-256 key that needs a biometric match to sign, and that an enrolment change invalidates. */
 export interface Biometrics {
-  /** Resolves `undefined` when no strong biometry is enrolled. */
+  /** Resolves `undefined` when no strong biometry is enrolled, and on iOS also during a lockout. */
   getType(): Promise<BiometryType | undefined>;
   /** Replaces the key and resolves its public half as base64 SPKI DER. */
   createKey(): Promise<string>;
@@ -117,6 +117,7 @@ export interface Device {
 
   /** Asks for the permission when needed. */
   getLocation(): Promise<LocationResult>;
+  /** On iOS the level is system-wide: restore it on blur and whenever the app is not `active`. */
   maximizeBrightness(): Promise<void>;
   restoreBrightness(): Promise<void>;
   /** Opens the share sheet for a private file; the recipient sees `fileName`. */
