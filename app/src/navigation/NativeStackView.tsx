@@ -23,6 +23,9 @@ export function NativeStackView({ items, backgroundColor }: StackViewProps): Rea
           replaceAnimation="push"
           // On Android, React Navigation handles the back gesture.
           gestureEnabled={Platform.OS === 'ios'}
+          // From iOS 26 a swipe anywhere would go back, which competes with scrubbing a chart.
+          fullScreenSwipeEnabled={false}
+          hideKeyboardOnSwipe
           nativeBackButtonDismissalEnabled={false}
           preventNativeDismiss={item.isRemovalPrevented}
           onDismissed={(event) => item.onDismiss(event.nativeEvent.dismissCount)}
