@@ -1,0 +1,12 @@
+module.exports = {
+  testMatch: ['<rootDir>/specs/*.e2e.ts'],
+  transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['module:@react-native/babel-preset'] }] },
+  testEnvironment: 'detox/runners/jest/testEnvironment',
+  globalSetup: 'detox/runners/jest/globalSetup',
+  globalTeardown: 'detox/runners/jest/globalTeardown',
+  reporters: ['detox/runners/jest/reporter'],
+  // The specs share one device and one connectivity control port.
+  maxWorkers: 1,
+  testTimeout: 120_000,
+  verbose: true,
+};
