@@ -11,4 +11,11 @@ export const common = {
   seeAll: 'See all',
   today: 'Today',
   openSettings: 'Open Settings',
+  add: 'Add',
+  change: 'Change',
+  delete: 'Delete',
+  view: 'View',
+  share: 'Share',
+  loading: 'Loading',
+  stepOf: 'Step {{current}} of {{total}}',
 };

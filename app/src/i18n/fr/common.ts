@@ -13,4 +13,11 @@ export const common: typeof en.common = {
   seeAll: 'Tout voir',
   today: 'Aujourd’hui',
   openSettings: 'Ouvrir les réglages',
+  add: 'Ajouter',
+  change: 'Modifier',
+  delete: 'Supprimer',
+  view: 'Voir',
+  share: 'Partager',
+  loading: 'Chargement',
+  stepOf: 'Étape {{current}} sur {{total}}',
 };

@@ -1,0 +1,20 @@
+import type * as en from '../en';
+
+export const controls: typeof en.controls = {
+  choose: 'Choisir',
+  clearSearch: 'Effacer la recherche',
+  dismissSheet: 'Fermer le panneau',
+  showPassword: 'Afficher le mot de passe',
+  hidePassword: 'Masquer le mot de passe',
+  increase: 'Augmenter : {{label}}',
+  decrease: 'Diminuer : {{label}}',
+  percentSuffix: ' %',
+  amountPlaceholder: '0,00',
+  stepStates: {
+    done: 'étape terminée',
+    current: 'étape en cours',
+    upcoming: 'étape à venir',
+    failed: 'étape non réussie',
+    cancelled: 'étape annulée',
+  },
+};

@@ -1,0 +1,103 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { AutoWidthInput } from '../inputs/AutoWidthInput';
+import { useFieldScope } from '../inputs/FieldScopeContext';
+import { TEXT_STYLES } from '../theme/typography';
+import { IconButton } from './IconButton';
+
+const BUTTON_SIZE = 36;
+const WHOLE_PERCENT_TEXT = /^\d{0,3}$/;
+const DECIMAL_PERCENT_TEXT = /^\d{0,3}([.,]\d{0,2})?$/;
+
+interface StepperProps {
+  /** For screen readers only. */
+  label: string;
+  valuePct: number;
+  onChange: (valuePct: number) => void;
+  minPct?: number;
+  maxPct?: number;
+  stepPct?: number;
+  /** Accepts up to two typed decimals. */
+  hasDecimals?: boolean;
+  isDisabled?: boolean;
+}
+
+/** A percent that can be stepped or typed. `onChange` receives only values within the limits. */
+export function Stepper({
+  label,
+  valuePct,
+  onChange,
+  minPct = 0,
+  maxPct = 100,
+  stepPct = 5,
+  hasDecimals = false,
+  isDisabled = false,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const { setFocusedField } = useFieldScope();
+  const frameRef = useRef<View>(null);
+  const [typedText, setTypedText] = useState<string>();
+
+  function changeWithinLimits(pct: number): void {
+    onChange(Math.min(maxPct, Math.max(minPct, Math.round(pct * 100) / 100)));
+  }
+
+  function stepBy(deltaPct: number): void {
+    setTypedText(undefined);
+    changeWithinLimits(valuePct + deltaPct);
+  }
+
+  function changeText(text: string): void {
+    const numberText = text.replace(/[\s%]/g, '');
+    if ((hasDecimals ? DECIMAL_PERCENT_TEXT : WHOLE_PERCENT_TEXT).test(numberText)) {
+      const typedPct = Number(`0${numberText.replace(',', '.')}`);
+      // Text below minPct stays, because more digits may follow.
+      setTypedText(typedPct > maxPct ? undefined : numberText);
+      changeWithinLimits(typedPct);
+    }
+  }
+
+  return (
+    <View ref={frameRef} collapsable={false} style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        label={t('controls.decrease', { label })}
+        variant="neutral"
+        size={BUTTON_SIZE}
+        isDisabled={isDisabled || valuePct <= minPct}
+        onPress={() => stepBy(-stepPct)}
+      />
+      <AutoWidthInput
+        aria-label={label}
+        value={typedText ?? formatNumber(valuePct)}
+        suffix={t('controls.percentSuffix')}
+        textStyle={TEXT_STYLES.bodyStrong}
+        maxFontSizeMultiplier={1.5}
+        inputMode={hasDecimals ? 'decimal' : 'numeric'}
+        enterKeyHint="done"
+        selectTextOnFocus
+        readOnly={isDisabled}
+        onChangeText={changeText}
+        onFocus={() => setFocusedField(frameRef.current)}
+        onBlur={() => setTypedText(undefined)}
+      />
+      <IconButton
+        icon={Plus}
+        label={t('controls.increase', { label })}
+        variant="neutral"
+        size={BUTTON_SIZE}
+        isDisabled={isDisabled || valuePct >= maxPct}
+        onPress={() => stepBy(stepPct)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -6 },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../i18n/useLanguage';
+import { Text } from '../primitives/Text';
+import { SPACING } from '../theme/metrics';
+import { FONTS } from '../theme/typography';
+import { TextField, type TextFieldProps } from './TextField';
+
+/** Holds the text as typed. `createAmountTextSchema` converts it to cents. */
+export function AmountField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const isSignFirst = useLanguage() === 'en';
+  const sign = (
+    <Text aria-hidden variant="bodyStrong" style={isSignFirst && styles.leadingSign}>
+      $
+    </Text>
+  );
+
+  return (
+    <TextField
+      inputMode="decimal"
+      placeholder={t('controls.amountPlaceholder')}
+      leading={isSignFirst && sign}
+      trailing={!isSignFirst && sign}
+      style={styles.input}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: FONTS.semiBold },
+  leadingSign: { marginRight: -SPACING.sm },
+});

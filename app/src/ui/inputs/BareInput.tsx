@@ -1,0 +1,37 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { getMaxFontScale, TEXT_STYLES } from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
+
+export interface BareInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** The platform's text input in the theme's font and colours, with no box. */
+export function BareInput({ style, ...props }: BareInputProps): ReactElement {
+  const { colors, dark } = useTheme();
+
+  return (
+    <TextInput
+      placeholderTextColor={colors.onSurfaceVariant}
+      cursorColor={colors.primary}
+      selectionColor={colors.fundGreen}
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={getMaxFontScale('body')}
+      style={[styles.input, { color: colors.onSurface }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // No lineHeight: iOS draws a single line off-centre with one.
+  input: {
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+    minWidth: 0,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

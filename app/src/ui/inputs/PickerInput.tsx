@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Icon, type IconComponent } from '../primitives/Icon';
+import { Pressable } from '../primitives/Pressable';
+import { Text } from '../primitives/Text';
+import { SPACING } from '../theme/metrics';
+import { FieldFrame } from './FieldFrame';
+import { InputBox } from './InputBox';
+
+export interface PickerAppearance {
+  label: string;
+  placeholder?: string;
+  hint?: string;
+  errorText?: string;
+  isDisabled?: boolean;
+}
+
+interface PickerInputProps extends PickerAppearance {
+  valueText: string | undefined;
+  icon: IconComponent;
+  isOpen: boolean;
+  onOpen: () => void;
+}
+
+/** A button that looks like an input and opens a sheet. */
+export function PickerInput({
+  label,
+  placeholder,
+  hint,
+  errorText,
+  isDisabled,
+  valueText,
+  icon,
+  isOpen,
+  onOpen,
+}: PickerInputProps): ReactElement {
+  return (
+    <FieldFrame label={label} hint={hint} errorText={errorText}>
+      <Pressable
+        aria-label={label}
+        aria-valuetext={valueText}
+        aria-expanded={isOpen}
+        accessibilityHint={errorText ?? hint}
+        isDisabled={isDisabled}
+        onPress={() => {
+          Keyboard.dismiss();
+          onOpen();
+        }}
+      >
+        <InputBox isFocused={isOpen} isInvalid={Boolean(errorText)} isDisabled={isDisabled}>
+          <Text
+            color={valueText === undefined ? 'onSurfaceVariant' : 'onSurface'}
+            numberOfLines={2}
+            style={styles.value}
+          >
+            {valueText ?? placeholder}
+          </Text>
+          <Icon icon={icon} />
+        </InputBox>
+      </Pressable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, paddingVertical: SPACING.xs },
+});

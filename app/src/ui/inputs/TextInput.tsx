@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { Icon, type IconComponent } from '../primitives/Icon';
+import { CONTROL_HEIGHT, SPACING } from '../theme/metrics';
+import { BareInput } from './BareInput';
+import { FieldFrame } from './FieldFrame';
+import { InputBox } from './InputBox';
+import { useInputFocus, type InputFocusOptions } from './useInputFocus';
+
+export interface TextInputProps extends Omit<NativeTextInputProps, keyof InputFocusOptions>, InputFocusOptions {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  errorText?: string;
+  /** Draws the error border when a `Banner`, rather than `errorText`, explains the error. */
+  isInvalid?: boolean;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  /** Text, or an `InputButton`. */
+  trailing?: ReactNode;
+}
+
+export function TextInput({
+  label,
+  isLabelHidden = false,
+  hint,
+  errorText,
+  isInvalid = false,
+  icon,
+  leading,
+  trailing,
+  style,
+  ref,
+  onFocus,
+  onBlur,
+  onSubmitEditing,
+  ...input
+}: TextInputProps): ReactElement {
+  const { frameRef, inputRef, isFocused, focusProps } = useInputFocus({ ref, onFocus, onBlur, onSubmitEditing });
+
+  return (
+    <FieldFrame ref={frameRef} label={isLabelHidden ? undefined : label} hint={hint} errorText={errorText}>
+      <InputBox isFocused={isFocused} isInvalid={isInvalid || Boolean(errorText)} isDisabled={input.readOnly}>
+        {icon && <Icon icon={icon} />}
+        {leading}
+        <BareInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={errorText ?? hint}
+          style={[styles.input, input.multiline && styles.multiline, style]}
+          {...focusProps}
+          {...input}
+        />
+        {trailing}
+      </InputBox>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minHeight: CONTROL_HEIGHT },
+  multiline: { minHeight: 2 * CONTROL_HEIGHT, paddingVertical: SPACING.lg, textAlignVertical: 'top' },
+});

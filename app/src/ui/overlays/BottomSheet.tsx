@@ -1,0 +1,30 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { use, type ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+export interface BottomSheetProps extends SheetPanelProps {
+  isOpen: boolean;
+}
+
+/**
+ * Drawn by the nearest `OverlayHost`, not in a native modal, so that the lock can cover it. Its children are mounted
+ * only while it is open. They receive the screen's navigation, but no other context from below the host.
+ */
+export function BottomSheet({ isOpen, ...panel }: BottomSheetProps): ReactElement | null {
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  if (!isOpen) {
+    return null;
+  }
+
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <SheetPanel {...panel} />
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { OverlayContext } from './OverlayContext';
+import { Toast } from './Toast';
+
+const TOAST_DURATION_MS = 4000;
+
+/**
+ * Draws the sheets and toasts of its descendants above them. A sheet's content reads React context from the position
+ * of the nearest host, so a host belongs below every provider that sheets use, and inside whatever the lock covers.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  // An object, so that repeating a message restarts the timeout.
+  const [toast, setToast] = useState<{ message: string }>();
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timeout = setTimeout(() => setToast(undefined), TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  // Created once, because each sheet's effect depends on addSheet.
+  const [actions] = useState(() => ({
+    addSheet: (sheetId: string) => {
+      setOpenSheetIds((ids) => [...ids, sheetId]);
+      return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
+    },
+    showToast: (message: string) => setToast({ message }),
+  }));
+
+  return (
+    <OverlayContext value={{ openSheetIds, ...actions }}>
+      <View style={styles.fill}>
+        <Portal.Host>
+          <View aria-hidden={openSheetIds.length > 0} collapsable={false} style={styles.fill}>
+            {children}
+          </View>
+        </Portal.Host>
+        {toast && <Toast message={toast.message} />}
+      </View>
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

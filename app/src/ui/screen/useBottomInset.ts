@@ -1,0 +1,10 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Returns the height of the home indicator, or 0 on a tab, where the tab bar already clears it. */
+export function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return isAboveTabBar ? 0 : insets.bottom;
+}
