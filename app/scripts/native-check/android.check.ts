@@ -24,8 +24,14 @@ function listResources(): string[] {
 }
 
 describe('the Android project', () => {
-  it.each(listFiles(MAIN_DIRECTORY, /\.xml$/))('%s parses and references only resources that exist', (file) => {
-    const references = listCaptures(readXml(file).toString(), RESOURCE_REFERENCE_PATTERN);
+  const xmlFiles = listFiles(MAIN_DIRECTORY, /\.xml$/);
+
+  it.each(xmlFiles)('%s is well-formed XML', (file) => {
+    expect(() => readXml(file)).not.toThrow();
+  });
+
+  it.each(xmlFiles)('%s references only resources that exist', (file) => {
+    const references = listCaptures(readText(file), RESOURCE_REFERENCE_PATTERN);
 
     expect(listResources()).toEqual(expect.arrayContaining(references));
   });

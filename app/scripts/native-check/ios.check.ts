@@ -9,6 +9,8 @@ import { APP_DIRECTORY } from '../paths';
 import { listCaptures, listFileNames, listFiles, readText, readXml } from './projectFiles';
 import * as project from './xcodeProject';
 
+const SCHEME_PATH = 'ios/Tandem.xcodeproj/xcshareddata/xcschemes/Tandem.xcscheme';
+
 const dictionarySchema = v.record(v.string(), v.unknown());
 const infoPlist = v.parse(dictionarySchema, parse(readText('ios/Tandem/Info.plist')));
 const fontNames = listFileNames('assets/fonts', /\.ttf$/);
@@ -19,7 +21,7 @@ function listMissingFiles(relativePaths: string[]): string[] {
 
 describe('the Xcode project', () => {
   it('and its scheme reference only objects that the project defines', () => {
-    const scheme = readXml('ios/Tandem.xcodeproj/xcshareddata/xcschemes/Tandem.xcscheme').toString();
+    const scheme = readText(SCHEME_PATH);
 
     const ids = listCaptures(project.PROJECT_TEXT + scheme, /\b([0-9A-F]{24})\b/g);
 
@@ -70,7 +72,9 @@ describe('the Xcode project', () => {
 });
 
 describe('the iOS sources', () => {
-  it.each(listFiles('ios/Tandem', /\.(plist|xcprivacy|storyboard|svg)$/))('%s is well-formed XML', (file) => {
+  const xmlFiles = [SCHEME_PATH, ...listFiles('ios/Tandem', /\.(plist|xcprivacy|storyboard|svg)$/)];
+
+  it.each(xmlFiles)('%s is well-formed XML', (file) => {
     expect(() => readXml(file)).not.toThrow();
   });
 
