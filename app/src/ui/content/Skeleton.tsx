@@ -5,7 +5,7 @@ import { RADIUS } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 const PULSE: CSSAnimationProperties = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.65 } },
   animationDuration: 900,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

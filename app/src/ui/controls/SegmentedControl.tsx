@@ -29,7 +29,12 @@ export function SegmentedControl<Value extends OptionValue>({
             minSize={34}
             style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
           >
-            <Text variant="secondaryStrong" color={isSelected ? 'onSurface' : 'onSurfaceVariant'} align="center">
+            <Text
+              variant="secondaryStrong"
+              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
               {option.label}
             </Text>
           </Pressable>

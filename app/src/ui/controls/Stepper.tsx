@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { AutoWidthInput } from '../inputs/AutoWidthInput';
 import { useFieldScope } from '../inputs/FieldScopeContext';
-import { TEXT_STYLES } from '../theme/typography';
+import { FONTS, INPUT_FONT } from '../theme/typography';
 import { IconButton } from './IconButton';
 
 const BUTTON_SIZE = 36;
@@ -76,7 +76,7 @@ export function Stepper({
         aria-label={label}
         value={typedText ?? formatNumber(valuePct)}
         suffix={t('controls.percentSuffix')}
-        textStyle={TEXT_STYLES.bodyStrong}
+        font={{ ...INPUT_FONT, fontFamily: FONTS.semiBold }}
         maxFontSizeMultiplier={1.5}
         inputMode={hasDecimals ? 'decimal' : 'numeric'}
         enterKeyHint="done"
@@ -84,7 +84,10 @@ export function Stepper({
         readOnly={isDisabled}
         onChangeText={changeText}
         onFocus={() => setFocusedField(frameRef.current)}
-        onBlur={() => setTypedText(undefined)}
+        onBlur={() => {
+          setTypedText(undefined);
+          setFocusedField(null);
+        }}
       />
       <IconButton
         icon={Plus}

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
-import { Text } from '../primitives/Text';
+import { InputText } from '../inputs/InputText';
 import { SPACING } from '../theme/metrics';
 import { FONTS } from '../theme/typography';
 import { TextField, type TextFieldProps } from './TextField';
@@ -12,11 +12,7 @@ import { TextField, type TextFieldProps } from './TextField';
 export function AmountField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const isSignFirst = useLanguage() === 'en';
-  const sign = (
-    <Text aria-hidden variant="bodyStrong" style={isSignFirst && styles.leadingSign}>
-      $
-    </Text>
-  );
+  const sign = <InputText text="$" style={[styles.input, isSignFirst && styles.leadingSign]} />;
 
   return (
     <TextField

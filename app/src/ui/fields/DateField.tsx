@@ -1,5 +1,5 @@
 import { isValidDate, type IsoDate } from '@tandem/core';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -50,7 +50,7 @@ export function DateField<Values extends FieldValues, Output>({
         {...appearance}
         errorText={errorText}
         valueText={date === today ? t('common.today') : date && formatDate(date)}
-        icon={CalendarDays}
+        icon={CalendarIcon}
         isOpen={isOpen}
         onOpen={() => setIsOpen(true)}
       />

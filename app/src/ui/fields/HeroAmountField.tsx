@@ -52,7 +52,7 @@ export function HeroAmountField<Values extends FieldValues, Output>({
           placeholder="0"
           prefix={isSignFirst ? '$' : ''}
           suffix={isSignFirst ? '' : '\u00A0$'}
-          textStyle={{ fontFamily: FONTS.serif, fontSize }}
+          font={{ fontFamily: FONTS.serif, fontSize }}
           color={isInvalid || errorText ? 'error' : 'onSurface'}
           maxFontSizeMultiplier={1}
           maxLength={MAX_TEXT_LENGTH}
@@ -66,5 +66,5 @@ export function HeroAmountField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  field: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  field: { paddingBottom: SPACING.lg },
 });

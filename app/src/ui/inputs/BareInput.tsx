@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { getMaxFontScale, TEXT_STYLES } from '../theme/typography';
+import { getMaxFontScale, INPUT_FONT } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 export interface BareInputProps extends TextInputProps {
@@ -25,13 +25,5 @@ export function BareInput({ style, ...props }: BareInputProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // No lineHeight: iOS draws a single line off-centre with one.
-  input: {
-    fontFamily: TEXT_STYLES.body.fontFamily,
-    fontSize: TEXT_STYLES.body.fontSize,
-    minWidth: 0,
-    padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { ...INPUT_FONT, minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -42,10 +42,7 @@ export function PickerInput({
         aria-expanded={isOpen}
         accessibilityHint={errorText ?? hint}
         isDisabled={isDisabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          onOpen();
-        }}
+        onPress={onOpen}
       >
         <InputBox isFocused={isOpen} isInvalid={Boolean(errorText)} isDisabled={isDisabled}>
           <Text

@@ -41,7 +41,7 @@ export function useInputFocus({ ref, onFocus, onBlur, onSubmitEditing }: InputFo
     focusProps: {
       enterKeyHint: movesToNextInput ? 'next' : 'done',
       submitBehavior: movesToNextInput ? 'submit' : 'blurAndSubmit',
-      onSubmitEditing: () => void (onSubmitEditing ? onSubmitEditing() : nextInputRef?.current?.focus()),
+      onSubmitEditing: () => (onSubmitEditing ? void onSubmitEditing() : nextInputRef?.current?.focus()),
       onFocus: () => {
         setIsFocused(true);
         setFocusedField(frameRef.current);

@@ -1,5 +1,6 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { use, type ReactElement } from 'react';
+import { use, useLayoutEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -14,6 +15,14 @@ export interface BottomSheetProps extends SheetPanelProps {
 export function BottomSheet({ isOpen, ...panel }: BottomSheetProps): ReactElement | null {
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
+
+  // A layout effect runs before the portal mounts the panel, so an input of the sheet can still take the focus.
+  useLayoutEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   if (!isOpen) {
     return null;
   }

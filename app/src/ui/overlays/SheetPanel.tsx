@@ -5,6 +5,7 @@ import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-nati
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FieldScrollView } from '../inputs/FieldScrollView';
 import { Text } from '../primitives/Text';
+import { useAnnouncement } from '../primitives/useAnnouncement';
 import { Footer } from '../screen/Footer';
 import { KeyboardAvoider } from '../screen/KeyboardAvoider';
 import { ANIMATION_DURATION_MS, MIN_TOUCH_TARGET, RADIUS, SPACING } from '../theme/metrics';
@@ -27,6 +28,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   const insets = useSafeAreaInsets();
   const { isCovered } = useSheetRegistration(onClose);
   const [dragOffset, setDragOffset] = useState(0);
+  useAnnouncement(title);
   const bottomInset = Math.max(0, insets.bottom - SPACING.md);
   const panelStyle = { backgroundColor: colors.background, transform: [{ translateY: dragOffset }] };
 

@@ -30,6 +30,9 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** Has no `lineHeight`, with which iOS draws the text of an input off-centre. */
+export const INPUT_FONT = { fontFamily: FONTS.regular, fontSize: TEXT_STYLES.body.fontSize };
+
 const MAX_SCALED_FONT_SIZE = 52;
 const MAX_FONT_SCALE = 2;
 
