@@ -62,7 +62,8 @@ function createFormat(locale: Locale, currentYear: number): Format {
 
   function formatShortDate(date: DateInput): string {
     const year = parseDateInput(date).year === currentYear ? undefined : 'numeric';
-    return formatDateInput(date, locale, { month: 'short', day: 'numeric', year });
+    // The no-break space keeps the day and the month on one line.
+    return formatDateInput(date, locale, { month: 'short', day: 'numeric', year }).replace(' ', '\u00A0');
   }
 
   function formatMonthYear(date: DateInput): string {

@@ -24,13 +24,13 @@ interface CalendarProps {
 
 export function Calendar({ value, onChange, today, range, isYearFirst }: CalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMonthYear } = useFormat();
+  const { formatMonthTitle } = useFormat();
   const [unit, setUnit] = useState<CalendarUnit>(isYearFirst ? 'year' : 'day');
   const [visibleDate, setVisibleDate] = useState(clampDate(value ?? today, range));
   const page = getCalendarPage(unit, visibleDate);
   const firstYear = page.startsOn.slice(0, 4);
   const title = {
-    day: formatMonthYear(visibleDate),
+    day: formatMonthTitle(visibleDate),
     month: firstYear,
     year: `${firstYear}–${page.endsOn.slice(0, 4)}`,
   }[unit];

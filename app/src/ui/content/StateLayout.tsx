@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   state: { gap: 10, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xl },
   lowered: { paddingTop: 64 },
   picture: { alignItems: 'center', marginBottom: SPACING.xl },
-  action: { alignSelf: 'center', maxWidth: '100%', marginTop: 10 },
+  action: { alignSelf: 'center', minWidth: 200, maxWidth: '100%', marginTop: 10 },
 });

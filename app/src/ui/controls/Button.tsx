@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: 28,
+    paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.full,
   },

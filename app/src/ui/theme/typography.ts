@@ -33,10 +33,12 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** Has no `lineHeight`, with which iOS draws the text of an input off-centre. */
 export const INPUT_FONT = { fontFamily: FONTS.regular, fontSize: TEXT_STYLES.body.fontSize };
 
-const MAX_SCALED_FONT_SIZE = 52;
+const MAX_SCALED_FONT_SIZE = 38;
+const MIN_FONT_SCALE = 1.15;
 const MAX_FONT_SCALE = 2;
 
 /** Body text scales to 200%; text that is already large scales less, so that a word still fits on a line. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize);
+  const fittingScale = MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize;
+  return Math.min(MAX_FONT_SCALE, Math.max(MIN_FONT_SCALE, fittingScale));
 }
