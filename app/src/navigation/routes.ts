@@ -3,8 +3,8 @@ import type { NavigationProp, NavigatorScreenParams, RouteProp, StackActionHelpe
 
 export type TabParamList = {
   Home: undefined;
-  Insurance: undefined;
-  Savings: undefined;
+  Insurance: { planId: string } | undefined;
+  Savings: { planId: string } | undefined;
   More: undefined;
 };
 
@@ -38,4 +38,9 @@ export type StackNavigation = NavigationProp<StackParamList> & StackActionHelper
 export interface StackScreenProps<Name extends keyof StackParamList> {
   route: RouteProp<StackParamList, Name>;
   navigation: StackNavigation;
+}
+
+export interface TabScreenProps<Name extends keyof TabParamList> {
+  route: RouteProp<TabParamList, Name>;
+  navigation: Pick<NavigationProp<TabParamList, Name>, 'setParams'>;
 }

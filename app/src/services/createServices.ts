@@ -5,7 +5,6 @@ import type { StoreApi } from 'zustand';
 import { createApiClient, type ApiClient } from '../api/createApiClient';
 import { createTransport, type Transport } from '../api/createTransport';
 import type { Device } from '../device/Device';
-import { createI18n } from '../i18n/createI18n';
 import { createSessionManager, type SessionManager } from '../session/createSessionManager';
 import { createPersistentStore } from '../storage/createPersistentStore';
 
@@ -19,7 +18,6 @@ const preferencesSchema = v.object({
 
 /** The objects that live as long as the app. */
 export interface Services {
-  i18n: i18n;
   preferences: StoreApi<v.InferOutput<typeof preferencesSchema>>;
   reachability: Transport['reachability'];
   publicApi: ApiClient;
@@ -27,11 +25,15 @@ export interface Services {
   close(): void;
 }
 
-export async function createServices(device: Device, apiUrl: string): Promise<Services> {
+export async function createServices(device: Device, apiUrl: string, i18n: i18n): Promise<Services> {
   const storage = await device.openStorage();
   const preferences = createPersistentStore(storage, 'preferences', preferencesSchema, {});
-  const i18n = createI18n(preferences.getState().language ?? device.getLanguage());
-  preferences.subscribe(({ language }) => void i18n.changeLanguage(language ?? device.getLanguage()));
+  await i18n.changeLanguage(preferences.getState().language ?? device.getLanguage());
+  preferences.subscribe(({ language }, previous) => {
+    if (language !== previous.language) {
+      void i18n.changeLanguage(language);
+    }
+  });
 
   const transport = createTransport(device, apiUrl);
   const publicApi = createApiClient(transport);
@@ -43,7 +45,6 @@ export async function createServices(device: Device, apiUrl: string): Promise<Se
   );
 
   return {
-    i18n,
     preferences,
     reachability: transport.reachability,
     publicApi,

@@ -25,6 +25,7 @@ export { ColorSwatch } from './content/ColorSwatch';
 export { EmptyState } from './content/EmptyState';
 export { HeroAmount } from './content/HeroAmount';
 export { IconTile } from './content/IconTile';
+export { Intro } from './content/Intro';
 export { ListRow } from './content/ListRow';
 export { Logo } from './content/Logo';
 export { ProgressBar } from './content/ProgressBar';
