@@ -8,7 +8,7 @@ export const certificateNoSchema = createIdentifierSchema(/^[A-Z\d]{6,12}$/, 'ce
 export const groupNoSchema = createIdentifierSchema(/^[A-Z\d]{1,20}$/, 'invalid');
 export const memberNoSchema = createIdentifierSchema(/^[A-Z\d]{1,20}$/, 'invalid');
 
-const planNumbersSchema = v.variant('type', [
+export const planNumbersSchema = v.variant('type', [
   v.object({ type: v.literal('insurance'), contractNo: contractNoSchema, certificateNo: certificateNoSchema }),
   v.object({ type: v.literal('savings'), groupNo: groupNoSchema, memberNo: memberNoSchema }),
 ]);

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { PaymentCardScreen } from './features/card/PaymentCardScreen';
+import { LinkPlanScreen } from './features/plans/LinkPlanScreen';
+import { NavigationRoot } from './navigation/NavigationRoot';
+import { Stack } from './navigation/Stack';
+import { TabNavigator } from './TabNavigator';
+
+const MODAL = { presentation: 'modal' } as const;
+const NEW_MEMBER_STATE = { routes: [{ name: 'Tabs' }, { name: 'LinkPlan', params: { isSkippable: true } }] };
+
+export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): ReactElement {
+  return (
+    <NavigationRoot initialState={isNewMember ? NEW_MEMBER_STATE : undefined}>
+      <Stack.Navigator>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="LinkPlan" component={LinkPlanScreen} options={MODAL} />
+        <Stack.Screen name="PaymentCard" component={PaymentCardScreen} options={MODAL} />
+
+        {/* Claims */}
+
+        {/* Coverage */}
+
+        {/* Providers and deposits */}
+
+        {/* Savings */}
+
+        {/* Enrolment and investments */}
+
+        {/* Settings */}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

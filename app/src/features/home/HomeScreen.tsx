@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryBoundary } from '../../query/QueryBoundary';
+import { Screen } from '../../ui';
+import { useHomeQuery } from '../plans/queries';
+import { HomeContent } from './HomeContent';
+import { HomeSkeleton } from './HomeSkeleton';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const homeQuery = useHomeQuery();
+  const firstName = homeQuery.data?.member.firstName;
+
+  return (
+    <Screen
+      header="large"
+      title={firstName ? t('home.greeting', { firstName }) : t('home.welcome')}
+      onRefresh={homeQuery.refetch}
+    >
+      <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
+        {(home) => <HomeContent home={home} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

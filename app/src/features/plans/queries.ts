@@ -1,0 +1,46 @@
+import {
+  ERROR_STATUSES,
+  getHomeEndpoint,
+  getToday,
+  type Home,
+  type InsurancePlan,
+  type IsoDate,
+  type Province,
+  type SavingsPlan,
+} from '@tandem/core';
+import { ApiError } from '../../api/ApiError';
+import { useDevice } from '../../device/DeviceContext';
+import type { QueryState } from '../../query/QueryState';
+import { useApiQuery } from '../../query/useApiQuery';
+
+export function useHomeQuery(): QueryState<Home> {
+  return useApiQuery(getHomeEndpoint, {});
+}
+
+function selectPlan<Plan extends { id: string }>(
+  { dataUpdatedAt, error, isFetching, refetch }: QueryState<Home>,
+  plans: Plan[] | undefined,
+  planId: string,
+): QueryState<Plan> {
+  const plan = plans?.find(({ id }) => id === planId);
+  if (plans && !plan) {
+    const message = `planId ${planId} is not linked`;
+    error = new ApiError(ERROR_STATUSES.not_found, { code: 'not_found', message });
+  }
+  return { data: plan, dataUpdatedAt, error, isFetching, refetch };
+}
+
+export function useInsurancePlanQuery(planId: string): QueryState<InsurancePlan> {
+  const homeQuery = useHomeQuery();
+  return selectPlan(homeQuery, homeQuery.data?.insurancePlans, planId);
+}
+
+export function useSavingsPlanQuery(planId: string): QueryState<SavingsPlan> {
+  const homeQuery = useHomeQuery();
+  return selectPlan(homeQuery, homeQuery.data?.savingsPlans, planId);
+}
+
+/** Returns the date in the plan's province, which is the date that the server applies. */
+export function usePlanToday({ province }: { province: Province }): IsoDate {
+  return getToday(province, useDevice().clock.now());
+}

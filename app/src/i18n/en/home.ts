@@ -1,0 +1,15 @@
+export const home = {
+  welcome: 'Welcome',
+  greeting: 'Hello, {{firstName}}',
+  linkFirstPlan: 'Link your first plan.',
+  claim: 'Claim',
+  card: 'Card',
+  contribute: 'Contribute',
+  groupInsurance: 'Group insurance',
+  peopleCovered_one: '{{count}} person covered',
+  peopleCovered_other: '{{count}} people covered',
+  coverageEnded: 'Ended {{date}}',
+  leftInHsa: 'left in your HSA',
+  retirementSavings: 'Retirement savings',
+  recentActivity: 'Recent activity',
+};

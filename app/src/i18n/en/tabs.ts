@@ -1,0 +1,6 @@
+export const tabs = {
+  home: 'Home',
+  insurance: 'Insurance',
+  savings: 'Savings',
+  more: 'More',
+};

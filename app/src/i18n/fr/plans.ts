@@ -1,0 +1,36 @@
+import type * as en from '../en';
+
+export const plans: typeof en.plans = {
+  link: 'Associer un régime',
+  linkThisPlan: 'Associer ce régime',
+  skip: 'Plus tard',
+  linked: 'Votre régime est associé.',
+  planType: 'Type de régime',
+  whichPlan: 'Quel régime?',
+  whereToFindNumbers:
+    'Vos numéros figurent sur votre lettre de bienvenue. Votre employeur peut aussi vous les fournir.',
+  insurance: {
+    name: 'Assurance',
+    numbers: 'Numéros de contrat et de certificat',
+    emptyTitle: 'Ajoutez votre assurance collective',
+    emptyMessage: 'Associez-la pour faire vos réclamations, présenter votre carte et suivre vos garanties.',
+  },
+  savings: {
+    name: 'Épargne',
+    numbers: 'Numéros de groupe et de participant',
+    emptyTitle: 'Ajoutez votre épargne collective',
+    emptyMessage: 'Associez votre régime pour suivre votre solde, cotiser et choisir vos placements.',
+  },
+  fields: {
+    contractNo: 'Numéro de contrat',
+    certificateNo: 'Numéro de certificat',
+    groupNo: 'Numéro de groupe',
+    memberNo: 'Numéro de participant ou d’employé',
+  },
+  hints: {
+    contractNo: '6 à 10 chiffres',
+    certificateNo: '6 à 12 lettres ou chiffres',
+    groupNo: 'Le même pour tous les participants du régime',
+    memberNo: 'Souvent inscrit sur votre relevé de paie',
+  },
+};
