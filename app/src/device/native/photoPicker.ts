@@ -27,8 +27,7 @@ export async function pickPhotos(maxCount: number): Promise<PickResult> {
     ...PHOTO_OPTIONS,
     multiple: true,
     maxFiles: maxCount,
-    // The library's own labels are in English only.
-    showsSelectedCount: false,
+    // The default label is in English only.
     loadingLabelText: '',
   });
   return mapPickedPhotos(photos, maxCount);
