@@ -1,3 +1,4 @@
+import { ERROR_STATUSES } from '@tandem/core';
 import type { Device } from '../../src/device/Device';
 import type { FakePhone } from './fakePhone';
 import { matchesRequestPattern, type RequestPattern } from './requestPattern';
@@ -21,6 +22,8 @@ export interface NetworkControls {
   interceptRequests: (pattern: RequestPattern, interceptor: RequestInterceptor) => () => void;
   /** Answers in place of the server, as a proxy or a captive portal does, until the returned function is called. */
   respondWithHtml: (pattern: RequestPattern, status: number) => () => void;
+  /** Answers with the API's internal error until the returned function is called. */
+  failRequests: (pattern: RequestPattern) => () => void;
   /** Keeps matching requests from the server until the returned function is called. */
   holdRequests: (pattern: RequestPattern) => () => void;
   /** The server handles the next matching request, and the app sees a network failure. */
@@ -98,6 +101,11 @@ export function createFakeNetwork(phone: FakePhone): { device: NetworkCapabiliti
         interceptRequests(pattern, () =>
           Promise.resolve(new Response('<html></html>', { status, headers: { 'Content-Type': 'text/html' } })),
         ),
+      failRequests: (pattern) =>
+        interceptRequests(pattern, () => {
+          const error = { code: 'internal_error', message: `failRequests matched pattern (${pattern})` };
+          return Promise.resolve(new Response(JSON.stringify(error), { status: ERROR_STATUSES.internal_error }));
+        }),
       holdRequests(pattern) {
         const heldRequests: (() => void)[] = [];
         const stopIntercepting = interceptRequests(pattern, async (send) => {

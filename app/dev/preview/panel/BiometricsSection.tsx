@@ -18,7 +18,7 @@ const OUTCOME_OPTIONS = [
   { label: 'Locked out', value: 'lockedOut' },
 ] as const;
 
-export function BiometricsSection({ phone, controls }: PanelProps): ReactElement {
+export function BiometricsSection({ phone, controls }: Omit<PanelProps, 'api'>): ReactElement {
   const { biometryType, biometricOutcome } = useStore(phone);
   return (
     <section>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { PanelProps } from './PanelProps';
 
-export function ConnectivitySection({ phone, controls }: PanelProps): ReactElement {
+export function ConnectivitySection({ phone, controls }: Omit<PanelProps, 'api'>): ReactElement {
   const { isReportedConnected, isServerReachable } = useStore(phone);
   return (
     <section>

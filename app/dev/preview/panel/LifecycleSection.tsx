@@ -3,7 +3,7 @@ import type { PanelProps } from './PanelProps';
 
 const MINUTE_MS = 60_000;
 
-export function LifecycleSection({ phone, controls }: PanelProps): ReactElement {
+export function LifecycleSection({ phone, controls }: Omit<PanelProps, 'api'>): ReactElement {
   function reinstallApp(): void {
     controls.reinstallApp();
     phone.setState({ wallClockOffsetMs: 0 });

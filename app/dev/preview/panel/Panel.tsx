@@ -1,19 +1,24 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { BiometricsSection } from './BiometricsSection';
 import { ConnectivitySection } from './ConnectivitySection';
 import { DisplaySection } from './DisplaySection';
+import { InboxSection } from './InboxSection';
 import { LifecycleSection } from './LifecycleSection';
 import type { PanelProps } from './PanelProps';
 import { PermissionsSection } from './PermissionsSection';
 
-export function Panel({ phone, controls }: PanelProps): ReactElement {
+const queryClient = new QueryClient({ defaultOptions: { queries: { refetchInterval: 2000, retry: false } } });
+
+export function Panel({ phone, controls, api }: PanelProps): ReactElement {
   return (
-    <>
+    <QueryClientProvider client={queryClient}>
+      <InboxSection api={api} />
       <ConnectivitySection phone={phone} controls={controls} />
       <PermissionsSection phone={phone} controls={controls} />
       <BiometricsSection phone={phone} controls={controls} />
       <LifecycleSection phone={phone} controls={controls} />
       <DisplaySection phone={phone} />
-    </>
+    </QueryClientProvider>
   );
 }

@@ -8,7 +8,7 @@ const PERMISSIONS = [
   { permission: 'location', label: 'Location' },
 ] as const;
 
-export function PermissionsSection({ phone, controls }: PanelProps): ReactElement {
+export function PermissionsSection({ phone, controls }: Omit<PanelProps, 'api'>): ReactElement {
   const { permissions } = useStore(phone);
   return (
     <section>

@@ -45,8 +45,8 @@ textarea {
   .status-bar {
     height: 20px;
     mask-position:
-      left 8px center,
-      right 6px center;
+      left 8px top 3px,
+      right 6px top 3px;
   }
   .home-indicator {
     display: none;

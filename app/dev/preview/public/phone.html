@@ -16,7 +16,7 @@
       // pdf.js is an ES module that Metro cannot transform, so the browser imports it.
       window.importPdfjs = () => import('/pdfjs/pdfjs.mjs');
     </script>
-    <script src="/settings.js"></script>
+    <script src="/apiUrl.js"></script>
     <script src="/dev/preview/index.bundle?platform=web"></script>
   </body>
 </html>

@@ -1,0 +1,36 @@
+import { spawn } from 'node:child_process';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { APP_DIRECTORY } from './loadPreviewMetroConfig';
+
+const SERVER_DIRECTORY = path.resolve(APP_DIRECTORY, '../server');
+
+/** The server process failed and has printed the reason. */
+export class ServerExitError extends Error {}
+
+export interface ApiServer {
+  /** Resolves once the server listens. */
+  url: Promise<string>;
+  stop: () => void;
+}
+
+/** Runs one of the server's development entry points, such as `dev/main.ts`, until `stop` or this process's exit. */
+export function startApiServer(entryPointArguments: string[]): ApiServer {
+  const child = spawn(process.execPath, ['--import', 'tsx', ...entryPointArguments], {
+    cwd: SERVER_DIRECTORY,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const stop = (): void => void child.kill();
+  process.once('exit', stop);
+
+  const url = new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const printedUrl = /http:\/\/\S+/.exec(line)?.[0];
+      if (printedUrl !== undefined) {
+        resolve(printedUrl);
+      }
+    });
+    child.once('exit', (exitCode) => reject(new ServerExitError(`server exited with code ${String(exitCode)}`)));
+  });
+  return { url, stop };
+}

@@ -1,0 +1,32 @@
+import { CommandError } from './CommandError';
+import { startApiServer } from './startApiServer';
+import { startPreviewServer, type PreviewServer } from './startPreviewServer';
+
+/** Builds the bundle ahead of the first page load, so that a syntax error stops a run at once. */
+export async function buildPreviewBundle(previewUrl: string): Promise<void> {
+  const response = await fetch(`${previewUrl}/dev/preview/index.bundle?platform=web`);
+  const body = await response.text();
+  if (!response.ok) {
+    throw new CommandError(`Metro cannot bundle the app: ${body.slice(0, 1000)}`);
+  }
+}
+
+/** Starts the API and the preview on free ports, with a new database that `stop` deletes. */
+export async function startTemporaryStack({ hasDemoData }: { hasDemoData: boolean }): Promise<PreviewServer> {
+  const apiServer = startApiServer(['dev/temporaryServer.ts', ...(hasDemoData ? ['--demo'] : [])]);
+
+  async function startBundledPreview(): Promise<PreviewServer> {
+    const previewServer = await startPreviewServer(0, apiServer.url);
+    await buildPreviewBundle(previewServer.url);
+    return previewServer;
+  }
+
+  const [previewServer] = await Promise.all([startBundledPreview(), apiServer.url]);
+  return {
+    url: previewServer.url,
+    async stop() {
+      apiServer.stop();
+      await previewServer.stop();
+    },
+  };
+}
