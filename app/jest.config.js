@@ -24,5 +24,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/startServer.ts',
+  globalTeardown: '<rootDir>/test/stopServer.ts',
   testTimeout: 60_000,
 };

@@ -1,0 +1,26 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+/** Waits for the control to be visible and enabled, then presses it. */
+export async function pressControl(role: 'button' | 'tab' | 'radio' | 'switch' | 'checkbox', name: Name) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await fireEventAsync(control, 'press');
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: Name, text: string) {
+  await fireEventAsync(await screen.findByLabelText(label), 'changeText', text);
+}
+
+/** Wraps a change that comes from the device rather than from a touch, such as going offline. */
+export async function changeDevice(applyChange: () => void) {
+  await act(() => Promise.resolve().then(applyChange));
+}
+
+export async function waitUntilLoaded() {
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+}

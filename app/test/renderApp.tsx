@@ -1,0 +1,55 @@
+import { renderAsync, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Credentials } from '../dev/api/createDevApi';
+import { createFakeDevice, type FakeDevice } from '../dev/device/createFakeDevice';
+import { App } from '../src/App';
+import type { DeviceViews } from '../src/device/DeviceViews';
+import { NativeStackView } from '../src/navigation/NativeStackView';
+import { fillField, pressButton, waitUntilLoaded } from './interactions';
+import { TEST_API_URL } from './testApi';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+const views: DeviceViews = {
+  StackView: NativeStackView,
+  PdfView: ({ uri }) => <View testID="pdf-view" accessibilityValue={{ text: uri }} />,
+};
+
+/** Launches the app. Without `phone`, it is a fresh install. */
+export async function renderApp(phone = createFakeDevice()): Promise<FakeDevice> {
+  await renderAsync(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App device={phone.device} apiUrl={TEST_API_URL} views={views} />
+    </SafeAreaProvider>,
+  );
+  return phone;
+}
+
+/** Signs in from the Sign-in screen and waits for Home. */
+export async function signIn({ email, password }: Credentials) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+  await screen.findByRole('tab', { name: 'Home' });
+  await waitUntilLoaded();
+}
+
+/** Installs the app, signs `member` in and waits for Home. */
+export async function renderSignedInApp(member: Credentials, phone?: FakeDevice): Promise<FakeDevice> {
+  const launchedPhone = await renderApp(phone);
+  await pressButton('Accept');
+  await pressButton('I already have an account');
+  await signIn(member);
+  return launchedPhone;
+}
+
+/** Ends the process of a signed-in app, launches it again and waits for Home. */
+export async function restartSignedInApp(phone: FakeDevice) {
+  await screen.unmountAsync();
+  await renderApp(phone);
+  await screen.findByRole('tab', { name: 'Home' });
+}
