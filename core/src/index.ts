@@ -2,6 +2,7 @@ export * from './address';
 export * from './bankAccount';
 export * from './clock';
 export * from './dates';
+export * from './deposits';
 export * from './fieldErrors';
 export * from './fields';
 export * from './language';
@@ -12,11 +13,13 @@ export * from './terms';
 
 export * from './api/auth';
 export * from './api/claims';
+export * from './api/deposits';
 export * from './api/endpoint';
 export * from './api/errors';
 export * from './api/files';
 export * from './api/home';
 export * from './api/plans';
+export * from './api/providers';
 
 export * from './insurance/benefits';
 export * from './insurance/claim';
@@ -24,6 +27,7 @@ export * from './insurance/coverage';
 export * from './insurance/findClaimViolation';
 export * from './insurance/hsa';
 export * from './insurance/insurancePlan';
+export * from './insurance/providers';
 export * from './insurance/reimbursement';
 export * from './insurance/remainder';
 

@@ -4,6 +4,11 @@ export const NOTIFICATION_KINDS = [
   'claimPaid',
   'claimRejected',
   'claimDocumentsRequested',
+
+  // A plan of either type
+  'depositAccountChanged',
+  'depositAccountRequired',
+  'payoutReturned',
 ] as const;
 
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

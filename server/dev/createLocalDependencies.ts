@@ -9,6 +9,7 @@ import { SmtpInbox } from './SmtpInbox';
 export const DEV_CONFIG: Config = {
   insurer: { name: 'Tandem Life', phone: '1-800-555-0142' },
   accessTokenLifetimeMinutes: 15,
+  encryptionKeys: [{ id: 'development', secret: Buffer.alloc(32, 'development') }],
 };
 
 /** For a server on a FakeClock: its access tokens stay valid while the clock advances by years. */

@@ -19,6 +19,7 @@ const dependencies: Dependencies = {
   config: {
     insurer: { name: settings.INSURER_NAME, phone: settings.INSURER_PHONE },
     accessTokenLifetimeMinutes: settings.ACCESS_TOKEN_LIFETIME_MINUTES,
+    encryptionKeys: settings.ENCRYPTION_KEYS,
   },
 };
 

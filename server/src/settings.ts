@@ -1,5 +1,6 @@
 import { emailSchema, nameSchema } from '@tandem/core';
 import * as v from 'valibot';
+import { encryptionKeysSchema } from './security/fieldEncryption';
 
 function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<string, number> {
   return v.pipe(v.string(), v.digits(), v.transform(Number), v.minValue(minimum), v.maxValue(maximum));
@@ -10,6 +11,7 @@ export const settingsSchema = v.object({
   SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//)),
   EMAIL_FROM: emailSchema,
   FILE_DIRECTORY: v.pipe(v.string(), v.nonEmpty()),
+  ENCRYPTION_KEYS: encryptionKeysSchema,
   INSURER_NAME: nameSchema,
   INSURER_PHONE: nameSchema,
   HOST: v.optional(v.string(), '127.0.0.1'),

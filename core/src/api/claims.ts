@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { payoutSummarySchema } from '../deposits';
 import { centsSchema, createTextSchema, dateSchema, nameSchema, uuidSchema } from '../fields';
 import { BENEFIT_CODES, CLAIM_TYPES } from '../insurance/benefits';
 import { claimSummarySchema } from '../insurance/claim';
@@ -60,13 +61,8 @@ export const claimSchema = v.object({
   documentRequests: v.array(
     v.object({ id: v.string(), message: v.string(), requestedAt: v.string(), fulfilledAt: v.nullable(v.string()) }),
   ),
-  /** The latest payout. Until it is exported, `accountLast4` is that of the plan's deposit account, if any. */
-  payout: v.nullable(
-    v.object({
-      status: v.picklist(['Pending', 'Exported', 'Settled', 'Failed']),
-      accountLast4: v.nullable(v.string()),
-    }),
-  ),
+  /** `null` when the plan owes the member nothing for this claim, or has no direct deposit. */
+  payout: v.nullable(payoutSummarySchema),
 });
 
 export type ClaimRequest = v.InferOutput<typeof claimRequestSchema>;

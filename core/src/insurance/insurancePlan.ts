@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { planDepositsSchema } from '../deposits';
 import { provinceSchema } from '../fields';
 import { benefitSchema, CLAIM_TYPES } from './benefits';
 import { claimSummarySchema } from './claim';
@@ -52,6 +53,7 @@ export const insurancePlanSchema = v.object({
   hsaAllotments: v.array(v.object({ startsOn: v.string(), allotmentCents: v.number() })),
   /** Every claim with a service date from `getClaimHistoryStart` on, latest service date first. */
   claims: v.array(claimSummarySchema),
+  ...planDepositsSchema.entries,
 });
 
 export type InsuranceFeature = (typeof INSURANCE_FEATURES)[number];

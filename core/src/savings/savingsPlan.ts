@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { planDepositsSchema } from '../deposits';
 import { provinceSchema } from '../fields';
 import { savedBeneficiarySchema } from './beneficiaries';
 import { ENROLMENT_STEPS } from './enrolment';
@@ -70,6 +71,7 @@ export const savingsPlanSchema = v.object({
   withdrawalsAllowed: v.boolean(),
   /** Why a plan that allows withdrawals refuses them for now. */
   withdrawalBlock: v.nullable(v.picklist(WITHDRAWAL_BLOCKS)),
+  ...planDepositsSchema.entries,
 });
 
 export type SavingsFeature = (typeof SAVINGS_FEATURES)[number];

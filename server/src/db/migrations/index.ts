@@ -5,6 +5,7 @@ import * as notifications from './0300_notifications';
 import * as plans from './0400_plans';
 import * as insurance from './0500_insurance';
 import * as claims from './0600_claims';
+import * as deposits from './0700_deposits';
 import * as savings from './1000_savings';
 
 /** Applied in the order of their names. The imports are static so that the production build contains them. */
@@ -15,5 +16,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0400_plans': plans,
   '0500_insurance': insurance,
   '0600_claims': claims,
+  '0700_deposits': deposits,
   '1000_savings': savings,
 };

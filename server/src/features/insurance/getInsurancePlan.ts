@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
+import { getPlanDeposits } from '../deposits/getPlanDeposits';
 import { listAvailableFeatures } from '../plans/listAvailableFeatures';
 import { CLAIM_ORDER_SQL, CLAIM_SUMMARY_SQL } from './claimSummarySql';
 
@@ -69,5 +70,6 @@ export async function getInsurancePlan(
     hsaAllotments: features.includes('hsa') ? plan.hsaAllotments : [],
     dependants: await listDependants(transaction, planId),
     claims: await listClaimsSince(transaction, planId, historyStart),
+    ...(await getPlanDeposits(transaction, planId)),
   };
 }

@@ -1,0 +1,49 @@
+import type { BankAccount } from '@tandem/core';
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../../db/Database';
+import { decryptBankAccount } from '../../security/bankAccountEncryption';
+import type { EncryptionKeys } from '../../security/fieldEncryption';
+
+export interface ExportedPayout {
+  id: string;
+  planId: string;
+  claimId: string | null;
+  withdrawalId: string | null;
+  amountCents: number;
+  holderName: string;
+  bankAccount: BankAccount;
+}
+
+/**
+ * Marks as Exported every Pending payout whose plan has a deposit account, and copies that account to it. It is one
+ * statement, so concurrent exports never share a payout.
+ */
+export async function exportPayouts(
+  transaction: DatabaseTransaction,
+  encryptionKeys: EncryptionKeys,
+  now: Date,
+): Promise<ExportedPayout[]> {
+  const rows = await transaction
+    .updateTable('payouts')
+    .from('depositAccounts as account')
+    .innerJoin('plans', 'plans.id', 'account.planId')
+    .set(({ ref }) => ({
+      status: 'Exported',
+      exportedAt: now,
+      institution: ref('account.institution'),
+      transit: ref('account.transit'),
+      accountLast4: ref('account.accountLast4'),
+      encryptedAccountNumber: ref('account.encryptedAccountNumber'),
+    }))
+    .whereRef('payouts.planId', '=', 'account.planId')
+    .where('status', '=', 'Pending')
+    .returning(['payouts.id', 'payouts.planId', 'claimId', 'withdrawalId', 'amountCents'])
+    .returning(['account.institution', 'account.transit', 'account.encryptedAccountNumber'])
+    .returning(sql<string>`holder_first_name || ' ' || holder_last_name`.as('holderName'))
+    .execute();
+  return rows.map(({ institution, transit, encryptedAccountNumber, ...payout }) => ({
+    ...payout,
+    amountCents: Number(payout.amountCents),
+    bankAccount: decryptBankAccount(encryptionKeys, { institution, transit, encryptedAccountNumber }),
+  }));
+}
