@@ -5,6 +5,10 @@ import type { Dependencies } from './Dependencies';
 import { sendEmailJob } from './email/sendEmailJob';
 import { deleteExpiredAuthRecordsJob } from './features/auth/deleteExpiredAuthRecordsJob';
 import { addAuthRoutes } from './features/auth/routes';
+import { addClaimBackOfficeRoutes } from './features/claims/backOfficeRoutes';
+import { addClaimRoutes } from './features/claims/routes';
+import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
+import { addFileRoutes } from './features/files/routes';
 import { addHomeRoutes } from './features/home/routes';
 import { addInsuranceBackOfficeRoutes } from './features/insurance/backOfficeRoutes';
 import { addLinkingRoutes } from './features/linking/routes';
@@ -20,11 +24,14 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addLinkingRoutes,
 
   addInsuranceBackOfficeRoutes,
+  addFileRoutes,
+  addClaimRoutes,
+  addClaimBackOfficeRoutes,
 
   addSavingsBackOfficeRoutes,
 ];
 
-export const JOBS: Job[] = [sendEmailJob, deleteExpiredAuthRecordsJob];
+export const JOBS: Job[] = [sendEmailJob, deleteExpiredAuthRecordsJob, deleteUnattachedFilesJob];
 
 export interface Server {
   app: FastifyInstance;

@@ -1,3 +1,4 @@
+export * from './claims';
 export * from './insurance';
 export * from './plans';
 export * from './savings';
