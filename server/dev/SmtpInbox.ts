@@ -45,6 +45,10 @@ export class SmtpInbox {
     return new Promise((resolve) => this.server.close(resolve));
   }
 
+  clear(): void {
+    this.emails.length = 0;
+  }
+
   /** Newest first. */
   listEmails(to?: string): ReceivedEmail[] {
     return this.emails.filter((email) => to === undefined || email.to === to.trim().toLowerCase());

@@ -3,6 +3,7 @@ import { startWorker } from '../src/jobs/worker';
 import { createLogger } from '../src/logging/createLogger';
 import { addDevRoutes } from './addDevRoutes';
 import { createLocalDependencies, DEV_CONFIG } from './createLocalDependencies';
+import { seedDemoData } from './demo/seedDemoData';
 import { prepareDatabase } from './prepareDatabase';
 
 interface DevServerOptions {
@@ -18,7 +19,7 @@ export interface DevServer {
   close(): Promise<void>;
 }
 
-export async function startDevServer({ port, ...locations }: DevServerOptions): Promise<DevServer> {
+export async function startDevServer({ port, hasDemoData, ...locations }: DevServerOptions): Promise<DevServer> {
   await prepareDatabase(locations.databaseUrl);
   const { dependencies, inbox, close } = await createLocalDependencies({
     ...locations,
@@ -26,6 +27,9 @@ export async function startDevServer({ port, ...locations }: DevServerOptions): 
     logger: createLogger('warn', process.stderr),
     config: DEV_CONFIG,
   });
+  if (hasDemoData) {
+    await seedDemoData(dependencies, inbox);
+  }
   const { app } = buildServer(dependencies);
   addDevRoutes(app, dependencies.database, inbox);
   const url = await app.listen({ host: '127.0.0.1', port });
