@@ -37,7 +37,6 @@ export function Banner({ tone, message, lead, boldPart, icon, action }: BannerPr
       <View style={styles.content}>
         <Text
           role={tone === 'error' ? 'alert' : undefined}
-          aria-live="polite"
           variant="secondary"
           color={foreground}
           boldPart={lead ?? boldPart}

@@ -26,11 +26,7 @@ export function SuccessState({ icon = Check, ...content }: SuccessStateProps): R
     </View>
   );
 
-  return (
-    <View aria-live="polite">
-      <StateLayout picture={picture} {...content} />
-    </View>
-  );
+  return <StateLayout picture={picture} {...content} />;
 }
 
 const styles = StyleSheet.create({

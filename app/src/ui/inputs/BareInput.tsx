@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { getMaxFontScale, INPUT_FONT } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
@@ -15,7 +15,9 @@ export function BareInput({ style, ...props }: BareInputProps): ReactElement {
     <TextInput
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
-      selectionColor={colors.fundGreen}
+      selectionHandleColor={colors.primary}
+      // iOS draws the caret in selectionColor and a translucent highlight; Android draws an opaque highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.primaryContainer}
       keyboardAppearance={dark ? 'dark' : 'light'}
       maxFontSizeMultiplier={getMaxFontScale('body')}
       style={[styles.input, { color: colors.onSurface }, style]}

@@ -26,7 +26,7 @@ export function FieldFrame({ label, hint, errorText, align = 'left', ref, childr
       )}
       {children}
       {errorText ? (
-        <Text role="alert" aria-live="polite" variant="secondary" color="error" align={align}>
+        <Text role="alert" variant="secondary" color="error" align={align}>
           {errorText}
         </Text>
       ) : null}

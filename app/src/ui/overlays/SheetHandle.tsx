@@ -34,6 +34,7 @@ export function SheetHandle({ onDrag, onDismiss }: SheetHandleProps): ReactEleme
       }}
       onResponderMove={(event) => onDrag(getOffset(event))}
       onResponderRelease={endDrag}
+      onResponderTerminationRequest={() => false}
       onResponderTerminate={() => onDrag(0)}
       style={styles.area}
     >
@@ -43,6 +44,6 @@ export function SheetHandle({ onDrag, onDismiss }: SheetHandleProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  area: { height: 30, alignItems: 'center', paddingTop: 10 },
+  area: { height: 30, alignItems: 'center', paddingTop: 10, userSelect: 'none' },
   handle: { width: 36, height: 4, borderRadius: RADIUS.full },
 });

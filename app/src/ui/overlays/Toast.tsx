@@ -22,7 +22,7 @@ export function Toast({ message }: { message: string }): ReactElement {
       style={[styles.toast, { top: insets.top + SPACING.xs, backgroundColor: colors.onSurface }]}
     >
       <Icon icon={CircleCheck} color="background" />
-      <Text aria-live="polite" variant="secondaryStrong" color="background" style={styles.message}>
+      <Text variant="secondaryStrong" color="background" style={styles.message}>
         {message}
       </Text>
     </Animated.View>

@@ -1,11 +1,17 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver read `message` when it appears or changes. TalkBack reads the caller's `aria-live` view instead. */
+/** Has the screen reader say `message` when it appears or changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (!message) {
+      return;
+    }
+    if (Platform.OS === 'ios') {
+      // Without `queue`, VoiceOver interrupts what it is saying.
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);
 }
