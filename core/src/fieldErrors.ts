@@ -8,6 +8,7 @@ export const FIELD_ERROR_CODES = [
   'email_invalid',
   'password_too_short',
   'password_too_common',
+  'password_incorrect',
   'code_invalid',
 
   'contract_no_invalid',

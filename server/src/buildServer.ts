@@ -9,6 +9,7 @@ import { addClaimBackOfficeRoutes } from './features/claims/backOfficeRoutes';
 import { addClaimRoutes } from './features/claims/routes';
 import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
 import { addFileRoutes } from './features/files/routes';
+import { addBiometricsRoutes } from './features/biometrics/routes';
 import { addHomeRoutes } from './features/home/routes';
 import { addInsuranceBackOfficeRoutes } from './features/insurance/backOfficeRoutes';
 import { addLinkingRoutes } from './features/linking/routes';
@@ -20,6 +21,7 @@ import type { Job } from './jobs/Job';
 
 const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addAuthRoutes,
+  addBiometricsRoutes,
   addHomeRoutes,
   addLinkingRoutes,
 

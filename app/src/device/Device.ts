@@ -70,7 +70,9 @@ export interface FilePicker {
 
 export type LocationResult = { status: 'found'; lat: number; lng: number } | { status: 'denied' | 'unavailable' };
 
-export type BiometryType = 'faceId' | 'touchId' | 'face' | 'fingerprint';
+export const BIOMETRY_TYPES = ['faceId', 'touchId', 'face', 'fingerprint'] as const;
+
+export type BiometryType = (typeof BIOMETRY_TYPES)[number];
 
 export type SignatureResult =
   /** `signature` is base64 DER ECDSA over the SHA-256 of the UTF-8 payload. */

@@ -6,6 +6,7 @@ import { createOutbox, type Outbox } from '../outbox/createOutbox';
 import { createQueryClient, refreshQueries } from '../query/createQueryClient';
 import { clearStorage, createScopedStorage } from '../storage/createScopedStorage';
 import { createAuthorizer } from './createAuthorizer';
+import { createBiometricKey, type BiometricKey } from './createBiometricKey';
 
 /** Everything that belongs to the signed-in member. Nothing in it is shared with another member. */
 export interface Session {
@@ -13,6 +14,7 @@ export interface Session {
   api: ApiClient;
   queryClient: QueryClient;
   outbox: Outbox;
+  biometricKey: BiometricKey;
   /** The member's unsent input, such as a half-filled form. Like the outbox, it survives an expired session. */
   draftStorage: KeyValueStore;
   /** Receipts that are not sent yet. */
@@ -71,6 +73,7 @@ export function createSession(
     api,
     queryClient,
     outbox,
+    biometricKey: createBiometricKey(device.biometrics, memberStorage),
     draftStorage: createScopedStorage(memberStorage, 'drafts'),
     uploadDirectory: `${memberScope}/uploads`,
     cacheStorage,

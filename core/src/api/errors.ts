@@ -14,6 +14,8 @@ const MEMBER_ERROR_STATUSES = {
 
   // Accounts. A wrong password or code is a 403, because a 401 signs the member out.
   credentials_invalid: 403,
+  password_incorrect: 403,
+  signature_invalid: 403,
   code_incorrect: 403,
   code_expired: 403,
   too_many_attempts: 429,

@@ -1,4 +1,4 @@
-import type { Clock, Endpoint, EndpointRequest, EndpointResponse } from '@tandem/core';
+import type { Clock, Endpoint, EndpointRequest, EndpointResponse, HttpRequest } from '@tandem/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Database, DatabaseTransaction } from '../db/Database';
@@ -13,6 +13,12 @@ type EndpointWithAccess<Access extends Endpoint['access']> = Endpoint & { access
 type Handler<E extends Endpoint, Context> = (
   request: EndpointRequest<E> & Context & { now: Date },
 ) => Promise<EndpointResponse<E>>;
+
+export interface MemberContext {
+  session: Session;
+  /** The request before validation, which is what a biometric signature covers. */
+  rawRequest: HttpRequest;
+}
 
 function parseRequest<E extends Endpoint>(endpoint: E, request: FastifyRequest): EndpointRequest<E> {
   const parts: Record<string, unknown> = {
@@ -39,10 +45,11 @@ export class Router {
     this.addRoute(endpoint, (request, now) => handler({ ...parseRequest(endpoint, request), now }));
   }
 
-  addMemberRoute<E extends EndpointWithAccess<'member'>>(endpoint: E, handler: Handler<E, { session: Session }>): void {
+  addMemberRoute<E extends EndpointWithAccess<'member'>>(endpoint: E, handler: Handler<E, MemberContext>): void {
     this.addRoute(endpoint, async (request, now) => {
       const session = await authenticateMember(this.database, request, now);
-      return handler({ ...parseRequest(endpoint, request), session, now });
+      const rawRequest = { method: endpoint.method, path: request.url, body: request.body };
+      return handler({ ...parseRequest(endpoint, request), session, rawRequest, now });
     });
   }
 

@@ -15,6 +15,8 @@ export const errors = {
   feature_unavailable: 'Your plan doesn’t include this.',
 
   credentials_invalid: 'That email and password don’t match.',
+  password_incorrect: 'That password isn’t right.',
+  signature_invalid: 'We couldn’t confirm it’s you. Try again, or use your password.',
   code_incorrect: 'That code isn’t right. Check the email and try again.',
   code_expired: 'That code is no longer valid. Ask for a new one.',
   too_many_attempts: 'Too many attempts. Try again in {{minutes}} min.',

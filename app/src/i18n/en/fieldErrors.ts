@@ -9,6 +9,7 @@ export const fieldErrors: Record<FieldErrorCode, string> = {
   email_invalid: 'Enter an email like name@example.com.',
   password_too_short: 'Use at least 12 characters.',
   password_too_common: 'This password is too common. Choose another.',
+  password_incorrect: 'That password isn’t right.',
   code_invalid: 'Enter the 6-digit code.',
 
   contract_no_invalid: 'A contract number has 6 to 10 digits.',

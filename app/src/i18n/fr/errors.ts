@@ -14,6 +14,8 @@ export const errors: typeof en.errors = {
   feature_unavailable: 'Votre régime n’offre pas cette option.',
 
   credentials_invalid: 'Le courriel ou le mot de passe est incorrect.',
+  password_incorrect: 'Ce mot de passe est incorrect.',
+  signature_invalid: 'Nous n’avons pas pu confirmer votre identité. Réessayez ou utilisez votre mot de passe.',
   code_incorrect: 'Ce code est incorrect. Vérifiez le courriel et réessayez.',
   code_expired: 'Ce code n’est plus valide. Demandez-en un nouveau.',
   too_many_attempts: 'Trop de tentatives. Réessayez dans {{minutes}} min.',

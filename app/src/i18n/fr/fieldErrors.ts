@@ -9,6 +9,7 @@ export const fieldErrors: typeof en.fieldErrors = {
   email_invalid: 'Entrez un courriel comme nom@exemple.com.',
   password_too_short: 'Utilisez au moins 12 caractères.',
   password_too_common: 'Ce mot de passe est trop courant. Choisissez-en un autre.',
+  password_incorrect: 'Ce mot de passe est incorrect.',
   code_invalid: 'Entrez le code à 6 chiffres.',
 
   contract_no_invalid: 'Un numéro de contrat compte de 6 à 10 chiffres.',

@@ -9,6 +9,7 @@ export { states } from './states';
 export { welcome } from './welcome';
 export { terms } from './terms';
 export { auth } from './auth';
+export { reauthentication } from './reauthentication';
 export { plans } from './plans';
 export { home } from './home';
 export { card } from './card';

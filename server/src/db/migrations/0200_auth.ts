@@ -24,6 +24,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
       device_name text,
       last_used_refresh_token_hash bytea,
+      biometric_public_key text,
+      challenge_hash bytea,
+      challenge_expires_at timestamptz,
       created_at timestamptz NOT NULL,
       refreshed_at timestamptz NOT NULL
     );

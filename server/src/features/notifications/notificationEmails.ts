@@ -1,8 +1,10 @@
 import type { NotificationKind } from '@tandem/core';
 import type { TranslatedEmailContent } from '../../email/EmailContent';
+import { SECURITY_EMAILS } from './securityEmails';
 
 /** Email is not confidential, so these name no provider, benefit, patient or amount. */
 export const NOTIFICATION_EMAILS: Record<NotificationKind, TranslatedEmailContent> = {
+  ...SECURITY_EMAILS,
   claimPaid: {
     en: {
       subject: 'Your claim was paid',
