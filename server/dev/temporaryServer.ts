@@ -1,6 +1,5 @@
 // Starts the development server on a free port with a new database, and prints its URL as one line.
 // SIGTERM or SIGINT deletes the database and the files. Usage: node --import tsx temporaryServer.ts [--demo]
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -10,7 +9,8 @@ import { exitWithError } from './exitWithError';
 import { startDevServer } from './startDevServer';
 
 async function serveUntilSignal(hasDemoData: boolean): Promise<void> {
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay registered, so that a repeated signal does not interrupt the clean-up.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   const databaseUrl = generateDatabaseUrl();
   const fileDirectory = await mkdtemp(path.join(tmpdir(), 'tandem-files-'));
   try {

@@ -46,7 +46,11 @@ runCommand(async () => {
   const browser = await launchChromium();
   const previewUrl = options.url ?? (await startTemporaryStack({ hasDemoData: true })).url;
   const api = await connectToPreview(previewUrl);
-  const browserContext = await browser.newContext({ deviceScaleFactor: PIXELS_PER_POINT, reducedMotion: 'reduce' });
+  const browserContext = await browser.newContext({
+    deviceScaleFactor: PIXELS_PER_POINT,
+    reducedMotion: 'reduce',
+    timezoneId: 'America/Toronto',
+  });
   const failureCount = await captureShots(shots, {
     browserContext,
     previewUrl,

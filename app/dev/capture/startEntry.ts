@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { DEMO_MEMBER } from '@tandem/server/dev/demo/demoAccounts';
 import type { DevApi } from '../api/createDevApi';
-import { DEMO_MEMBER } from '../api/demoMember';
 import type { AppDriver } from '../browser/createAppDriver';
 import { signIn } from '../browser/signIn';
 import type { CatalogueEntry, EntryContext } from '../catalogue/CatalogueEntry';

@@ -1,5 +1,5 @@
+import { DEMO_MEMBER, UNLINKED_INSURANCE_PLANS } from '@tandem/server/dev/demo/demoAccounts';
 import * as v from 'valibot';
-import { DEMO_MEMBER } from '../api/demoMember';
 import { CommandError } from './CommandError';
 import { runCommand } from './runCommand';
 import { startApiServer } from './startApiServer';
@@ -21,11 +21,13 @@ runCommand(async () => {
   const apiUrl = await apiServer.url;
   const previewServer = await startPreviewServer(previewPort, apiServer.url);
 
+  const [{ contractNo, certificateNo }] = UNLINKED_INSURANCE_PLANS;
   console.log(`Tandem is running. Press Ctrl-C to stop.
 
   Preview        ${previewServer.url}
   API            ${apiUrl}
   Demo sign-in   ${DEMO_MEMBER.email} / ${DEMO_MEMBER.password}
+  Plan to link   contract ${contractNo}, certificate ${certificateNo}
   On a phone     npm run ios, or npm run android, in a second terminal
 `);
 });

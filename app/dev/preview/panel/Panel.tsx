@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { BiometricsSection } from './BiometricsSection';
+import { ClaimsSection } from './ClaimsSection';
 import { ConnectivitySection } from './ConnectivitySection';
 import { DisplaySection } from './DisplaySection';
 import { InboxSection } from './InboxSection';
@@ -13,12 +14,17 @@ const queryClient = new QueryClient({ defaultOptions: { queries: { refetchInterv
 export function Panel({ phone, controls, api }: PanelProps): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
-      <InboxSection api={api} />
-      <ConnectivitySection phone={phone} controls={controls} />
-      <PermissionsSection phone={phone} controls={controls} />
-      <BiometricsSection phone={phone} controls={controls} />
-      <LifecycleSection phone={phone} controls={controls} />
-      <DisplaySection phone={phone} />
+      <div>
+        <ConnectivitySection phone={phone} controls={controls} />
+        <PermissionsSection phone={phone} controls={controls} />
+        <BiometricsSection phone={phone} controls={controls} />
+        <LifecycleSection phone={phone} controls={controls} />
+        <DisplaySection phone={phone} />
+      </div>
+      <div>
+        <InboxSection api={api} />
+        <ClaimsSection api={api} />
+      </div>
     </QueryClientProvider>
   );
 }

@@ -3,7 +3,6 @@
 }
 body {
   display: flex;
-  flex-wrap: wrap;
   justify-content: center;
   align-items: flex-start;
   gap: 40px;
@@ -16,13 +15,19 @@ body {
   background: light-dark(#e6e3da, #1b2220);
 }
 iframe {
+  flex: none;
   width: 390px;
   height: 844px;
   border: 10px solid #0a0d0c;
   border-radius: 56px;
 }
 #panel {
-  width: 360px;
+  flex: 0 1 740px;
+}
+#panel > div {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
+  column-gap: 8px;
 }
 section {
   margin-bottom: 8px;
@@ -63,7 +68,7 @@ button {
   cursor: pointer;
 }
 ul {
-  max-height: 200px;
+  max-height: 280px;
   margin: 0;
   padding: 0;
   overflow-y: auto;
