@@ -18,6 +18,17 @@ export const NOTIFICATION_KINDS = [
   'depositAccountChanged',
   'depositAccountRequired',
   'payoutReturned',
+
+  // A savings plan
+  'beneficiariesChanged',
+
+  // A savings transaction
+  'contributionFailed',
+
+  // A mandate
+  'mandateActivated',
+  'mandateCancelled',
+  'mandateFailed',
 ] as const;
 
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

@@ -1,15 +1,18 @@
 import type { EndpointInput } from '@tandem/core';
 import type {
+  saveFundEndpoint,
   saveInsuranceContractEndpoint,
   saveInsurancePlanEndpoint,
   saveSavingsGroupEndpoint,
   saveSavingsPlanEndpoint,
 } from '@tandem/core/back-office';
+import { FUNDS, type FundName } from './funds';
 
-// The app's tests import this module, so it imports only types.
+// The app's tests import this module, so it imports no server code.
 
 export type InsuranceContractRequest = EndpointInput<typeof saveInsuranceContractEndpoint>;
 export type InsurancePlanRequest = EndpointInput<typeof saveInsurancePlanEndpoint>;
+export type FundRequest = EndpointInput<typeof saveFundEndpoint>;
 export type SavingsGroupRequest = EndpointInput<typeof saveSavingsGroupEndpoint>;
 export type SavingsPlanRequest = EndpointInput<typeof saveSavingsPlanEndpoint>;
 
@@ -93,17 +96,61 @@ export function buildInsurancePlanRequest(
   };
 }
 
-/** A group with a unique number, whose plans link by their numbers alone. */
-export function buildSavingsGroupRequest(overrides: Partial<SavingsGroupRequest['body']> = {}): SavingsGroupRequest {
+/** A fund with a unique id that starts with `name`. */
+export function buildFundRequest(name: FundName): FundRequest {
+  return { params: { fundId: `${name.toUpperCase()}-${generateTenDigitNumber()}` }, body: FUNDS[name] };
+}
+
+/** A group with a unique number, every feature and a full match up to 5%, whose plans link by their numbers alone. */
+export function buildSavingsGroupRequest(
+  funds: Pick<SavingsGroupRequest['body'], 'fundIds' | 'defaultFundId'>,
+  overrides: Partial<SavingsGroupRequest['body']> = {},
+): SavingsGroupRequest {
   return {
     params: { groupNo: generateTenDigitNumber() },
-    body: { groupName: 'Atelier Boréal', allowsLinkByNumbersOnly: true, ...overrides },
+    body: {
+      groupName: 'Atelier Boréal',
+      allowsLinkByNumbersOnly: true,
+      features: [
+        { feature: 'enrolment' },
+        { feature: 'contributions' },
+        { feature: 'withdrawals' },
+        { feature: 'goals' },
+        { feature: 'beneficiaries' },
+        { feature: 'investments' },
+        { feature: 'statements' },
+      ],
+      matchFormula: { matchPct: 100, maxRatePct: 5 },
+      payrollAccountType: 'RRSP',
+      ...funds,
+      ...overrides,
+    },
   };
 }
 
+/** A plan with an RRSP and a TFSA that allows withdrawals, enrolled at 4% of $72,000. */
 export function buildSavingsPlanRequest(
   groupNo: string,
   overrides: Partial<SavingsPlanRequest['body']> = {},
 ): SavingsPlanRequest {
-  return { params: { groupNo, memberNo: generateTenDigitNumber() }, body: { ...HOLDER, ...overrides } };
+  return {
+    params: { groupNo, memberNo: generateTenDigitNumber() },
+    body: {
+      ...HOLDER,
+      accountTypes: ['RRSP', 'TFSA'],
+      annualSalaryCents: 7_200_000,
+      paysPerYear: 26,
+      withdrawalsAllowed: true,
+      enrolledRatePct: 4,
+      ...overrides,
+    },
+  };
+}
+
+/** A row with a unique `externalId`, for a payroll, fee or distribution batch. */
+export function buildTransactionRow(
+  { groupNo, memberNo }: SavingsPlanRequest['params'],
+  amountCents: number,
+): SavingsPlanRequest['params'] & { externalId: string; amountCents: number } {
+  return { externalId: generateTenDigitNumber() + generateTenDigitNumber(), groupNo, memberNo, amountCents };
 }

@@ -18,6 +18,12 @@ const COLUMN_TYPES = {
   'claims.rejection_reason': 'RejectionReason | null',
   'claims.breakdown': 'BreakdownColumn',
   'files.mime': 'AttachmentMimeType',
+
+  'funds.asset_mix': 'AssetMixColumn',
+  'savings_groups.features': 'SavingsFeaturesColumn',
+  'savings_groups.match_formula': 'MatchFormulaColumn',
+  'enrolments.answers': 'EnrolmentColumn',
+  'mandates.agreement': 'MandateAgreementColumn',
 };
 
 const databaseUrl = generateDatabaseUrl();

@@ -3,6 +3,7 @@ import type { Endpoint } from '@tandem/core';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Dependencies } from './Dependencies';
 import { sendEmailJob } from './email/sendEmailJob';
+import { addAddressRoutes } from './features/address/routes';
 import { deleteExpiredAuthRecordsJob } from './features/auth/deleteExpiredAuthRecordsJob';
 import { addAuthRoutes } from './features/auth/routes';
 import { addClaimBackOfficeRoutes } from './features/claims/backOfficeRoutes';
@@ -10,10 +11,15 @@ import { addClaimRoutes } from './features/claims/routes';
 import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
 import { addFileRoutes } from './features/files/routes';
 import { addBiometricsRoutes } from './features/biometrics/routes';
+import { addFundBackOfficeRoutes } from './features/funds/backOfficeRoutes';
 import { addHomeRoutes } from './features/home/routes';
 import { addInsuranceBackOfficeRoutes } from './features/insurance/backOfficeRoutes';
 import { addLinkingRoutes } from './features/linking/routes';
+import { addPerformanceRoutes } from './features/performance/routes';
 import { addSavingsBackOfficeRoutes } from './features/savings/backOfficeRoutes';
+import { addSavingsRoutes } from './features/savings/routes';
+import { addTransactionBackOfficeRoutes } from './features/transactions/backOfficeRoutes';
+import { addTransactionRoutes } from './features/transactions/routes';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { Router } from './http/Router';
@@ -30,7 +36,13 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addClaimRoutes,
   addClaimBackOfficeRoutes,
 
+  addAddressRoutes,
+  addPerformanceRoutes,
+  addSavingsRoutes,
+  addTransactionRoutes,
+  addFundBackOfficeRoutes,
   addSavingsBackOfficeRoutes,
+  addTransactionBackOfficeRoutes,
 ];
 
 export const JOBS: Job[] = [sendEmailJob, deleteExpiredAuthRecordsJob, deleteUnattachedFilesJob];

@@ -2,19 +2,14 @@ import type { PlanNumbers } from '@tandem/core';
 import {
   saveInsuranceContractEndpoint,
   saveInsurancePlanEndpoint,
-  saveSavingsGroupEndpoint,
-  saveSavingsPlanEndpoint,
 } from '@tandem/core/back-office';
 import {
   buildInsuranceContractRequest,
   buildInsurancePlanRequest,
-  buildSavingsGroupRequest,
-  buildSavingsPlanRequest,
   type InsuranceContractRequest,
   type InsurancePlanRequest,
-  type SavingsGroupRequest,
-  type SavingsPlanRequest,
 } from '@tandem/server/dev/backOfficeRequests';
+import { createSavingsPlan as createSavingsRecords, type SavingsOverrides } from '@tandem/server/dev/createSavingsPlan';
 import type { DevApi } from './createDevApi';
 
 export interface InsuranceOverrides {
@@ -22,10 +17,7 @@ export interface InsuranceOverrides {
   plan?: Partial<InsurancePlanRequest['body']>;
 }
 
-export interface SavingsOverrides {
-  group?: Partial<SavingsGroupRequest['body']>;
-  plan?: Partial<SavingsPlanRequest['body']>;
-}
+export type { SavingsOverrides };
 
 /** Creates an unlinked plan under a new contract. */
 export async function createInsurancePlan(
@@ -44,9 +36,6 @@ export async function createSavingsPlan(
   api: DevApi,
   overrides: SavingsOverrides = {},
 ): Promise<Extract<PlanNumbers, { type: 'savings' }>> {
-  const groupRequest = buildSavingsGroupRequest(overrides.group);
-  const planRequest = buildSavingsPlanRequest(groupRequest.params.groupNo, overrides.plan);
-  await api.callBackOffice(saveSavingsGroupEndpoint, groupRequest);
-  await api.callBackOffice(saveSavingsPlanEndpoint, planRequest);
-  return { type: 'savings', ...planRequest.params };
+  const { numbers } = await createSavingsRecords(api.callBackOffice, overrides);
+  return numbers;
 }

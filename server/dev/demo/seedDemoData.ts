@@ -12,6 +12,7 @@ import { DEMO_MEMBER } from './demoAccounts';
 import { setClockDaysAgo, type DemoContext } from './DemoContext';
 import { seedClaims } from './seedClaims';
 import { seedInsurancePlans } from './seedInsurancePlans';
+import { seedSavings } from './seedSavings';
 
 const SIGN_UP_DAYS_AGO = 400;
 const UNREAD_NOTIFICATION_DAYS = 10;
@@ -19,6 +20,7 @@ const UNREAD_NOTIFICATION_DAYS = 10;
 async function seedFeatures(context: DemoContext): Promise<void> {
   const insurancePlan = await seedInsurancePlans(context);
   await seedClaims(context, insurancePlan);
+  await seedSavings(context);
 }
 
 /** Leaves the inboxes of a member who has kept up: no old email, and only recent notifications unread. */

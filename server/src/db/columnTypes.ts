@@ -1,4 +1,14 @@
-import type { Benefit, InsuranceFeature, InsurancePlan, ReimbursementInputs } from '@tandem/core';
+import type {
+  AssetMix,
+  Benefit,
+  Enrolment,
+  InsuranceFeature,
+  InsurancePlan,
+  MandateAgreement,
+  MatchFormula,
+  ReimbursementInputs,
+  SavingsFeature,
+} from '@tandem/core';
 import type { FeatureRule } from '@tandem/core/back-office';
 import type { JSONColumnType } from 'kysely';
 
@@ -10,3 +20,9 @@ export type InsuranceFeaturesColumn = JSONColumnType<FeatureRule<InsuranceFeatur
 export type BenefitsColumn = JSONColumnType<Benefit[]>;
 export type HsaAllotmentsColumn = JSONColumnType<InsurancePlan['hsaAllotments']>;
 export type BreakdownColumn = JSONColumnType<ReimbursementInputs | null, string | null, string | null>;
+
+export type AssetMixColumn = JSONColumnType<AssetMix>;
+export type SavingsFeaturesColumn = JSONColumnType<FeatureRule<SavingsFeature>[]>;
+export type MatchFormulaColumn = JSONColumnType<MatchFormula | null, string | null, string | null>;
+export type EnrolmentColumn = JSONColumnType<Enrolment>;
+export type MandateAgreementColumn = JSONColumnType<MandateAgreement>;

@@ -30,7 +30,7 @@ export const fieldErrors: Record<FieldErrorCode, string> = {
   sin_invalid: 'Check the 9 digits of your social insurance number.',
   birth_date_out_of_range: 'Check your birth date. You must be at least 14.',
   date_not_in_future: 'Choose a date after today.',
-  goal_target_out_of_range: 'Enter a target from $1 to $100,000,000.',
+  goal_target_out_of_range: 'Enter a target from $1 to $10,000,000.',
   share_invalid: 'Enter a whole percent from 1 to 100.',
   shares_total_invalid: 'Shares must total 100%.',
   percent_invalid: 'Enter a whole percent from 0 to 100.',

@@ -30,7 +30,7 @@ export const fieldErrors: typeof en.fieldErrors = {
   sin_invalid: 'Vérifiez les 9 chiffres de votre numéro d’assurance sociale.',
   birth_date_out_of_range: 'Vérifiez votre date de naissance. Il faut avoir au moins 14 ans.',
   date_not_in_future: 'Choisissez une date à venir.',
-  goal_target_out_of_range: 'Entrez une cible de 1 $ à 100 000 000 $.',
+  goal_target_out_of_range: 'Entrez une cible de 1 $ à 10 000 000 $.',
   share_invalid: 'Entrez un pourcentage entier de 1 à 100.',
   shares_total_invalid: 'Les parts doivent totaliser 100 %.',
   percent_invalid: 'Entrez un pourcentage entier de 0 à 100.',

@@ -1,4 +1,7 @@
 export * from './claims';
 export * from './insurance';
 export * from './plans';
+
+export * from './funds';
 export * from './savings';
+export * from './transactions';

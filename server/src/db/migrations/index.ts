@@ -7,6 +7,9 @@ import * as insurance from './0500_insurance';
 import * as claims from './0600_claims';
 import * as deposits from './0700_deposits';
 import * as savings from './1000_savings';
+import * as mandates from './1010_mandates';
+import * as ledger from './1020_ledger';
+import * as addresses from './1030_addresses';
 
 /** Applied in the order of their names. The imports are static so that the production build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +21,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0600_claims': claims,
   '0700_deposits': deposits,
   '1000_savings': savings,
+  '1010_mandates': mandates,
+  '1020_ledger': ledger,
+  '1030_addresses': addresses,
 };

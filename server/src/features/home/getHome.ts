@@ -2,6 +2,7 @@ import type { Home } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import type { Config } from '../../Dependencies';
 import { getInsurancePlanWithCard } from '../insurance/getInsurancePlanWithCard';
+import { getSavingsPlan } from '../savings/getSavingsPlan';
 
 /** `transaction` is a member transaction: row-level security selects the member and their plans. */
 export async function getHome(transaction: DatabaseTransaction, { insurer }: Config, now: Date): Promise<Home> {
@@ -25,6 +26,8 @@ export async function getHome(transaction: DatabaseTransaction, { insurer }: Con
   for (const { id, type } of plans) {
     if (type === 'insurance') {
       home.insurancePlans.push(await getInsurancePlanWithCard(transaction, id, insurer.name, now));
+    } else {
+      home.savingsPlans.push(await getSavingsPlan(transaction, id, now));
     }
   }
   return home;

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import { limitFailedAttempts, type AttemptLimit } from '../../security/attemptLimits';
 import { getInsurancePlanWithCard } from '../insurance/getInsurancePlanWithCard';
+import { getPlanTerms } from '../savings/getPlanTerms';
 import { findPlanByNumbers } from './findPlanByNumbers';
 
 const LINK_LIMIT: AttemptLimit = {
@@ -65,7 +66,8 @@ export function linkPlan(
     runOwnerTransaction(database, async (transaction) => {
       const planId = await assignPlan(transaction, memberId, numbers, now);
       if (numbers.type === 'savings') {
-        return { planId, features: [], card: null };
+        const { features } = await getPlanTerms(transaction, planId, now);
+        return { planId, features, card: null };
       }
       const { features, card } = await getInsurancePlanWithCard(transaction, planId, config.insurer.name, now);
       return { planId, features, card };

@@ -1,9 +1,8 @@
 import { getHomeEndpoint, linkPlanEndpoint } from '@tandem/core';
-import { saveSavingsGroupEndpoint, saveSavingsPlanEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
-import { buildSavingsGroupRequest, buildSavingsPlanRequest } from '../../../dev/backOfficeRequests';
 import type { SignedInMember } from '../../../dev/LocalApi';
 import { createInsuredMember, createTestInsurancePlan } from '../../../test/createInsuredMember';
+import { createTestSavingsPlan } from '../../../test/createSavingsMember';
 import { createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
 
@@ -41,12 +40,9 @@ describe('POST /link', () => {
 
   it('links a savings plan, which has no card', async () => {
     const member = await createTestMember(server);
-    const groupRequest = buildSavingsGroupRequest();
-    const planRequest = buildSavingsPlanRequest(groupRequest.params.groupNo);
-    await server.backOffice.call(saveSavingsGroupEndpoint, groupRequest);
-    const { planId } = await server.backOffice.call(saveSavingsPlanEndpoint, planRequest);
+    const { planId, numbers } = await createTestSavingsPlan(server);
 
-    const link = await member.client.call(linkPlanEndpoint, { body: { type: 'savings', ...planRequest.params } });
+    const link = await member.client.call(linkPlanEndpoint, { body: numbers });
 
     expect(link).toMatchObject({ planId, card: null });
   });

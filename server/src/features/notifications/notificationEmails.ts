@@ -80,4 +80,73 @@ export const NOTIFICATION_EMAILS: Record<NotificationKind, TranslatedEmailConten
       ],
     },
   },
+
+  beneficiariesChanged: {
+    en: {
+      subject: 'Your beneficiaries changed',
+      paragraphs: [
+        'The beneficiaries of your group savings were just changed in Tandem.',
+        'If you didn’t make this change, reset your password and call us right away.',
+      ],
+    },
+    fr: {
+      subject: 'Vos bénéficiaires ont été modifiés',
+      paragraphs: [
+        'Les bénéficiaires de votre épargne collective viennent d’être modifiés dans Tandem.',
+        'Si ce changement ne vient pas de vous, réinitialisez votre mot de passe et appelez-nous sans tarder.',
+      ],
+    },
+  },
+  contributionFailed: {
+    en: {
+      subject: 'Your contribution didn’t go through',
+      paragraphs: [
+        'We couldn’t collect a contribution from your bank account, so it isn’t part of your savings. Open Tandem to see which one and to contribute again.',
+      ],
+    },
+    fr: {
+      subject: 'Votre cotisation a échoué',
+      paragraphs: [
+        'Nous n’avons pas pu prélever une cotisation dans votre compte bancaire. Elle ne fait donc pas partie de votre épargne. Ouvrez Tandem pour la voir et cotiser de nouveau.',
+      ],
+    },
+  },
+  mandateActivated: {
+    en: {
+      subject: 'You can now contribute',
+      paragraphs: ['Your pre-authorized debit is active. You can contribute to your savings at any time in Tandem.'],
+    },
+    fr: {
+      subject: 'Vous pouvez maintenant cotiser',
+      paragraphs: ['Votre débit préautorisé est actif. Vous pouvez cotiser à votre épargne en tout temps dans Tandem.'],
+    },
+  },
+  mandateCancelled: {
+    en: {
+      subject: 'Your pre-authorized debit was cancelled',
+      paragraphs: [
+        'We won’t make any new debit from your bank account. A debit already sent to your bank still goes through. You can set up a new agreement in Tandem at any time.',
+      ],
+    },
+    fr: {
+      subject: 'Votre débit préautorisé a été annulé',
+      paragraphs: [
+        'Nous ne ferons aucun nouveau débit dans votre compte bancaire. Un débit déjà transmis à votre institution sera tout de même effectué. Vous pouvez conclure un nouvel accord dans Tandem en tout temps.',
+      ],
+    },
+  },
+  mandateFailed: {
+    en: {
+      subject: 'Your bank refused your pre-authorized debit',
+      paragraphs: [
+        'Your bank didn’t accept debits from the account that you gave us. Check its numbers, then set up a new agreement in Tandem.',
+      ],
+    },
+    fr: {
+      subject: 'Votre institution a refusé votre débit préautorisé',
+      paragraphs: [
+        'Votre institution n’accepte pas les débits du compte que vous avez indiqué. Vérifiez ses numéros, puis concluez un nouvel accord dans Tandem.',
+      ],
+    },
+  },
 };

@@ -1,5 +1,14 @@
-import { saveSavingsGroupEndpoint, saveSavingsPlanEndpoint } from '@tandem/core/back-office';
+import {
+  listBeneficiariesEndpoint,
+  recordBeneficiaryConsentEndpoint,
+  saveContributionLimitEndpoint,
+  saveSavingsGroupEndpoint,
+  saveSavingsPlanEndpoint,
+} from '@tandem/core/back-office';
 import type { Router } from '../../http/Router';
+import { listBeneficiaries, recordBeneficiaryConsent } from './beneficiaries';
+import { getPlanTerms } from './getPlanTerms';
+import { saveContributionLimit } from './saveContributionLimit';
 import { saveSavingsGroup } from './saveSavingsGroup';
 import { saveSavingsPlan } from './saveSavingsPlan';
 
@@ -9,7 +18,22 @@ export function addSavingsBackOfficeRoutes(router: Router): void {
     return {};
   });
 
-  router.addBackOfficeRoute(saveSavingsPlanEndpoint, ({ transaction, params, body }) =>
-    saveSavingsPlan(transaction, params, body),
+  router.addBackOfficeRoute(saveSavingsPlanEndpoint, ({ transaction, params, body, now }) =>
+    saveSavingsPlan(transaction, params, body, now),
   );
+
+  router.addBackOfficeRoute(listBeneficiariesEndpoint, async ({ transaction, params, now }) => {
+    const plan = await getPlanTerms(transaction, params.planId, now);
+    return { beneficiaries: await listBeneficiaries(transaction, plan.id) };
+  });
+
+  router.addBackOfficeRoute(recordBeneficiaryConsentEndpoint, async ({ transaction, params }) => {
+    await recordBeneficiaryConsent(transaction, params);
+    return {};
+  });
+
+  router.addBackOfficeRoute(saveContributionLimitEndpoint, async ({ transaction, body }) => {
+    await saveContributionLimit(transaction, body);
+    return {};
+  });
 }

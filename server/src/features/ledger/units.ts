@@ -1,0 +1,48 @@
+import { Decimal } from 'decimal.js';
+
+const UNIT_FRACTION_DIGITS = 6;
+
+// The default precision of 20 digits would round the product of a large holding and its price.
+const ExactDecimal = Decimal.clone({ precision: 40 });
+
+/** A number of fund units with six fraction digits, as PostgreSQL returns it. */
+export type Units = string;
+
+export const ZERO_UNITS: Units = '0.000000';
+
+/** The units that an account holds in a fund, and the price of one unit in dollars. */
+export interface Position {
+  fundId: string;
+  units: Units;
+  unitPrice: string;
+}
+
+export function addUnits(first: Units, second: Units): Units {
+  return ExactDecimal.add(first, second).toFixed(UNIT_FRACTION_DIGITS);
+}
+
+/** Rounds half up to the cent. */
+export function calculateValueCents({ units, unitPrice }: Pick<Position, 'units' | 'unitPrice'>): number {
+  return ExactDecimal.mul(units, unitPrice).mul(100).round().toNumber();
+}
+
+/**
+ * Returns the units to buy (positive `amountCents`) or sell (negative) so that the position's rounded value changes by
+ * exactly `amountCents`. Selling the whole value sells every unit.
+ */
+export function calculateTradeUnits(position: Position, amountCents: number): Units {
+  const targetCents = calculateValueCents(position) + amountCents;
+  if (targetCents < 0) {
+    throw new RangeError(`amountCents (${amountCents}) exceeds the value held in fund ${position.fundId}`);
+  }
+  if (targetCents === 0) {
+    return ExactDecimal.sub(0, position.units).toFixed(UNIT_FRACTION_DIGITS);
+  }
+  // One millionth of a unit is worth less than a cent, so one of the two roundings always reaches targetCents.
+  const exactUnits = ExactDecimal.div(amountCents, 100).div(position.unitPrice);
+  const roundedUpUnits = exactUnits.toFixed(UNIT_FRACTION_DIGITS, Decimal.ROUND_CEIL);
+  const roundedUpCents = calculateValueCents({ ...position, units: addUnits(position.units, roundedUpUnits) });
+  return roundedUpCents === targetCents
+    ? roundedUpUnits
+    : exactUnits.toFixed(UNIT_FRACTION_DIGITS, Decimal.ROUND_FLOOR);
+}

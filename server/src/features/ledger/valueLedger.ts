@@ -1,0 +1,59 @@
+import { sumCents, type Holding, type IsoDate, type TransactionKind, type TransactionSource } from '@tandem/core';
+import type { PriceLookup } from '../funds/loadPrices';
+import { addUnits, calculateValueCents, ZERO_UNITS, type Units } from './units';
+
+/** The sum of the ledger entries that share a date, an account, a fund, a kind and a source. */
+export interface LedgerLine {
+  postedOn: IsoDate;
+  accountId: string;
+  fundId: string;
+  kind: TransactionKind;
+  source: TransactionSource | null;
+  units: Units;
+  amountCents: number;
+}
+
+export interface ValuedHolding extends Holding {
+  accountId: string;
+  unitPrice: string;
+}
+
+/** The state of a ledger at the end of `date`. */
+export interface Valuation {
+  date: IsoDate;
+  holdings: ValuedHolding[];
+  balanceCents: number;
+  /** Everything paid in since the first entry, less everything paid out. */
+  netDepositCents: number;
+}
+
+/** Fees and distributions count as growth; every other kind moves money into or out of the account. */
+export function isDeposit({ kind }: { kind: TransactionKind }): boolean {
+  return kind !== 'Fee' && kind !== 'Return';
+}
+
+/** Values the ledger on each of `dates`, which are in ascending order. Every balance in the product comes from here. */
+export function valueLedger(lines: LedgerLine[], dates: IsoDate[], getUnitPrice: PriceLookup): Valuation[] {
+  const unitsByHolding = new Map<string, Pick<LedgerLine, 'accountId' | 'fundId' | 'units'>>();
+  let netDepositCents = 0;
+  let previousDate = '';
+
+  return dates.map((date) => {
+    for (const line of lines.filter(({ postedOn }) => postedOn > previousDate && postedOn <= date)) {
+      const { accountId, fundId } = line;
+      const key = `${accountId}/${fundId}`;
+      const units = addUnits(unitsByHolding.get(key)?.units ?? ZERO_UNITS, line.units);
+      unitsByHolding.set(key, { accountId, fundId, units });
+      netDepositCents += isDeposit(line) ? line.amountCents : 0;
+    }
+    previousDate = date;
+
+    const holdings = [...unitsByHolding.values()]
+      .filter(({ units }) => units !== ZERO_UNITS)
+      .map((holding) => {
+        const unitPrice = getUnitPrice(holding.fundId, date);
+        return { ...holding, unitPrice, valueCents: calculateValueCents({ units: holding.units, unitPrice }) };
+      });
+    return { date, holdings, balanceCents: sumCents(holdings.map(({ valueCents }) => valueCents)), netDepositCents };
+  });
+}

@@ -1,0 +1,85 @@
+import {
+  isPersonalAccountType,
+  shiftDate,
+  sumCents,
+  type EnrolmentStep,
+  type SavedBeneficiary,
+  type SavingsPlan,
+  type WithdrawalBlock,
+} from '@tandem/core';
+import type { DatabaseTransaction } from '../../db/Database';
+import { getPlanDeposits } from '../deposits/getPlanDeposits';
+import { listGroupFunds } from '../funds/listGroupFunds';
+import { getAllocation } from '../ledger/loadAllocations';
+import { loadHistory } from '../ledger/loadHistory';
+import { listMandates } from '../mandates/getMandate';
+import { listTransactions } from '../transactions/listTransactions';
+import { hasShortfall } from '../transactions/shortfalls';
+import { listBeneficiaries } from './beneficiaries';
+import { getPlanTerms } from './getPlanTerms';
+import { listGoals } from './goals';
+import { listAccountContributions } from './listAccountContributions';
+
+const SPARKLINE_POINT_COUNT = 40;
+const RECENT_TRANSACTION_COUNT = 5;
+
+async function findWithdrawalBlock(
+  transaction: DatabaseTransaction,
+  planId: string,
+  beneficiaries: SavedBeneficiary[],
+): Promise<WithdrawalBlock | null> {
+  if (await hasShortfall(transaction, planId)) {
+    return 'shortfall';
+  }
+  return beneficiaries.some(({ isLocked }) => isLocked) ? 'irrevocableBeneficiary' : null;
+}
+
+async function listCompletedSteps(transaction: DatabaseTransaction, planId: string): Promise<EnrolmentStep[]> {
+  const enrolment = await transaction
+    .selectFrom('enrolments')
+    .select('answers')
+    .where('planId', '=', planId)
+    .executeTakeFirst();
+  return enrolment?.answers.completedSteps ?? [];
+}
+
+export async function getSavingsPlan(
+  transaction: DatabaseTransaction,
+  planId: string,
+  now: Date,
+): Promise<SavingsPlan> {
+  const terms = await getPlanTerms(transaction, planId, now);
+  const pastYear = { startsOn: shiftDate(terms.today, { years: -1 }), endsOn: terms.today };
+  const history = await loadHistory(transaction, { planId }, pastYear, SPARKLINE_POINT_COUNT);
+  const beneficiaries = await listBeneficiaries(transaction, planId);
+  const withdrawalBlock = terms.withdrawalsAllowed
+    ? await findWithdrawalBlock(transaction, planId, beneficiaries)
+    : null;
+  const canWithdraw = terms.withdrawalsAllowed && withdrawalBlock === null;
+  const [mandate = null] = terms.memberId === null ? [] : await listMandates(transaction, terms.memberId);
+
+  const accounts = (await listAccountContributions(transaction, terms)).map((account) => {
+    const holdings = history.holdings.filter(({ accountId }) => accountId === account.id);
+    const balanceCents = sumCents(holdings.map(({ valueCents }) => valueCents));
+    const availableCents = canWithdraw && isPersonalAccountType(account.type) ? balanceCents : 0;
+    return { ...account, holdings, balanceCents, availableCents };
+  });
+
+  return {
+    ...terms,
+    ...(await getPlanDeposits(transaction, planId)),
+    completedEnrolmentSteps: terms.enrolled ? [] : await listCompletedSteps(transaction, planId),
+    valuationDate: terms.today,
+    balanceCents: history.closingBalanceCents,
+    yearGrowthCents: history.growthCents,
+    sparklineCents: history.valuations.map(({ balanceCents }) => balanceCents),
+    accounts,
+    recentTransactions: await listTransactions(transaction, { planId, limit: RECENT_TRANSACTION_COUNT }),
+    funds: await listGroupFunds(transaction, terms.groupNo),
+    allocation: await getAllocation(transaction, planId),
+    goals: await listGoals(transaction, planId),
+    beneficiaries,
+    mandate,
+    withdrawalBlock,
+  };
+}
