@@ -1,8 +1,5 @@
 import type { PlanNumbers } from '@tandem/core';
-import {
-  saveInsuranceContractEndpoint,
-  saveInsurancePlanEndpoint,
-} from '@tandem/core/back-office';
+import { saveInsuranceContractEndpoint, saveInsurancePlanEndpoint } from '@tandem/core/back-office';
 import {
   buildInsuranceContractRequest,
   buildInsurancePlanRequest,

@@ -52,6 +52,22 @@ export const DEMO_SAVINGS_NUMBERS = { groupNo: '55120', memberNo: '204417' } as 
 
 /** No member holds these, and their numbers alone link them. */
 export const UNLINKED_SAVINGS_PLANS = [
-  { groupNo: '55120', memberNo: '300001', firstName: 'Alex', lastName: 'Gagnon', isEnrolled: false, withdrawalsAllowed: true, description: 'Not enrolled yet' },
-  { groupNo: '55120', memberNo: '300002', firstName: 'Maya', lastName: 'Côté', isEnrolled: true, withdrawalsAllowed: false, description: 'No withdrawals' },
+  {
+    groupNo: '55120',
+    memberNo: '300001',
+    firstName: 'Alex',
+    lastName: 'Gagnon',
+    isEnrolled: false,
+    withdrawalsAllowed: true,
+    description: 'Not enrolled yet',
+  },
+  {
+    groupNo: '55120',
+    memberNo: '300002',
+    firstName: 'Maya',
+    lastName: 'Côté',
+    isEnrolled: true,
+    withdrawalsAllowed: false,
+    description: 'No withdrawals',
+  },
 ] as const;

@@ -4,7 +4,12 @@ import { DateTime } from 'luxon';
 import { FUNDS, type FundName } from '../funds';
 import { setClockDaysAgo, type DemoContext } from './DemoContext';
 
-export const DEMO_FUND_IDS: Record<FundName, string> = { money: 'MONEY', bond: 'BOND', balanced: 'BALANCED', equity: 'EQUITY' };
+export const DEMO_FUND_IDS: Record<FundName, string> = {
+  money: 'MONEY',
+  bond: 'BOND',
+  balanced: 'BALANCED',
+  equity: 'EQUITY',
+};
 
 const DAYS_PER_YEAR = 365;
 const HISTORY_DAYS = 5 * DAYS_PER_YEAR + 20;
@@ -45,7 +50,12 @@ function generatePrices({ latestPrice, return1yPct, return5yPct, dailyAmplitude,
   const oneYearLogChange = -Math.log1p(return1yPct / 100);
   const fiveYearLogChange = -5 * Math.log1p(return5yPct / 100);
   const lastYear = generateWalk(DAYS_PER_YEAR, oneYearLogChange, dailyAmplitude, seed);
-  const earlierYears = generateWalk(HISTORY_DAYS - DAYS_PER_YEAR, fiveYearLogChange - oneYearLogChange, dailyAmplitude, seed + 1);
+  const earlierYears = generateWalk(
+    HISTORY_DAYS - DAYS_PER_YEAR,
+    fiveYearLogChange - oneYearLogChange,
+    dailyAmplitude,
+    seed + 1,
+  );
   const logChanges = [0, ...lastYear, ...earlierYears.map((logChange) => logChange + oneYearLogChange)];
   return logChanges.map((logChange) => (latestPrice * Math.exp(logChange)).toFixed(4));
 }

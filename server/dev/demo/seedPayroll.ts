@@ -1,4 +1,8 @@
-import { recordDistributionsEndpoint, recordFeesEndpoint, recordPayrollContributionsEndpoint } from '@tandem/core/back-office';
+import {
+  recordDistributionsEndpoint,
+  recordFeesEndpoint,
+  recordPayrollContributionsEndpoint,
+} from '@tandem/core/back-office';
 import { DateTime } from 'luxon';
 import { buildTransactionRow } from '../backOfficeRequests';
 import { DEMO_SAVINGS_NUMBERS, UNLINKED_SAVINGS_PLANS } from './demoAccounts';

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { linkPlanEndpoint, saveAddressEndpoint, saveAllocationEndpoint, saveBeneficiariesEndpoint, saveGoalEndpoint, shiftDate } from '@tandem/core';
+import {
+  linkPlanEndpoint,
+  saveAddressEndpoint,
+  saveAllocationEndpoint,
+  saveBeneficiariesEndpoint,
+  saveGoalEndpoint,
+  shiftDate,
+} from '@tandem/core';
 import { saveSavingsGroupEndpoint, saveSavingsPlanEndpoint } from '@tandem/core/back-office';
 import { buildSavingsGroupRequest, buildSavingsPlanRequest } from '../backOfficeRequests';
 import { DEMO_MEMBER, DEMO_SAVINGS_NUMBERS, UNLINKED_SAVINGS_PLANS } from './demoAccounts';
@@ -12,7 +19,10 @@ const LINK_DAYS_AGO = 390;
 /** Returns the id of the demo member's plan. */
 async function seedPlans({ api, member }: DemoContext): Promise<string> {
   const { groupNo } = DEMO_SAVINGS_NUMBERS;
-  const group = buildSavingsGroupRequest({ fundIds: Object.values(DEMO_FUND_IDS), defaultFundId: DEMO_FUND_IDS.balanced });
+  const group = buildSavingsGroupRequest({
+    fundIds: Object.values(DEMO_FUND_IDS),
+    defaultFundId: DEMO_FUND_IDS.balanced,
+  });
   await api.backOffice.call(saveSavingsGroupEndpoint, { params: { groupNo }, body: group.body });
 
   for (const { memberNo, firstName, lastName, isEnrolled, withdrawalsAllowed } of UNLINKED_SAVINGS_PLANS) {
@@ -47,7 +57,11 @@ async function seedChoices({ member: { client }, today }: DemoContext, planId: s
   });
   await client.call(saveGoalEndpoint, {
     params: { planId, goalId: randomUUID() },
-    body: { name: 'Retire at 63', targetCents: 42_000_000, targetDate: shiftDate(`${today.slice(0, 4)}-06-01`, { years: 25 }) },
+    body: {
+      name: 'Retire at 63',
+      targetCents: 42_000_000,
+      targetDate: shiftDate(`${today.slice(0, 4)}-06-01`, { years: 25 }),
+    },
   });
   await client.call(saveBeneficiariesEndpoint, {
     params: { planId },

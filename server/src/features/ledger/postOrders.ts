@@ -29,7 +29,7 @@ async function loadHoldings(transaction: DatabaseTransaction, accountIds: string
     .where(sql<boolean>`account_id = ANY (${accountIds}::uuid[])`)
     .orderBy('fundId')
     .execute();
-  const holdingsByAccount = new Map(accountIds.map((accountId): [string, UnitsByFund] => [accountId, new Map()]));
+  const holdingsByAccount = new Map(accountIds.map((accountId) => [accountId, new Map<string, Units>()]));
   for (const { accountId, fundId, units } of rows) {
     holdingsByAccount.get(accountId)?.set(fundId, units);
   }
