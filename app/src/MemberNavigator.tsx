@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PaymentCardScreen } from './features/card/PaymentCardScreen';
+import { PdfViewerScreen } from './features/documents/PdfViewerScreen';
 import { LinkPlanScreen } from './features/plans/LinkPlanScreen';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { Stack } from './navigation/Stack';
@@ -17,6 +18,7 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         <Stack.Screen name="PaymentCard" component={PaymentCardScreen} options={MODAL} />
 
         {/* Claims */}
+        <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
 
         {/* Coverage */}
 

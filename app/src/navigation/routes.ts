@@ -1,5 +1,21 @@
-import type { PlanType } from '@tandem/core';
+import type { Attachment, ClaimRequest, PlanType } from '@tandem/core';
 import type { NavigationProp, NavigatorScreenParams, RouteProp, StackActionHelpers } from '@react-navigation/native';
+
+/** What a new claim starts with. `benefitCode` implies `type`. */
+export interface ClaimPrefill extends Partial<Omit<ClaimRequest, 'id' | 'planId' | 'attachmentKeys'>> {
+  /** Receipts that the server already holds. */
+  attachments?: Attachment[];
+}
+
+/** A PDF that the server never changes. */
+export interface RemotePdf {
+  title: string;
+  urlPath: string;
+  /** Unique among the member's downloads. */
+  cacheFileName: string;
+  /** The name that a recipient sees. */
+  sharedFileName: string;
+}
 
 export type TabParamList = {
   Home: undefined;
@@ -21,6 +37,10 @@ export type StackParamList = {
   PaymentCard: { planId: string };
 
   // Claims
+  NewClaim: { planId: string; prefill?: ClaimPrefill; draftId?: string };
+  Claims: { planId: string };
+  ClaimDetail: { claimId: string };
+  PdfViewer: RemotePdf;
 
   // Coverage
 

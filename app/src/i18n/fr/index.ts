@@ -13,3 +13,5 @@ export { reauthentication } from './reauthentication';
 export { plans } from './plans';
 export { home } from './home';
 export { card } from './card';
+export { claims } from './claims';
+export { documents } from './documents';

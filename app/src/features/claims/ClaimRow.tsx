@@ -1,0 +1,37 @@
+import type { InsurancePlan } from '@tandem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { ListRow } from '../../ui';
+import { getPatientName, getServiceIcon, getServiceName, getStatusBadge } from './claimLabels';
+import type { ListedClaim } from './mergeOutbox';
+import { UploadProgress } from './UploadProgress';
+
+interface ClaimRowProps {
+  plan: InsurancePlan;
+  claim: ListedClaim;
+}
+
+/** Opens its claim or draft. The amount is what was paid, and until then what was claimed. */
+export function ClaimRow({ plan, claim }: ClaimRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatShortDate } = useFormat();
+  const navigation = useStackNavigation();
+  const dependantName = claim.patientId && getPatientName(plan, claim.patientId);
+
+  return (
+    <ListRow
+      icon={getServiceIcon(claim)}
+      title={claim.providerName}
+      subtitle={[getServiceName(t, claim), dependantName, formatShortDate(claim.serviceDate)]
+        .filter(Boolean)
+        .join(' · ')}
+      value={formatAmount(claim.paidCents ?? claim.amountCents)}
+      badge={getStatusBadge(t, claim)}
+      onPress={() => navigation.push('ClaimDetail', { claimId: claim.id })}
+    >
+      {claim.isDraft && <UploadProgress entryId={claim.id} />}
+    </ListRow>
+  );
+}
