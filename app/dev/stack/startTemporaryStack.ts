@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { CommandError } from './CommandError';
 import { startApiServer } from './startApiServer';
 import { startPreviewServer, type PreviewServer } from './startPreviewServer';
@@ -7,7 +8,8 @@ export async function buildPreviewBundle(previewUrl: string): Promise<void> {
   const response = await fetch(`${previewUrl}/dev/preview/index.bundle?platform=web`);
   const body = await response.text();
   if (!response.ok) {
-    throw new CommandError(`Metro cannot bundle the app: ${body.slice(0, 1000)}`);
+    const { message } = v.parse(v.object({ message: v.string() }), JSON.parse(body));
+    throw new CommandError(`Metro cannot bundle the app: ${message}`);
   }
 }
 
