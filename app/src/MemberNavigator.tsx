@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { PaymentCardScreen } from './features/card/PaymentCardScreen';
 import { PdfViewerScreen } from './features/documents/PdfViewerScreen';
+import { CostEstimateScreen } from './features/coverage/CostEstimateScreen';
+import { CoverageScreen } from './features/coverage/CoverageScreen';
+import { HsaScreen } from './features/hsa/HsaScreen';
 import { LinkPlanScreen } from './features/plans/LinkPlanScreen';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { Stack } from './navigation/Stack';
@@ -21,6 +24,9 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
 
         {/* Coverage */}
+        <Stack.Screen name="Coverage" component={CoverageScreen} />
+        <Stack.Screen name="CostEstimate" component={CostEstimateScreen} />
+        <Stack.Screen name="Hsa" component={HsaScreen} />
 
         {/* Providers and deposits */}
 

@@ -23,10 +23,12 @@ export * from './api/providers';
 
 export * from './insurance/benefits';
 export * from './insurance/claim';
+export * from './insurance/costShares';
 export * from './insurance/coverage';
 export * from './insurance/findClaimViolation';
 export * from './insurance/hsa';
 export * from './insurance/insurancePlan';
+export * from './insurance/planAvailability';
 export * from './insurance/providers';
 export * from './insurance/reimbursement';
 export * from './insurance/remainder';

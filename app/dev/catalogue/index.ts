@@ -5,3 +5,4 @@ export { insuranceEntries } from './insurance';
 export { planEntries } from './plans';
 export { savingsEntries } from './savings';
 export { settingsEntries } from './settings';
+export { coverageEntries } from './coverage';

@@ -48,7 +48,7 @@ function StackContent({ items }: { items: Omit<StackItem, 'isRemovalPrevented'>[
 }
 
 function StackNavigator(props: StackNavigatorProps): ReactElement {
-  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder<
+  const { state, descriptors, navigation, render } = useNavigationBuilder<
     StackState,
     StackRouterOptions,
     StackActionHelpers<ParamListBase>,
@@ -72,11 +72,7 @@ function StackNavigator(props: StackNavigatorProps): ReactElement {
       onDismiss: (dismissCount: number) => popRoutes(descriptor.route.key, dismissCount),
     }));
 
-  return (
-    <NavigationContent>
-      <StackContent items={items} />
-    </NavigationContent>
-  );
+  return render(<StackContent items={items} />);
 }
 
 // createNavigatorFactory is untyped; React Navigation documents this assertion for custom navigators.

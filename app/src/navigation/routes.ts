@@ -43,6 +43,9 @@ export type StackParamList = {
   PdfViewer: RemotePdf;
 
   // Coverage
+  Coverage: { planId: string; patientId: string | null };
+  CostEstimate: { planId: string; patientId: string | null };
+  Hsa: { planId: string };
 
   // Providers and deposits
 

@@ -6,6 +6,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { EmptyState } from '../../ui';
 import { PlanTypeRows } from '../plans/PlanTypeRows';
 import { InsurancePlanCard } from './InsurancePlanCard';
+import { RecentActivity } from './RecentActivity';
 import { SavingsPlanCard } from './SavingsPlanCard';
 import { Shortcuts } from './Shortcuts';
 
@@ -31,6 +32,7 @@ export function HomeContent({ home }: { home: Home }): ReactElement {
       {home.savingsPlans.map((plan) => (
         <SavingsPlanCard key={plan.id} plan={plan} />
       ))}
+      <RecentActivity home={home} />
     </>
   );
 }

@@ -1,9 +1,10 @@
-import { isWithinPeriod, listOpenHsaYears, type HsaYear, type InsurancePlan } from '@tandem/core';
+import { listCoveredDependants, listOpenHsaYears, type HsaYear, type InsurancePlan } from '@tandem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { BrandCard, Column, ProgressBar, Row, Text } from '../../ui';
+import { useMergedPlan } from '../claims/useMergedPlan';
 import { usePlanToday } from '../plans/queries';
 
 export function InsurancePlanCard({ plan }: { plan: InsurancePlan }): ReactElement {
@@ -11,8 +12,8 @@ export function InsurancePlanCard({ plan }: { plan: InsurancePlan }): ReactEleme
   const { formatDate } = useFormat();
   const navigation = useStackNavigation();
   const today = usePlanToday(plan);
-  const [hsaYear] = listOpenHsaYears(plan, today);
-  const coveredCount = 1 + plan.dependants.filter((dependant) => isWithinPeriod(today, dependant)).length;
+  const [hsaYear] = listOpenHsaYears(useMergedPlan(plan), today);
+  const coveredCount = 1 + listCoveredDependants(plan, today).length;
   const coverageText =
     plan.endsOn !== null && plan.endsOn < today
       ? t('home.coverageEnded', { date: formatDate(plan.endsOn) })

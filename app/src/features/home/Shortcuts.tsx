@@ -1,7 +1,9 @@
-import type { Home } from '@tandem/core';
+import { canSubmitClaims, getToday, type Home } from '@tandem/core';
+import Camera from 'lucide-react-native/icons/camera';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/DeviceContext';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Row } from '../../ui';
 import { usePlanChooser } from '../plans/usePlanChooser';
@@ -11,10 +13,20 @@ export function Shortcuts({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { choosePlan, planSheet } = usePlanChooser();
+  const now = useDevice().clock.now();
+  const plansWithClaims = home.insurancePlans.filter((plan) => canSubmitClaims(plan, getToday(plan.province, now)));
   const plansWithCard = home.insurancePlans.filter((plan) => plan.card);
 
   return (
     <Row align="stretch" isWrapping>
+      {plansWithClaims.length > 0 && (
+        <Shortcut
+          isPrimary
+          icon={Camera}
+          label={t('home.claim')}
+          onPress={() => choosePlan(plansWithClaims, (planId) => navigation.navigate('NewClaim', { planId }))}
+        />
+      )}
       {plansWithCard.length > 0 && (
         <Shortcut
           icon={CreditCard}

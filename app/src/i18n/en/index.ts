@@ -15,3 +15,6 @@ export { home } from './home';
 export { card } from './card';
 export { claims } from './claims';
 export { documents } from './documents';
+export { coverage } from './coverage';
+export { hsa } from './hsa';
+export { insurance } from './insurance';
