@@ -5,6 +5,7 @@ import { CostEstimateScreen } from './features/coverage/CostEstimateScreen';
 import { CoverageScreen } from './features/coverage/CoverageScreen';
 import { HsaScreen } from './features/hsa/HsaScreen';
 import { LinkPlanScreen } from './features/plans/LinkPlanScreen';
+import { TransactionDetailScreen } from './features/transactions/TransactionDetailScreen';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { Stack } from './navigation/Stack';
 import { TabNavigator } from './TabNavigator';
@@ -31,6 +32,7 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         {/* Providers and deposits */}
 
         {/* Savings */}
+        <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
 
         {/* Enrolment and investments */}
 

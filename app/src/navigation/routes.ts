@@ -50,6 +50,7 @@ export type StackParamList = {
   // Providers and deposits
 
   // Savings
+  TransactionDetail: { transactionId: string };
 
   // Enrolment and investments
 

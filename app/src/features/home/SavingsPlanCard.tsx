@@ -1,26 +1,79 @@
 import type { SavingsPlan } from '@tandem/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { Card, Column, Icon, Row, Text } from '../../ui';
+import { Card, Column, Icon, IconTile, Row, SPACING, Text } from '../../ui';
+import { useHomeQuery } from '../plans/queries';
+import { formatAccountList } from '../savings/accountLabels';
+import { getGrowthColor } from '../savings/getGrowthColor';
+import { useHasPlanEnded } from '../savings/useHasPlanEnded';
+import { Sparkline } from './Sparkline';
 
 export function SavingsPlanCard({ plan }: { plan: SavingsPlan }): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
   const navigation = useStackNavigation();
+  const hasSeveralPlans = (useHomeQuery().data?.savingsPlans.length ?? 0) > 1;
+  const hasEnded = useHasPlanEnded(plan);
+  const canEnrol = !plan.enrolled && !hasEnded && plan.features.includes('enrolment');
+  const subtitleParts = [hasSeveralPlans && plan.groupName, formatAccountList(t, plan.accounts)];
 
   return (
     <Card padding="xl" onPress={() => navigation.navigate('Tabs', { screen: 'Savings', params: { planId: plan.id } })}>
       <Row>
         <Column gap="xxs" isFlexible>
           <Text variant="bodyStrong">{t('home.retirementSavings')}</Text>
-          <Text variant="secondary">{plan.groupName}</Text>
+          <Text variant="secondary">{subtitleParts.filter(Boolean).join(' · ')}</Text>
         </Column>
         <Icon icon={ChevronRight} size={18} color="onSurfaceVariant" />
       </Row>
-      <Text variant="displaySmall">{formatAmount(plan.balanceCents)}</Text>
+      {canEnrol && plan.balanceCents === 0 ? <Invitation plan={plan} /> : <Balance plan={plan} />}
     </Card>
   );
 }
+
+function Invitation({ plan }: { plan: SavingsPlan }): ReactElement {
+  const { t } = useTranslation();
+  const key = plan.completedEnrolmentSteps.length > 0 ? 'resumeInvitation' : 'invitation';
+
+  return (
+    <Row>
+      <IconTile icon={Sprout} tone="savings" />
+      <Column gap="none" isFlexible>
+        <Text variant="bodyStrong" color="savings">
+          {t(`savings.${key}`)}
+        </Text>
+        <Text variant="secondary">{t(`savings.${key}Message`)}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+function Balance({ plan }: { plan: SavingsPlan }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatSignedAmount } = useFormat();
+
+  return (
+    <Row justify="space-between" gap="sm" isWrapping style={styles.balance}>
+      <Column gap="none" style={styles.amounts}>
+        <Text variant="displaySmall" numberOfLines={1} adjustsFontSizeToFit>
+          {formatAmount(plan.balanceCents)}
+        </Text>
+        {plan.yearGrowthCents !== 0 && (
+          <Text variant="secondaryStrong" color={getGrowthColor(plan.yearGrowthCents)}>
+            {t('savings.yearChange', { amount: formatSignedAmount(plan.yearGrowthCents) })}
+          </Text>
+        )}
+      </Column>
+      {plan.sparklineCents.length > 1 && <Sparkline values={plan.sparklineCents} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  balance: { marginTop: -SPACING.xs },
+  amounts: { flexShrink: 1 },
+});

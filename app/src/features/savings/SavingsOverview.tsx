@@ -1,9 +1,25 @@
 import type { SavingsPlan } from '@tandem/core';
 import type { ReactElement } from 'react';
-import { useFormat } from '../../i18n/useFormat';
-import { HeroAmount } from '../../ui';
+import { RowGroup } from '../../ui';
+import { AccountRow } from './AccountRow';
+import { NotEnrolledState } from './NotEnrolledState';
+import { SavingsBalance } from './SavingsBalance';
+import { SavingsNotice } from './SavingsNotice';
 
 export function SavingsOverview({ plan }: { plan: SavingsPlan }): ReactElement {
-  const { formatAmount } = useFormat();
-  return <HeroAmount align="left" amount={formatAmount(plan.balanceCents)} captionBelow={plan.groupName} />;
+  if (!plan.enrolled && plan.balanceCents === 0) {
+    return <NotEnrolledState plan={plan} />;
+  }
+
+  return (
+    <>
+      <SavingsBalance plan={plan} />
+      <SavingsNotice plan={plan} />
+      <RowGroup>
+        {plan.accounts.map((account) => (
+          <AccountRow key={account.id} plan={plan} account={account} />
+        ))}
+      </RowGroup>
+    </>
+  );
 }

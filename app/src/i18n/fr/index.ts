@@ -11,6 +11,8 @@ export { terms } from './terms';
 export { auth } from './auth';
 export { reauthentication } from './reauthentication';
 export { plans } from './plans';
+export { savings } from './savings';
+export { transactions } from './transactions';
 export { home } from './home';
 export { card } from './card';
 export { claims } from './claims';
