@@ -8,6 +8,9 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+// Metro compiles import() itself; Jest's CommonJS runtime does not.
+const BABEL_PLUGINS = ['@babel/plugin-transform-dynamic-import'];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -15,7 +18,7 @@ function createProject(platform) {
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     resolver: '<rootDir>/test/resolveModule.js',
-    transform: { '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller: { platform } }] },
+    transform: { '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller: { platform }, plugins: BABEL_PLUGINS }] },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpTests.ts'],

@@ -5,6 +5,9 @@ import { CostEstimateScreen } from './features/coverage/CostEstimateScreen';
 import { CoverageScreen } from './features/coverage/CoverageScreen';
 import { HsaScreen } from './features/hsa/HsaScreen';
 import { LinkPlanScreen } from './features/plans/LinkPlanScreen';
+import { AccountDetailScreen } from './features/accounts/AccountDetailScreen';
+import { StatementsScreen } from './features/statements/StatementsScreen';
+import { TransactionsScreen } from './features/transactions/TransactionsScreen';
 import { TransactionDetailScreen } from './features/transactions/TransactionDetailScreen';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { Stack } from './navigation/Stack';
@@ -32,6 +35,9 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         {/* Providers and deposits */}
 
         {/* Savings */}
+        <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
+        <Stack.Screen name="Statements" component={StatementsScreen} />
+        <Stack.Screen name="Transactions" component={TransactionsScreen} />
         <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
 
         {/* Enrolment and investments */}

@@ -1,3 +1,4 @@
+export { accountEntries } from './accounts';
 export { authEntries } from './auth';
 export { cardEntries } from './card';
 export { homeEntries } from './home';

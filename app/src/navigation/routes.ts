@@ -50,6 +50,9 @@ export type StackParamList = {
   // Providers and deposits
 
   // Savings
+  AccountDetail: { planId: string; accountId: string };
+  Statements: { planId: string };
+  Transactions: { accountId?: string };
   TransactionDetail: { transactionId: string };
 
   // Enrolment and investments

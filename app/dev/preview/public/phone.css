@@ -18,6 +18,12 @@ textarea {
   outline: none;
 }
 
+/* On a phone, an SVG without a size fills its layout box. A browser makes it 300 × 150. */
+svg:not([width]) {
+  width: 100%;
+  height: 100%;
+}
+
 /* Black over light content and white over dark content. The sizes match the insets in SafeAreaProvider.tsx. */
 .status-bar,
 .home-indicator {

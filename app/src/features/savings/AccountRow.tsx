@@ -2,6 +2,7 @@ import { isPersonalAccountType, type SavingsAccount, type SavingsPlan } from '@t
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ListRow, Text } from '../../ui';
 import { ACCOUNT_ICONS } from './accountLabels';
 import { useHasPlanEnded } from './useHasPlanEnded';
@@ -9,6 +10,7 @@ import { useHasPlanEnded } from './useHasPlanEnded';
 export function AccountRow({ plan, account }: { plan: SavingsPlan; account: SavingsAccount }): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatPercent } = useFormat();
+  const navigation = useStackNavigation();
   const hasPlanEnded = useHasPlanEnded(plan);
 
   function describeFunding(): string {
@@ -25,6 +27,7 @@ export function AccountRow({ plan, account }: { plan: SavingsPlan; account: Savi
       title={t(`savings.accountNames.${account.type}`)}
       subtitle={hasPlanEnded ? undefined : describeFunding()}
       value={formatAmount(account.balanceCents)}
+      onPress={() => navigation.navigate('AccountDetail', { planId: plan.id, accountId: account.id })}
     >
       {account.pendingContributionCents > 0 && (
         <Text variant="secondary" color="warning">

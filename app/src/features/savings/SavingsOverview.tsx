@@ -1,6 +1,7 @@
 import type { SavingsPlan } from '@tandem/core';
 import type { ReactElement } from 'react';
 import { RowGroup } from '../../ui';
+import { StatementsLink } from '../statements/StatementsLink';
 import { AccountRow } from './AccountRow';
 import { NotEnrolledState } from './NotEnrolledState';
 import { SavingsBalance } from './SavingsBalance';
@@ -20,6 +21,7 @@ export function SavingsOverview({ plan }: { plan: SavingsPlan }): ReactElement {
           <AccountRow key={account.id} plan={plan} account={account} />
         ))}
       </RowGroup>
+      <RowGroup>{plan.features.includes('statements') && <StatementsLink plan={plan} />}</RowGroup>
     </>
   );
 }

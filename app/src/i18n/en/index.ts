@@ -12,6 +12,8 @@ export { auth } from './auth';
 export { reauthentication } from './reauthentication';
 export { plans } from './plans';
 export { savings } from './savings';
+export { accounts } from './accounts';
+export { statements } from './statements';
 export { transactions } from './transactions';
 export { home } from './home';
 export { card } from './card';

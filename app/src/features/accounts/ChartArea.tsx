@@ -1,0 +1,79 @@
+import type { AccountPerformance } from '@tandem/core';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ErrorBanner } from '../../api/ErrorBanner';
+import { useFormat } from '../../i18n/useFormat';
+import type { QueryState } from '../../query/QueryState';
+import { Card, Column, FullBleed, IconTile, Skeleton, Text } from '../../ui';
+import { ChartLegend } from './ChartLegend';
+
+const LINE_HEIGHT = 190;
+/** The line and its legend. Every state has this height, so that the range control does not move. */
+const AREA_HEIGHT = 210;
+
+// The chart library is evaluated when an account is first opened, not at start-up.
+const BalanceChart = lazy(async () => ({ default: (await import('./BalanceChart')).BalanceChart }));
+
+interface ChartAreaProps {
+  query: QueryState<AccountPerformance>;
+  cursorPoint: AccountPerformance['points'][number] | undefined;
+  onCursorIndexChange: (index: number) => void;
+}
+
+export function ChartArea({ query, cursorPoint, onCursorIndexChange }: ChartAreaProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatLongDate } = useFormat();
+  const skeleton = <Skeleton height={AREA_HEIGHT} />;
+
+  if (!query.data) {
+    return query.error ? (
+      <Column justify="center" style={styles.area}>
+        <ErrorBanner error={query.error} action={{ label: t('common.retry'), onPress: query.refetch }} />
+      </Column>
+    ) : (
+      skeleton
+    );
+  }
+
+  const { points } = query.data;
+  const [firstPoint, ...laterPoints] = points;
+  const lastPoint = laterPoints.at(-1);
+  if (!firstPoint || !lastPoint) {
+    return (
+      <Card gap="sm" padding="xl" style={[styles.area, styles.empty]}>
+        <IconTile icon={ChartLine} tone="savings" size={52} />
+        <Text variant="sectionTitle" align="center">
+          {t('accounts.noChart')}
+        </Text>
+        <Text variant="secondary" align="center">
+          {t('accounts.noChartMessage')}
+        </Text>
+      </Card>
+    );
+  }
+
+  const summary = t('accounts.chartSummary', {
+    startBalance: formatAmount(firstPoint.balanceCents),
+    startDate: formatLongDate(firstPoint.date),
+    endBalance: formatAmount(lastPoint.balanceCents),
+    endDate: formatLongDate(lastPoint.date),
+    netDeposits: formatAmount(lastPoint.netDepositCents),
+  });
+  return (
+    <Suspense fallback={skeleton}>
+      <View accessible role="img" aria-label={summary} style={styles.area}>
+        <FullBleed>
+          <BalanceChart points={points} height={LINE_HEIGHT} onCursorIndexChange={onCursorIndexChange} />
+        </FullBleed>
+        <ChartLegend netDepositCents={(cursorPoint ?? lastPoint).netDepositCents} />
+      </View>
+    </Suspense>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { minHeight: AREA_HEIGHT },
+  empty: { alignItems: 'center', justifyContent: 'center' },
+});

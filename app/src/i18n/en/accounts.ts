@@ -1,0 +1,20 @@
+export const accounts = {
+  balanceAsOf: 'Balance on {{date}}',
+  range: 'Period',
+  ranges: { '1M': '1M', '1Y': '1Y', '5Y': '5Y' },
+  balance: 'Balance',
+  netDeposits: 'Net deposits',
+  chartSummary:
+    'Chart. Your balance went from {{startBalance}} on {{startDate}} to {{endBalance}} on {{endDate}}. Your net deposits are {{netDeposits}}.',
+  noChart: 'Nothing to chart yet',
+  noChartMessage: 'Your growth will show up here a few days after your first contribution.',
+  openingBalance: 'Starting balance',
+  memberContributions: 'You put in',
+  employerContributions: 'Your employer put in',
+  transferredIn: 'Transferred in',
+  withdrawals: 'You took out',
+  growth: 'Growth after fees',
+  personalReturn: 'Your personal return',
+  annualizedReturn: '{{percent}} a year',
+  returnUnavailable: 'Not available',
+};
