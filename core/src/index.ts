@@ -11,6 +11,7 @@ export * from './notifications';
 export * from './provinces';
 export * from './terms';
 
+export * from './api/account';
 export * from './api/auth';
 export * from './api/claims';
 export * from './api/deposits';
@@ -18,6 +19,8 @@ export * from './api/endpoint';
 export * from './api/errors';
 export * from './api/files';
 export * from './api/home';
+export * from './api/notifications';
+export * from './api/passwords';
 export * from './api/plans';
 export * from './api/providers';
 

@@ -32,3 +32,7 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export function isNotificationKind(kind: string): kind is NotificationKind {
+  return NOTIFICATION_KINDS.some((knownKind) => knownKind === kind);
+}

@@ -3,18 +3,22 @@ import type { Endpoint } from '@tandem/core';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Dependencies } from './Dependencies';
 import { sendEmailJob } from './email/sendEmailJob';
+import { addAccountRoutes } from './features/account/routes';
 import { addAddressRoutes } from './features/address/routes';
 import { deleteExpiredAuthRecordsJob } from './features/auth/deleteExpiredAuthRecordsJob';
 import { addAuthRoutes } from './features/auth/routes';
+import { addBiometricsRoutes } from './features/biometrics/routes';
 import { addClaimBackOfficeRoutes } from './features/claims/backOfficeRoutes';
 import { addClaimRoutes } from './features/claims/routes';
 import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
 import { addFileRoutes } from './features/files/routes';
-import { addBiometricsRoutes } from './features/biometrics/routes';
 import { addFundBackOfficeRoutes } from './features/funds/backOfficeRoutes';
 import { addHomeRoutes } from './features/home/routes';
 import { addInsuranceBackOfficeRoutes } from './features/insurance/backOfficeRoutes';
+import { addLinkingBackOfficeRoutes } from './features/linking/backOfficeRoutes';
 import { addLinkingRoutes } from './features/linking/routes';
+import { addNotificationRoutes } from './features/notifications/routes';
+import { addPasswordRoutes } from './features/passwords/routes';
 import { addPerformanceRoutes } from './features/performance/routes';
 import { addSavingsBackOfficeRoutes } from './features/savings/backOfficeRoutes';
 import { addSavingsRoutes } from './features/savings/routes';
@@ -27,9 +31,13 @@ import type { Job } from './jobs/Job';
 
 const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addAuthRoutes,
+  addPasswordRoutes,
   addBiometricsRoutes,
+  addAccountRoutes,
+  addNotificationRoutes,
   addHomeRoutes,
   addLinkingRoutes,
+  addLinkingBackOfficeRoutes,
 
   addInsuranceBackOfficeRoutes,
   addFileRoutes,

@@ -20,8 +20,12 @@ export const termsAcceptanceSchema = v.object({
   acceptedAt: timestampSchema,
 });
 
-const tokensSchema = v.object({ accessToken: v.string(), refreshToken: v.string(), memberId: v.string() });
+export const tokensSchema = v.object({ accessToken: v.string(), refreshToken: v.string(), memberId: v.string() });
 
+export const startedVerificationSchema = v.object({ verificationId: v.string() });
+export const codeSubmissionSchema = v.object({ verificationId: uuidSchema, code: verificationCodeSchema });
+
+export type CodeSubmission = v.InferOutput<typeof codeSubmissionSchema>;
 export type TermsAcceptance = v.InferOutput<typeof termsAcceptanceSchema>;
 export type Tokens = v.InferOutput<typeof tokensSchema>;
 
@@ -36,7 +40,7 @@ export const signUpEndpoint = {
     language: languageSchema,
     terms: termsAcceptanceSchema,
   }),
-  response: v.object({ verificationId: v.string() }),
+  response: startedVerificationSchema,
 } satisfies Endpoint;
 
 export const resendCodeEndpoint = {
@@ -53,7 +57,7 @@ export const verifySignUpEndpoint = {
   path: '/auth/verify',
   access: 'public',
   summary: 'Complete a sign-up with its code and open a session',
-  body: v.object({ verificationId: uuidSchema, code: verificationCodeSchema, deviceName: v.optional(nameSchema) }),
+  body: v.object({ ...codeSubmissionSchema.entries, deviceName: v.optional(nameSchema) }),
   response: tokensSchema,
 } satisfies Endpoint;
 
@@ -80,5 +84,33 @@ export const signOutEndpoint = {
   path: '/auth/signout',
   access: 'member',
   summary: 'Revoke the current session',
+  response: emptyResponseSchema,
+} satisfies Endpoint;
+
+const sessionSummarySchema = v.object({
+  id: v.string(),
+  deviceName: v.nullable(v.string()),
+  isCurrent: v.boolean(),
+  createdAt: v.string(),
+  /** The latest token refresh, which an app in use makes every few minutes. */
+  refreshedAt: v.string(),
+});
+
+export type SessionSummary = v.InferOutput<typeof sessionSummarySchema>;
+
+export const listSessionsEndpoint = {
+  method: 'GET',
+  path: '/auth/sessions',
+  access: 'member',
+  summary: "List the member's sessions, most recently used first",
+  response: v.object({ sessions: v.array(sessionSummarySchema) }),
+} satisfies Endpoint;
+
+export const revokeSessionEndpoint = {
+  method: 'DELETE',
+  path: '/auth/sessions/:sessionId',
+  access: 'member',
+  summary: "Revoke one of the member's sessions",
+  params: v.object({ sessionId: uuidSchema }),
   response: emptyResponseSchema,
 } satisfies Endpoint;

@@ -24,6 +24,7 @@ const MEMBER_ERROR_STATUSES = {
   // Linking
   plan_not_found: 404,
   plan_already_linked: 409,
+  link_code_required: 403,
   linking_locked: 429,
 
   // Files
@@ -86,6 +87,8 @@ const errorDetailsSchema = v.object({
   fields: v.optional(v.record(v.string(), v.string())),
   remainingCents: v.optional(v.number()),
   retryAfterSeconds: v.optional(v.number()),
+  /** Where `link_code_required` sent its code. `maskedEmail` hides most of the address. */
+  verification: v.optional(v.object({ verificationId: v.string(), maskedEmail: v.string() })),
 });
 
 /** `code` is a plain string, so that an installed app can read the errors of a newer server. */

@@ -17,6 +17,7 @@ const memberSchema = v.object({
 const homeSchema = v.object({
   member: memberSchema,
   insurer: v.object({ name: v.string(), phone: v.string() }),
+  unreadNotificationCount: v.number(),
   insurancePlans: v.array(insurancePlanSchema),
   savingsPlans: v.array(savingsPlanSchema),
 });

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { createIdentifierSchema } from '../fields';
+import { createIdentifierSchema, uuidSchema } from '../fields';
 import { paymentCardSchema } from '../insurance/insurancePlan';
-import type { Endpoint } from './endpoint';
+import { codeSubmissionSchema } from './auth';
+import { emptyResponseSchema, type Endpoint } from './endpoint';
 
 export const contractNoSchema = createIdentifierSchema(/^\d{6,10}$/, 'contract_no_invalid');
 export const certificateNoSchema = createIdentifierSchema(/^[A-Z\d]{6,12}$/, 'certificate_no_invalid');
@@ -23,4 +24,22 @@ export const linkPlanEndpoint = {
   summary: 'Link an insurance or savings plan to the member',
   body: planNumbersSchema,
   response: v.object({ planId: v.string(), features: v.array(v.string()), card: v.nullable(paymentCardSchema) }),
+} satisfies Endpoint;
+
+export const verifyLinkEndpoint = {
+  method: 'POST',
+  path: '/link/verify',
+  access: 'member',
+  summary: "Complete a link that answered link_code_required, with the code sent to the plan's holder",
+  body: codeSubmissionSchema,
+  response: linkPlanEndpoint.response,
+} satisfies Endpoint;
+
+export const unlinkPlanEndpoint = {
+  method: 'DELETE',
+  path: '/link/:planId',
+  access: 'member',
+  summary: 'Unlink a plan from the member; its records stay with the insurer',
+  params: v.object({ planId: uuidSchema }),
+  response: emptyResponseSchema,
 } satisfies Endpoint;

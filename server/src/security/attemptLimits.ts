@@ -14,6 +14,10 @@ export interface AttemptLimit {
   errorCode: ErrorCode;
 }
 
+function buildAttemptKey(limit: AttemptLimit, subject: string): string {
+  return `${limit.name}:${subject}`;
+}
+
 /** `attemptTimes` is ordered latest first. */
 function calculateLockSeconds(limit: AttemptLimit, attemptTimes: DateTime[], now: Date): number {
   const latestTime = attemptTimes[0];
@@ -31,7 +35,7 @@ export async function recordAttempt(
   subject: string,
   now: Date,
 ): Promise<string> {
-  const key = `${limit.name}:${subject}`;
+  const key = buildAttemptKey(limit, subject);
   const keyHash = hashSha256(key);
   await acquireAdvisoryLock(transaction, key);
   const attempts = await transaction
@@ -72,4 +76,16 @@ export async function limitFailedAttempts<Result>(
   const result = await attempt();
   await database.owner.deleteFrom('attempts').where('id', '=', attemptId).execute();
   return result;
+}
+
+/** Ends the lock of `subject`. Needs the owner role. */
+export async function clearAttempts(
+  transaction: DatabaseTransaction,
+  limit: AttemptLimit,
+  subject: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('attempts')
+    .where('keyHash', '=', hashSha256(buildAttemptKey(limit, subject)))
+    .execute();
 }

@@ -7,7 +7,7 @@ import { limitFailedAttempts, type AttemptLimit } from './attemptLimits';
 import { hashSha256 } from './hashSha256';
 import { verifyPassword } from './passwordHashes';
 
-const REAUTHENTICATION_LIMIT: AttemptLimit = {
+export const REAUTHENTICATION_LIMIT: AttemptLimit = {
   name: 'reauthentication',
   maxAttemptCount: 5,
   windowMinutes: 15,
@@ -58,6 +58,17 @@ async function checkSignature(
   if (!verify('sha256', payload, parsePublicKey(signer.biometricPublicKey), Buffer.from(signature, 'base64'))) {
     throw new ApiError('signature_invalid', 'signature does not match the request');
   }
+}
+
+/** For a request that only the password can confirm. Call it outside any transaction. */
+export function reauthenticateWithPassword(
+  database: Database,
+  { memberId, password }: { memberId: string; password: string },
+  now: Date,
+): Promise<void> {
+  return limitFailedAttempts(database, REAUTHENTICATION_LIMIT, memberId, now, () =>
+    checkPassword(database, memberId, password),
+  );
 }
 
 /**

@@ -24,6 +24,7 @@ export const errors = {
 
   plan_not_found: "We couldn't find a plan with these numbers.",
   plan_already_linked: 'This plan is already linked. If that wasn’t you, call your insurer.',
+  link_code_required: 'Enter the code that we sent to the email on this plan.',
   linking_locked: 'Too many attempts. You can link a plan again in {{minutes}} min.',
 
   file_key_invalid: 'We couldn’t accept one of the files. Attach it again.',

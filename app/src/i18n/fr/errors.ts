@@ -23,6 +23,7 @@ export const errors: typeof en.errors = {
 
   plan_not_found: 'Nous n’avons trouvé aucun régime avec ces numéros.',
   plan_already_linked: 'Ce régime est déjà associé à un compte. Si ce n’est pas le vôtre, appelez votre assureur.',
+  link_code_required: 'Entrez le code envoyé au courriel inscrit à ce régime.',
   linking_locked: 'Trop de tentatives. Vous pourrez associer un régime dans {{minutes}} min.',
 
   file_key_invalid: 'Nous n’avons pas pu accepter un des fichiers. Joignez-le de nouveau.',

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { dateSchema, emailSchema, nameSchema, provinceSchema } from '../../fields';
+import { dateSchema, emailSchema, nameSchema, provinceSchema, uuidSchema } from '../../fields';
 import type { Province } from '../../provinces';
+import { emptyResponseSchema, type Endpoint } from '../endpoint';
 
 /** A feature of a contract or savings group. Without `provinces` it applies in all of them. */
 export interface FeatureRule<Feature extends string> {
@@ -26,3 +27,12 @@ export const planRecordSchema = v.object({
 });
 
 export type PlanRecord = v.InferOutput<typeof planRecordSchema>;
+
+export const removePlanLinkEndpoint = {
+  method: 'DELETE',
+  path: '/back-office/plans/:planId/link',
+  access: 'backOffice',
+  summary: 'Unlink a plan from its member and clear its deposit account',
+  params: v.object({ planId: uuidSchema }),
+  response: emptyResponseSchema,
+} satisfies Endpoint;

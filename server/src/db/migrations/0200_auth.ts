@@ -17,6 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE POLICY member_rows ON members USING (id = current_member_id());
     GRANT SELECT (id, email, language, province, terms_version, terms_language, terms_accepted_at, created_at)
       ON members TO app_member;
+    GRANT UPDATE (language, terms_version, terms_language, terms_accepted_at) ON members TO app_member;
 
     -- Revoking a session deletes its row.
     CREATE TABLE sessions (

@@ -1,6 +1,8 @@
 import {
+  listSessionsEndpoint,
   refreshTokensEndpoint,
   resendCodeEndpoint,
+  revokeSessionEndpoint,
   signInEndpoint,
   signOutEndpoint,
   signUpEndpoint,
@@ -9,9 +11,10 @@ import {
 import { runMemberTransaction, runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
+import { notifySecurityChange } from '../notifications/notifySecurityChange';
 import { resendCode } from '../verification/resendCode';
 import { refreshTokens } from './refreshTokens';
-import { revokeSession } from './sessions';
+import { listSessions, revokeSession } from './sessions';
 import { signIn } from './signIn';
 import { startSignUp, verifySignUp } from './signUp';
 
@@ -37,4 +40,19 @@ export function addAuthRoutes(router: Router, dependencies: Dependencies): void 
     await runMemberTransaction(database, session.memberId, (transaction) => revokeSession(transaction, session.id));
     return {};
   });
+
+  router.addMemberRoute(listSessionsEndpoint, async ({ session }) => ({
+    sessions: await runMemberTransaction(database, session.memberId, (transaction) =>
+      listSessions(transaction, session.id),
+    ),
+  }));
+
+  router.addMemberRoute(revokeSessionEndpoint, ({ session, params, now }) =>
+    runMemberTransaction(database, session.memberId, async (transaction) => {
+      if (await revokeSession(transaction, params.sessionId)) {
+        await notifySecurityChange(transaction, session.memberId, 'sessionRevoked', now);
+      }
+      return {};
+    }),
+  );
 }

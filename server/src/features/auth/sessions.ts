@@ -1,4 +1,4 @@
-import type { Tokens } from '@tandem/core';
+import type { SessionSummary, Tokens } from '@tandem/core';
 import { DateTime } from 'luxon';
 import type { DatabaseTransaction } from '../../db/Database';
 import type { Config } from '../../Dependencies';
@@ -47,6 +47,29 @@ export async function openSession(
   return issueTokens(transaction, config, { sessionId: session.id, memberId, parentRefreshTokenHash: null }, now);
 }
 
-export async function revokeSession(transaction: DatabaseTransaction, sessionId: string): Promise<void> {
-  await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
+/** Returns whether the session existed. */
+export async function revokeSession(transaction: DatabaseTransaction, sessionId: string): Promise<boolean> {
+  const { numDeletedRows } = await transaction
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
+/** `transaction` is a member transaction. */
+export async function listSessions(
+  transaction: DatabaseTransaction,
+  currentSessionId: string,
+): Promise<SessionSummary[]> {
+  const sessions = await transaction
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'createdAt', 'refreshedAt'])
+    .orderBy('refreshedAt', 'desc')
+    .execute();
+  return sessions.map((session) => ({
+    ...session,
+    isCurrent: session.id === currentSessionId,
+    createdAt: session.createdAt.toISOString(),
+    refreshedAt: session.refreshedAt.toISOString(),
+  }));
 }

@@ -6,7 +6,7 @@ import { limitFailedAttempts, type AttemptLimit } from '../../security/attemptLi
 import { verifyPassword } from '../../security/passwordHashes';
 import { openSession } from './sessions';
 
-const PASSWORD_LIMIT: AttemptLimit = {
+export const PASSWORD_LIMIT: AttemptLimit = {
   name: 'password',
   maxAttemptCount: 5,
   windowMinutes: 15,

@@ -2,6 +2,7 @@ import type { Home } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import type { Config } from '../../Dependencies';
 import { getInsurancePlanWithCard } from '../insurance/getInsurancePlanWithCard';
+import { countUnreadNotifications } from '../notifications/inbox';
 import { getSavingsPlan } from '../savings/getSavingsPlan';
 
 /** `transaction` is a member transaction: row-level security selects the member and their plans. */
@@ -20,6 +21,7 @@ export async function getHome(transaction: DatabaseTransaction, { insurer }: Con
   const home: Home = {
     member: { ...member, firstName: plans[0]?.holderFirstName ?? null },
     insurer,
+    unreadNotificationCount: await countUnreadNotifications(transaction),
     insurancePlans: [],
     savingsPlans: [],
   };

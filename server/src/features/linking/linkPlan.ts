@@ -1,12 +1,14 @@
-import type { EndpointResponse, linkPlanEndpoint, PlanNumbers } from '@tandem/core';
-import type { DatabaseTransaction } from '../../db/Database';
+import { planNumbersSchema, type CodeSubmission, type PlanNumbers } from '@tandem/core';
+import * as v from 'valibot';
 import { runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import { limitFailedAttempts, type AttemptLimit } from '../../security/attemptLimits';
-import { getInsurancePlanWithCard } from '../insurance/getInsurancePlanWithCard';
-import { getPlanTerms } from '../savings/getPlanTerms';
-import { findPlanByNumbers } from './findPlanByNumbers';
+import { getRecipient } from '../notifications/getRecipient';
+import { completeVerification } from '../verification/completeVerification';
+import { startVerification } from '../verification/startVerification';
+import { assignPlan, type Link } from './assignPlan';
+import { lockLinkablePlan } from './lockLinkablePlan';
 
 const LINK_LIMIT: AttemptLimit = {
   name: 'link',
@@ -16,61 +18,55 @@ const LINK_LIMIT: AttemptLimit = {
   errorCode: 'linking_locked',
 };
 
-async function assignPlan(
-  transaction: DatabaseTransaction,
-  memberId: string,
-  numbers: PlanNumbers,
-  now: Date,
-): Promise<string> {
-  const match = await findPlanByNumbers(transaction, numbers);
-  if (!match) {
-    throw new ApiError('plan_not_found', `no ${numbers.type} plan has these numbers`);
-  }
-  const plan = await transaction
-    .selectFrom('plans')
-    .select(['id', 'memberId', 'holderEmail', 'province'])
-    .where('id', '=', match.planId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  if (plan.memberId === memberId) {
-    return plan.id;
-  }
-  if (plan.memberId !== null) {
-    throw new ApiError('plan_already_linked', 'the plan is linked to another member');
-  }
-  const member = await transaction
-    .selectFrom('members')
-    .select(['email', 'province'])
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow();
-  const areNumbersSufficient =
-    plan.holderEmail === null ? match.allowsLinkByNumbersOnly : plan.holderEmail === member.email;
-  if (!areNumbersSufficient) {
-    throw new ApiError('plan_not_found', `no ${numbers.type} plan has these numbers`);
-  }
-  await transaction.updateTable('plans').set({ memberId, linkedAt: now }).where('id', '=', plan.id).execute();
-  if (member.province === null) {
-    await transaction.updateTable('members').set({ province: plan.province }).where('id', '=', memberId).execute();
-  }
-  return plan.id;
+/** Keeps the first character of the name and of the domain, and the top-level domain. */
+function maskEmail(email: string): string {
+  return email.replace(/^(.).*@(.).*(\.[^.]+)$/, '$1•••@$2•••$3');
 }
 
-/** Linking a plan that the member already holds succeeds, so a lost response can be retried. */
+/**
+ * The numbers are enough when the plan has no holder email or has the member's. Otherwise it emails a code to the
+ * holder and throws `link_code_required`, which counts as a failed attempt.
+ */
 export function linkPlan(
   { database, config }: Dependencies,
   memberId: string,
   numbers: PlanNumbers,
   now: Date,
-): Promise<EndpointResponse<typeof linkPlanEndpoint>> {
-  return limitFailedAttempts(database, LINK_LIMIT, memberId, now, () =>
-    runOwnerTransaction(database, async (transaction) => {
-      const planId = await assignPlan(transaction, memberId, numbers, now);
-      if (numbers.type === 'savings') {
-        const { features } = await getPlanTerms(transaction, planId, now);
-        return { planId, features, card: null };
+): Promise<Link> {
+  return limitFailedAttempts(database, LINK_LIMIT, memberId, now, async () => {
+    const outcome = await runOwnerTransaction(database, async (transaction) => {
+      const plan = await lockLinkablePlan(transaction, memberId, numbers);
+      const { email, language } = await getRecipient(transaction, memberId);
+      if (plan.memberId === memberId || plan.holderEmail === null || plan.holderEmail === email) {
+        return assignPlan(transaction, config, { plan, memberId }, now);
       }
-      const { features, card } = await getInsurancePlanWithCard(transaction, planId, config.insurer.name, now);
-      return { planId, features, card };
-    }),
-  );
+      const verificationId = await startVerification(
+        transaction,
+        { purpose: 'link', memberId, email: plan.holderEmail, language, payload: numbers, isDecoy: false },
+        now,
+      );
+      return { verificationId, maskedEmail: maskEmail(plan.holderEmail) };
+    });
+    // Thrown outside the transaction, so that the verification commits.
+    if ('verificationId' in outcome) {
+      throw new ApiError('link_code_required', "holderEmail is not the member's email", { verification: outcome });
+    }
+    return outcome;
+  });
+}
+
+export function verifyLink(
+  { database, config }: Dependencies,
+  memberId: string,
+  submission: CodeSubmission,
+  now: Date,
+): Promise<Link> {
+  const attempt = { purpose: 'link', memberId, ...submission } as const;
+  return completeVerification(database, attempt, now, async (transaction, { email, payload }) => {
+    const plan = await lockLinkablePlan(transaction, memberId, v.parse(planNumbersSchema, payload));
+    if (plan.holderEmail !== email) {
+      throw new ApiError('code_expired', `holderEmail changed after verification ${submission.verificationId} started`);
+    }
+    return assignPlan(transaction, config, { plan, memberId }, now);
+  });
 }

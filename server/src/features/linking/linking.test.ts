@@ -1,9 +1,17 @@
-import { getHomeEndpoint, linkPlanEndpoint } from '@tandem/core';
+import {
+  errorResponseSchema,
+  getHomeEndpoint,
+  linkPlanEndpoint,
+  unlinkPlanEndpoint,
+  verifyLinkEndpoint,
+} from '@tandem/core';
+import { removePlanLinkEndpoint } from '@tandem/core/back-office';
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import type { SignedInMember } from '../../../dev/LocalApi';
 import { createInsuredMember, createTestInsurancePlan } from '../../../test/createInsuredMember';
 import { createTestSavingsPlan } from '../../../test/createSavingsMember';
-import { createTestMember } from '../../../test/createTestMember';
+import { buildSignUpDetails, createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
 
 const server = await createTestServer();
@@ -156,5 +164,70 @@ describe('link lockout', () => {
     );
 
     expect(responses.filter(({ status }) => status === 404)).toHaveLength(5);
+  });
+});
+
+describe('link code', () => {
+  async function startLink() {
+    const member = await createTestMember(server);
+    const holderEmail = `holder.${buildSignUpDetails().email}`;
+    const { planId, numbers } = await createTestInsurancePlan(server, { plan: { holderEmail } });
+    const response = await member.client.send(linkPlanEndpoint, { body: numbers });
+    const verificationId = v.parse(errorResponseSchema, response.body).verification?.verificationId ?? '';
+    return { member, planId, response, submission: { verificationId, code: await server.getLatestCode(holderEmail) } };
+  }
+
+  it("names the holder's email only in masked form", async () => {
+    const { response } = await startLink();
+
+    expect(response).toMatchObject({
+      status: 403,
+      body: { code: 'link_code_required', verification: { maskedEmail: 'h•••@e•••.com' } },
+    });
+  });
+
+  it('links the plan with the code sent to the holder', async () => {
+    const { member, planId, submission } = await startLink();
+
+    await member.client.call(verifyLinkEndpoint, { body: submission });
+
+    expect(await member.client.call(getHomeEndpoint, {})).toMatchObject({ insurancePlans: [{ id: planId }] });
+  });
+
+  it('refuses the code from another member', async () => {
+    const { submission } = await startLink();
+    const otherMember = await createTestMember(server);
+
+    const response = await otherMember.client.send(verifyLinkEndpoint, { body: submission });
+
+    expect(response.body).toMatchObject({ code: 'code_expired' });
+  });
+});
+
+describe('unlinking', () => {
+  it('removes the plan from Home', async () => {
+    const { client, planId } = await createInsuredMember(server);
+
+    await client.call(unlinkPlanEndpoint, { params: { planId } });
+
+    expect(await client.call(getHomeEndpoint, {})).toMatchObject({ insurancePlans: [] });
+  });
+
+  it("leaves another member's plan linked", async () => {
+    const { client, planId } = await createInsuredMember(server);
+    const otherMember = await createTestMember(server);
+
+    await otherMember.client.call(unlinkPlanEndpoint, { params: { planId } });
+
+    expect(await client.call(getHomeEndpoint, {})).toMatchObject({ insurancePlans: [{ id: planId }] });
+  });
+
+  it('tells the member when the back office unlinks the plan', async () => {
+    const { email, planId } = await createInsuredMember(server);
+
+    await server.backOffice.call(removePlanLinkEndpoint, { params: { planId } });
+
+    const [latestEmail] = await server.listEmails(email);
+    expect(latestEmail).toMatchObject({ subject: 'A plan was removed from your Tandem account' });
   });
 });

@@ -1,6 +1,7 @@
 import type { NotificationKind } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import { enqueueEmail } from '../../email/sendEmailJob';
+import { getRecipient } from './getRecipient';
 import { NOTIFICATION_EMAILS } from './notificationEmails';
 
 interface NewNotification {
@@ -15,11 +16,7 @@ export async function notifyMember(
   { kind, subjectId }: NewNotification,
   now: Date,
 ): Promise<void> {
-  const member = await transaction
-    .selectFrom('members')
-    .select(['email', 'language'])
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow();
+  const member = await getRecipient(transaction, memberId);
   await transaction.insertInto('notifications').values({ memberId, kind, subjectId, createdAt: now }).execute();
   await enqueueEmail(transaction, member, NOTIFICATION_EMAILS[kind]);
 }

@@ -1,3 +1,4 @@
+import type { CodeSubmission } from '@tandem/core';
 import type { Selectable } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../db/Database';
 import type { Verifications } from '../../db/schema';
@@ -11,20 +12,21 @@ const MAX_CODE_ATTEMPT_COUNT = 5;
 
 export type Verification = Pick<Selectable<Verifications>, 'memberId' | 'email' | 'language' | 'payload'>;
 
-interface CodeSubmission {
+interface CodeAttempt extends CodeSubmission {
   purpose: VerificationPurpose;
-  verificationId: string;
-  code: string;
+  /** The signed-in member, for a verification that only the member who started it may complete. */
+  memberId?: string;
 }
 
-async function checkCode(database: Database, submission: CodeSubmission, now: Date): Promise<void> {
-  const { purpose, verificationId, code } = submission;
+async function checkCode(database: Database, submission: CodeAttempt, now: Date): Promise<void> {
+  const { purpose, verificationId, code, memberId } = submission;
   // The count commits before the comparison, so neither a rollback nor a concurrent request gains an attempt.
   const verification = await database.owner
     .updateTable('verifications')
     .set((column) => ({ attemptCount: column('attemptCount', '+', 1) }))
     .where('id', '=', verificationId)
     .where('purpose', '=', purpose)
+    .$if(memberId !== undefined, (update) => update.where('memberId', '=', memberId ?? null))
     .returning(['codeHash', 'attemptCount', 'sentAt'])
     .executeTakeFirst();
   if (!verification || getCodeExpiry(verification.sentAt) <= now) {
@@ -41,7 +43,7 @@ async function checkCode(database: Database, submission: CodeSubmission, now: Da
 /** Checks a code, then runs `complete` in the owner transaction that uses the code up. Call it outside any transaction. */
 export async function completeVerification<Result>(
   database: Database,
-  submission: CodeSubmission,
+  submission: CodeAttempt,
   now: Date,
   complete: (transaction: DatabaseTransaction, verification: Verification) => Promise<Result>,
 ): Promise<Result> {

@@ -8,6 +8,18 @@ const INSTRUCTIONS = {
     en: 'Enter this code in the app to finish creating your account.',
     fr: 'Entrez ce code dans l’application pour terminer la création de votre compte.',
   },
+  passwordReset: {
+    en: 'Enter this code in the app to confirm your new password.',
+    fr: 'Entrez ce code dans l’application pour confirmer votre nouveau mot de passe.',
+  },
+  emailChange: {
+    en: 'Enter this code in the app to use this email for your account.',
+    fr: 'Entrez ce code dans l’application pour utiliser ce courriel avec votre compte.',
+  },
+  link: {
+    en: 'Someone entered your plan’s numbers in the Tandem app. If it was you, enter this code to link the plan.',
+    fr: 'Quelqu’un a saisi les numéros de votre régime dans l’application Tandem. Si c’était vous, entrez ce code pour associer le régime.',
+  },
 };
 
 export type VerificationPurpose = keyof typeof INSTRUCTIONS;

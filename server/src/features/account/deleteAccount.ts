@@ -1,0 +1,26 @@
+import type { DatabaseTransaction } from '../../db/Database';
+import { enqueueEmail } from '../../email/sendEmailJob';
+import { getRecipient } from '../notifications/getRecipient';
+import { buildSecurityEmail } from '../notifications/securityEmails';
+
+const ACCOUNT_DELETED_EMAIL = buildSecurityEmail({
+  en: {
+    subject: 'Your Tandem account was deleted',
+    message:
+      'Your coverage and savings haven’t changed. To see them in the app again, create an account and link your plans.',
+  },
+  fr: {
+    subject: 'Votre compte Tandem a été supprimé',
+    message:
+      'Votre couverture et votre épargne restent inchangées. Pour les retrouver dans l’application, créez un compte et associez vos régimes.',
+  },
+});
+
+/**
+ * Foreign keys delete what belongs to the login and unlink its plans. Whatever else must end with the login runs here
+ * first. Deposit accounts stay, so that payouts in progress complete. Needs the owner role.
+ */
+export async function deleteAccount(transaction: DatabaseTransaction, memberId: string): Promise<void> {
+  await enqueueEmail(transaction, await getRecipient(transaction, memberId), ACCOUNT_DELETED_EMAIL);
+  await transaction.deleteFrom('members').where('id', '=', memberId).execute();
+}
