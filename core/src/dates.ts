@@ -26,6 +26,12 @@ export function isValidDate(date: string): boolean {
   return /^(19|2\d)\d\d-\d\d-\d\d$/.test(date) && parseDate(date).isValid;
 }
 
+/** Limits the UTC offset to the range that PostgreSQL accepts. */
+export function isValidTimestamp(timestamp: string): boolean {
+  const dateTime = DateTime.fromISO(timestamp, { setZone: true });
+  return isValidDate(timestamp.slice(0, 10)) && dateTime.isValid && Math.abs(dateTime.offset) < 16 * 60;
+}
+
 /** Returns the calendar date in `province` at the instant `now`. */
 export function getToday(province: Province, now: Date): IsoDate {
   return toIsoDate(DateTime.fromJSDate(now, { zone: TIME_ZONE_BY_PROVINCE[province] }));
@@ -41,7 +47,10 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 
 /** Returns the period that contains `date`, among consecutive periods of `monthCount` months aligned on `anchorDate`. */
 export function getRecurringPeriod(anchorDate: IsoDate, monthCount: number, date: IsoDate): Period {
-  const elapsedMonths = parseDate(date).diff(parseDate(anchorDate), 'months').months;
+  const [anchor, target] = [parseDate(anchorDate), parseDate(date)];
+  // Luxon's diff is not the inverse of plus when a month lacks the anchor's day, such as February 29.
+  const calendarMonths = (target.year - anchor.year) * 12 + target.month - anchor.month;
+  const elapsedMonths = shiftDate(anchorDate, { months: calendarMonths }) > date ? calendarMonths - 1 : calendarMonths;
   const startOffsetMonths = Math.floor(elapsedMonths / monthCount) * monthCount;
   return {
     startsOn: shiftDate(anchorDate, { months: startOffsetMonths }),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isValidDate } from './dates';
+import { isValidDate, isValidTimestamp } from './dates';
 import { LANGUAGES, type Locale } from './language';
 import { parseAmountCents } from './money';
 import { PROVINCES } from './provinces';
@@ -11,7 +11,7 @@ const MAX_NAME_LENGTH = 120;
 
 export const uuidSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 export const dateSchema = v.pipe(v.string('required'), v.check(isValidDate, 'date_invalid'));
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.check(isValidTimestamp, 'date_invalid'));
 export const centsSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const languageSchema = v.picklist(LANGUAGES);
 export const provinceSchema = v.picklist(PROVINCES, 'required');
