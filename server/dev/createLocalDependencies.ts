@@ -1,7 +1,7 @@
 import { connectDatabase } from '../src/db/Database';
 import type { Config, Dependencies } from '../src/Dependencies';
 import { createSmtpMailer } from '../src/email/Mailer';
-import { saveBackOfficeKey } from '../src/security/saveBackOfficeKey';
+import { saveBackOfficeKey } from '../src/security/backOfficeKeys';
 import { createDiskFileStore } from '../src/storage/FileStore';
 import { DEV_BACK_OFFICE_KEY } from './backOfficeKey';
 import { SmtpInbox } from './SmtpInbox';

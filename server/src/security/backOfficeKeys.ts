@@ -9,3 +9,14 @@ export async function saveBackOfficeKey(database: Database, name: string, key: s
     .onConflict((conflict) => conflict.column('keyHash').doNothing())
     .execute();
 }
+
+/** Revokes the active keys named `name`, and returns their count. The rows stay, because audit entries refer to them. */
+export async function revokeBackOfficeKeys(database: Database, name: string, now: Date): Promise<number> {
+  const { numUpdatedRows } = await database.owner
+    .updateTable('backOfficeKeys')
+    .set({ revokedAt: now })
+    .where('name', '=', name)
+    .where('revokedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}

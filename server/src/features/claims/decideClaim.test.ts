@@ -1,0 +1,256 @@
+import { randomUUID } from 'node:crypto';
+import { addClaimDocumentsEndpoint, getClaimEndpoint } from '@tandem/core';
+import {
+  decideClaimEndpoint,
+  recordCardClaimEndpoint,
+  requestClaimDocumentsEndpoint,
+  type ClaimDecision,
+} from '@tandem/core/back-office';
+import { describe, expect, it } from 'vitest';
+import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
+import { createTestServer, TEST_TODAY } from '../../../test/createTestServer';
+import {
+  createClaimInReview,
+  createDecidedClaim,
+  HSA_CLAIM,
+  submitTestClaim,
+  uploadTestReceipt,
+} from '../../../test/testClaims';
+
+const server = await createTestServer();
+
+const PAID: ClaimDecision = { status: 'Paid' };
+
+function createMemberWithMaximum(maximumCents: number) {
+  return createInsuredMember(server, {
+    contract: { benefits: [{ code: 'physiotherapy', coveragePct: 100, maximumCents }] },
+  });
+}
+
+function sendDecision(claim: { id: string }, body: ClaimDecision) {
+  return server.backOffice.send(decideClaimEndpoint, { params: { claimId: claim.id }, body });
+}
+
+function listNotifications({ memberId }: InsuredMember) {
+  return server.dependencies.database.owner
+    .selectFrom('notifications')
+    .select(['kind', 'subjectId'])
+    .where('memberId', '=', memberId)
+    .execute();
+}
+
+describe('POST /back-office/claims/:claimId/decision', () => {
+  it('pays the calculated amount and stores the breakdown', async () => {
+    const claim = await createDecidedClaim(server, await createInsuredMember(server), { amountCents: 9500 });
+
+    expect(claim).toMatchObject({
+      status: 'Paid',
+      paidCents: 7200,
+      breakdown: { amountCents: 9500, coveragePct: 80, eligibleLimitCents: 9000, maximumRemainingCents: 75_000 },
+    });
+  });
+
+  it("charges a person's deductible once in a period", async () => {
+    const member = await createInsuredMember(server);
+    const prescription = { benefitCode: 'prescriptionDrugs', amountCents: 10_000 } as const;
+
+    const claims = [
+      await createDecidedClaim(server, member, prescription),
+      await createDecidedClaim(server, member, prescription),
+    ];
+
+    expect(claims.map(({ paidCents }) => paidCents)).toEqual([6000, 8000]);
+  });
+
+  it('does not hold back coverage for another open claim', async () => {
+    const member = await createMemberWithMaximum(10_000);
+    await submitTestClaim(member, { amountCents: 10_000 });
+
+    expect(await createDecidedClaim(server, member, { amountCents: 10_000 })).toMatchObject({ paidCents: 10_000 });
+  });
+
+  it('shares one maximum between concurrent decisions', async () => {
+    const member = await createMemberWithMaximum(10_000);
+    const claims = await Promise.all([1, 2, 3].map(() => createClaimInReview(server, member, { amountCents: 6000 })));
+
+    const paidClaims = await Promise.all(
+      claims.map(({ id }) => server.backOffice.call(decideClaimEndpoint, { params: { claimId: id }, body: PAID })),
+    );
+
+    expect(paidClaims.map(({ paidCents }) => paidCents).sort()).toEqual([0, 4000, 6000]);
+  });
+
+  it("pays an adjusted amount up to the member's cost", async () => {
+    const claim = await createClaimInReview(server, await createInsuredMember(server), { otherPlanPaidCents: 1000 });
+
+    const response = await sendDecision(claim, {
+      status: 'Paid',
+      adjustment: { paidCents: 8500, reason: 'Exception' },
+    });
+
+    expect(response.body).toMatchObject({ paidCents: 8500, reason: 'Exception' });
+  });
+
+  it("refuses an adjusted amount above the member's cost", async () => {
+    const claim = await createClaimInReview(server, await createInsuredMember(server), { otherPlanPaidCents: 1000 });
+
+    const response = await sendDecision(claim, {
+      status: 'Paid',
+      adjustment: { paidCents: 8501, reason: 'Exception' },
+    });
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'paid_amount_too_large' } });
+  });
+
+  it('pays an HSA claim that takes the whole allotment', async () => {
+    const claim = await createDecidedClaim(server, await createInsuredMember(server), {
+      ...HSA_CLAIM,
+      amountCents: 50_000,
+    });
+
+    expect(claim.paidCents).toBe(50_000);
+  });
+
+  it('requires words for the rejection reason "other"', async () => {
+    const claim = await createClaimInReview(server, await createInsuredMember(server));
+
+    const response = await sendDecision(claim, { status: 'Rejected', rejectionReason: 'other' });
+
+    expect(response).toMatchObject({ status: 422, body: { fields: { reason: 'required' } } });
+  });
+
+  it('refuses a claim that is not InReview', async () => {
+    const claim = await submitTestClaim(await createInsuredMember(server));
+
+    expect(await sendDecision(claim, PAID)).toMatchObject({ status: 409, body: { code: 'claim_transition_invalid' } });
+  });
+
+  it('refuses to change a decision', async () => {
+    const claim = await createDecidedClaim(server, await createInsuredMember(server));
+
+    const response = await sendDecision(claim, {
+      status: 'Paid',
+      adjustment: { paidCents: 100, reason: 'Correction' },
+    });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'claim_transition_invalid' } });
+  });
+
+  it.each<[ClaimDecision, string]>([
+    [PAID, 'claimPaid'],
+    [{ status: 'Rejected', rejectionReason: 'duplicate' }, 'claimRejected'],
+  ])('notifies once of %j, also when repeated', async (decision, kind) => {
+    const member = await createInsuredMember(server);
+    const claim = await createClaimInReview(server, member);
+
+    const responses = await Promise.all([sendDecision(claim, decision), sendDecision(claim, decision)]);
+
+    expect(responses).toMatchObject([{ status: 200 }, { status: 200 }]);
+    const notifications = await listNotifications(member);
+    expect(notifications.filter(({ subjectId }) => subjectId === claim.id)).toEqual([{ kind, subjectId: claim.id }]);
+  });
+
+  it('emails the member without health details', async () => {
+    const member = await createInsuredMember(server);
+
+    await createDecidedClaim(server, member);
+
+    const emails = await server.listEmails(member.email);
+    expect(emails.map(({ subject }) => subject)).toContain('Your claim was paid');
+    expect(JSON.stringify(emails)).not.toMatch(/Rivière|physio|72\.00/i);
+  });
+});
+
+describe('document requests', () => {
+  async function createDocumentRequest() {
+    const member = await createInsuredMember(server);
+    const params = { claimId: (await createClaimInReview(server, member)).id };
+    const id = randomUUID();
+    await server.backOffice.call(requestClaimDocumentsEndpoint, { params, body: { id, message: 'Add the referral.' } });
+    const body = { documentRequestId: id, attachmentKeys: [await uploadTestReceipt(member)] };
+    return { member, answer: { params, body } };
+  }
+
+  it('show on the claim as open', async () => {
+    const { member, answer } = await createDocumentRequest();
+
+    expect(await member.client.call(getClaimEndpoint, { params: answer.params })).toMatchObject({
+      hasOpenDocumentRequest: true,
+      documentRequests: [{ message: 'Add the referral.', fulfilledAt: null }],
+    });
+  });
+
+  it('notify the member', async () => {
+    const { member, answer } = await createDocumentRequest();
+
+    expect(await listNotifications(member)).toEqual([
+      { kind: 'claimDocumentsRequested', subjectId: answer.params.claimId },
+    ]);
+  });
+
+  it('close when the member adds a document, also when that is repeated', async () => {
+    const { member, answer } = await createDocumentRequest();
+    await member.client.call(addClaimDocumentsEndpoint, answer);
+
+    const claim = await member.client.call(addClaimDocumentsEndpoint, answer);
+
+    expect(claim).toMatchObject({ hasOpenDocumentRequest: false, attachments: { length: 2 } });
+  });
+
+  it('take no document after the decision', async () => {
+    const { member, answer } = await createDocumentRequest();
+    await sendDecision({ id: answer.params.claimId }, PAID);
+
+    const response = await member.client.send(addClaimDocumentsEndpoint, answer);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'documents_not_requested' } });
+  });
+});
+
+describe('PUT /back-office/card-claims/:externalId', () => {
+  function buildCardClaim({ planId }: InsuredMember) {
+    const expense = { patientId: null, serviceDate: TEST_TODAY, providerName: 'Clinique Rivière', amountCents: 6000 };
+    return {
+      params: { externalId: randomUUID() },
+      body: { ...expense, planId, benefitCode: 'physiotherapy' as const },
+    };
+  }
+
+  it('records a Paid claim without a payout', async () => {
+    const claim = await server.backOffice.call(
+      recordCardClaimEndpoint,
+      buildCardClaim(await createInsuredMember(server)),
+    );
+
+    expect(claim).toMatchObject({ source: 'card', status: 'Paid', paidCents: 4800, payout: null });
+  });
+
+  it('uses up coverage once, also when repeated', async () => {
+    const member = await createMemberWithMaximum(10_000);
+    const request = buildCardClaim(member);
+
+    await Promise.all([1, 2].map(() => server.backOffice.call(recordCardClaimEndpoint, request)));
+
+    expect(await createDecidedClaim(server, member, { amountCents: 9500 })).toMatchObject({ paidCents: 4000 });
+  });
+
+  it('returns 409 for the same externalId with other content', async () => {
+    const { params, body } = buildCardClaim(await createInsuredMember(server));
+    await server.backOffice.call(recordCardClaimEndpoint, { params, body });
+
+    const response = await server.backOffice.send(recordCardClaimEndpoint, {
+      params,
+      body: { ...body, amountCents: 1 },
+    });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
+  });
+
+  it('refuses a plan without the card feature', async () => {
+    const member = await createInsuredMember(server, { contract: { features: [{ feature: 'health' }] } });
+
+    const response = await server.backOffice.send(recordCardClaimEndpoint, buildCardClaim(member));
+
+    expect(response).toMatchObject({ status: 403, body: { code: 'feature_unavailable' } });
+  });
+});

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { saveInsuranceContractEndpoint, saveInsurancePlanEndpoint } from '@tandem/core/back-office';
+import { describe, expect, it } from 'vitest';
+import { buildInsuranceContractRequest, buildInsurancePlanRequest } from '../../dev/backOfficeRequests';
+import { createTestMember } from '../../test/createTestMember';
+import { createTestServer } from '../../test/createTestServer';
+import { revokeBackOfficeKeys, saveBackOfficeKey } from '../security/backOfficeKeys';
+
+const server = await createTestServer();
+const { database } = server.dependencies;
+const member = await createTestMember(server);
+
+const JSON_HEADERS = { 'content-type': 'application/json' };
+const routes = server.server.endpoints.map(({ method, path, access }) => ({ method, url: path, access }));
+
+function listAuditEntries(contractNo: string) {
+  return database.owner
+    .selectFrom('auditEntries')
+    .select(['method', 'path'])
+    .where('path', 'like', `%/${contractNo}%`)
+    .execute();
+}
+
+describe('authentication', () => {
+  it.each(routes.filter(({ access }) => access !== 'public'))(
+    '$method $url refuses no token',
+    async ({ method, url }) => {
+      const response = await server.client.inject({ method, url });
+
+      expect(response.json()).toMatchObject({ code: 'unauthenticated' });
+    },
+  );
+
+  it.each(routes.filter(({ access }) => access === 'backOffice'))(
+    "$method $url refuses a member's token",
+    async ({ method, url }) => {
+      const response = await member.client.inject({ method, url });
+
+      expect(response.json()).toMatchObject({ code: 'unauthenticated' });
+    },
+  );
+
+  it('refuses a revoked back-office key', async () => {
+    const key = randomUUID();
+    await saveBackOfficeKey(database, 'retired', key, server.clock.now());
+    await revokeBackOfficeKeys(database, 'retired', server.clock.now());
+
+    const response = await server.client
+      .withToken(key)
+      .send(saveInsuranceContractEndpoint, buildInsuranceContractRequest());
+
+    expect(response).toMatchObject({ status: 401, body: { code: 'unauthenticated' } });
+  });
+});
+
+describe('audit entries', () => {
+  it('record a back-office write', async () => {
+    const request = buildInsuranceContractRequest();
+    const { contractNo } = request.params;
+
+    await server.backOffice.call(saveInsuranceContractEndpoint, request);
+
+    expect(await listAuditEntries(contractNo)).toEqual([
+      { method: 'PUT', path: `/back-office/insurance-contracts/${contractNo}` },
+    ]);
+  });
+
+  it('do not record a refused write', async () => {
+    await server.backOffice.send(saveInsurancePlanEndpoint, buildInsurancePlanRequest('999999'));
+
+    expect(await listAuditEntries('999999')).toEqual([]);
+  });
+});
+
+describe('errors', () => {
+  it.each([
+    { description: 'truncated JSON', payload: '{"password":"', status: 400, code: 'malformed_request' },
+    { description: 'a null body', payload: 'null', status: 422, code: 'validation_failed' },
+    { description: 'an oversized body', payload: `"${'x'.repeat(2e6)}"`, status: 413, code: 'payload_too_large' },
+  ])('answers $description with $code', async ({ payload, status, code }) => {
+    const response = await server.client.inject({
+      method: 'POST',
+      url: '/auth/signin',
+      headers: JSON_HEADERS,
+      payload,
+    });
+
+    expect(response.statusCode).toBe(status);
+    expect(response.json()).toMatchObject({ code });
+  });
+
+  it('names each invalid field', async () => {
+    const response = await server.client.inject({ method: 'POST', url: '/auth/signin', payload: { email: 'camille' } });
+
+    expect(response.json()).toMatchObject({ fields: { email: 'email_invalid', password: 'required' } });
+  });
+
+  it('answers an unknown path with not_found', async () => {
+    const response = await server.client.download('/unknown');
+
+    expect(response.json()).toMatchObject({ code: 'not_found' });
+  });
+});
