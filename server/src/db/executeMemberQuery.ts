@@ -21,6 +21,8 @@ export async function executeMemberQuery<Row>(
   query: CompiledQuery<Row>,
 ): Promise<Row[]> {
   const client = await database.memberPool.connect();
+  // Corking the socket sends the statements in one write.
+  client.connection.stream.cork();
   const statements = [
     client.query('BEGIN READ ONLY'),
     client.query({
@@ -35,6 +37,7 @@ export async function executeMemberQuery<Row>(
     }),
     client.query('COMMIT'),
   ] as const;
+  client.connection.stream.uncork();
   // The connection returns to the pool only after COMMIT, also when an earlier statement failed.
   await Promise.allSettled(statements);
   client.release();

@@ -1,5 +1,5 @@
 import type { Clock, Endpoint, EndpointRequest, EndpointResponse, HttpRequest } from '@tandem/core';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import * as v from 'valibot';
 import type { Database, DatabaseTransaction } from '../db/Database';
 import type { MemberCredentials } from '../db/executeMemberQuery';
@@ -53,14 +53,18 @@ export class Router {
     });
   }
 
-  /** For a route that is one `executeMemberQuery` call, which verifies `credentials` in the query's own round trip. */
+  /**
+   * For a frequent read that is one `executeMemberQuery` call, which verifies `credentials` in the query's own round
+   * trip. `handler` returns the response as JSON text, which is sent as it is.
+   */
   addMemberQueryRoute<E extends EndpointWithAccess<'member'>>(
     endpoint: E,
-    handler: Handler<E, { credentials: MemberCredentials }>,
+    handler: (request: EndpointRequest<E> & { credentials: MemberCredentials }) => Promise<string>,
   ): void {
-    this.addRoute(endpoint, (request, now) => {
-      const credentials = readMemberCredentials(request, now);
-      return handler({ ...parseRequest(endpoint, request), credentials, now });
+    this.register(endpoint, async (request, reply) => {
+      const credentials = readMemberCredentials(request, this.clock.now());
+      const json = await handler({ ...parseRequest(endpoint, request), credentials });
+      return reply.type('application/json; charset=utf-8').send(json);
     });
   }
 
@@ -83,12 +87,12 @@ export class Router {
   }
 
   private addRoute(endpoint: Endpoint, respond: (request: FastifyRequest, now: Date) => Promise<unknown>): void {
+    // Parsing the response removes every field that the endpoint does not declare.
+    this.register(endpoint, async (request) => v.parse(endpoint.response, await respond(request, this.clock.now())));
+  }
+
+  private register(endpoint: Endpoint, handler: RouteHandlerMethod): void {
     this.endpoints.push(endpoint);
-    this.app.route({
-      method: endpoint.method,
-      url: endpoint.path,
-      // Parsing the response removes every field that the endpoint does not declare.
-      handler: async (request) => v.parse(endpoint.response, await respond(request, this.clock.now())),
-    });
+    this.app.route({ method: endpoint.method, url: endpoint.path, handler });
   }
 }

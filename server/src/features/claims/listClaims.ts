@@ -1,11 +1,10 @@
+import assert from 'node:assert';
 import {
   CLAIM_PAGE_SIZE,
   uuidSchema,
   type ClaimStatus,
   type ClaimStatusFilter,
-  type ClaimSummary,
   type EndpointRequest,
-  type EndpointResponse,
   type listClaimsEndpoint,
 } from '@tandem/core';
 import { sql, type RawBuilder } from 'kysely';
@@ -13,7 +12,6 @@ import type { Database } from '../../db/Database';
 import { executeMemberQuery, type MemberCredentials } from '../../db/executeMemberQuery';
 import { parseInput } from '../../http/parseInput';
 import { CLAIM_ORDER_SQL, CLAIM_SUMMARY_SQL } from '../insurance/claimSummarySql';
-import { toClaimPage } from './toClaimPage';
 import { toSearchText } from './toSearchText';
 
 type ClaimFilters = EndpointRequest<typeof listClaimsEndpoint>['query'];
@@ -48,17 +46,27 @@ function buildConditions({ planId, status, patient, search, cursor }: ClaimFilte
   return conditions;
 }
 
+/** Returns the response body as JSON text. PostgreSQL builds it, so Node neither parses nor serializes the page. */
 export async function listClaims(
   database: Database,
   credentials: MemberCredentials,
   filters: ClaimFilters,
-): Promise<EndpointResponse<typeof listClaimsEndpoint>> {
-  const query = sql<{ summary: ClaimSummary }>`
-    SELECT ${CLAIM_SUMMARY_SQL} AS summary FROM claims
-    WHERE ${sql.join(buildConditions(filters), sql` AND `)}
-    ORDER BY ${CLAIM_ORDER_SQL} LIMIT ${sql.lit(CLAIM_PAGE_SIZE + 1)}
+): Promise<string> {
+  const pageSize = sql.lit(CLAIM_PAGE_SIZE);
+  const query = sql<{ body: string }>`
+    WITH page AS MATERIALIZED (
+      SELECT ARRAY(
+        SELECT ${CLAIM_SUMMARY_SQL} FROM claims
+        WHERE ${sql.join(buildConditions(filters), sql` AND `)}
+        ORDER BY ${CLAIM_ORDER_SQL} LIMIT ${pageSize} + 1
+      ) AS summaries
+    )
+    SELECT json_build_object(
+      'claims', array_to_json(summaries[:${pageSize}]),
+      'nextCursor', CASE WHEN cardinality(summaries) > ${pageSize} THEN summaries[${pageSize}] -> 'id' END
+    )::text AS body FROM page
   `;
-  const rows = await executeMemberQuery(database, credentials, query.compile(database.member));
-  const claims = rows.map(({ summary }) => summary);
-  return toClaimPage(claims, CLAIM_PAGE_SIZE);
+  const [page] = await executeMemberQuery(database, credentials, query.compile(database.member));
+  assert(page, 'the page query returned 0 rows, expected 1');
+  return page.body;
 }

@@ -3,7 +3,6 @@ import type { listOpenClaimsEndpoint } from '@tandem/core/back-office';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
 import { CLAIM_SUMMARY_SQL } from '../insurance/claimSummarySql';
-import { toClaimPage } from './toClaimPage';
 
 const PAGE_SIZE = 100;
 
@@ -23,6 +22,6 @@ export async function listOpenClaims(
     .orderBy('id')
     .limit(PAGE_SIZE + 1)
     .execute();
-  const claims = rows.map(({ summary, ...planNumbers }) => ({ ...summary, ...planNumbers }));
-  return toClaimPage(claims, PAGE_SIZE);
+  const claims = rows.slice(0, PAGE_SIZE).map(({ summary, ...planNumbers }) => ({ ...summary, ...planNumbers }));
+  return { claims, nextCursor: rows.length > PAGE_SIZE ? (claims.at(-1)?.id ?? null) : null };
 }
