@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
 import { PaymentCardScreen } from './features/card/PaymentCardScreen';
+import { ClaimDetailScreen } from './features/claims/detail/ClaimDetailScreen';
+import { ClaimDocumentsScreen } from './features/claims/detail/ClaimDocumentsScreen';
+import { NewClaimScreen } from './features/claims/form/NewClaimScreen';
+import { ClaimsScreen } from './features/claims/list/ClaimsScreen';
+import { ReceiptsScreen } from './features/claims/receipts/ReceiptsScreen';
+import { ClaimReviewScreen } from './features/claims/review/ClaimReviewScreen';
 import { PdfViewerScreen } from './features/documents/PdfViewerScreen';
 import { CostEstimateScreen } from './features/coverage/CostEstimateScreen';
 import { CoverageScreen } from './features/coverage/CoverageScreen';
@@ -25,6 +31,12 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         <Stack.Screen name="PaymentCard" component={PaymentCardScreen} options={MODAL} />
 
         {/* Claims */}
+        <Stack.Screen name="NewClaim" component={NewClaimScreen} options={MODAL} />
+        <Stack.Screen name="ClaimReview" component={ClaimReviewScreen} />
+        <Stack.Screen name="Claims" component={ClaimsScreen} />
+        <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} />
+        <Stack.Screen name="ClaimDocuments" component={ClaimDocumentsScreen} options={MODAL} />
+        <Stack.Screen name="Receipts" component={ReceiptsScreen} options={MODAL} />
         <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
 
         {/* Coverage */}

@@ -7,7 +7,7 @@ import { PROVINCES } from './provinces';
 export const MIN_PASSWORD_LENGTH = 12;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
-const MAX_NAME_LENGTH = 120;
+export const MAX_NAME_LENGTH = 120;
 
 export const uuidSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 export const dateSchema = v.pipe(v.string('required'), v.check(isValidDate, 'date_invalid'));

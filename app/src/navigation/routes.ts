@@ -1,10 +1,16 @@
-import type { Attachment, ClaimRequest, PlanType } from '@tandem/core';
+import type { ClaimRequest, PlanType } from '@tandem/core';
 import type { NavigationProp, NavigatorScreenParams, RouteProp, StackActionHelpers } from '@react-navigation/native';
+
+/** A file on the phone (`path`) or on the server (`storageKey`). */
+interface ReceiptParam {
+  storageKey: string;
+  path: string | null;
+  mime: string | null;
+}
 
 /** What a new claim starts with. `benefitCode` implies `type`. */
 export interface ClaimPrefill extends Partial<Omit<ClaimRequest, 'id' | 'planId' | 'attachmentKeys'>> {
-  /** Receipts that the server already holds. */
-  attachments?: Attachment[];
+  receipts?: ReceiptParam[];
 }
 
 /** A PDF that the server never changes. */
@@ -38,8 +44,11 @@ export type StackParamList = {
 
   // Claims
   NewClaim: { planId: string; prefill?: ClaimPrefill; draftId?: string };
+  ClaimReview: { request: ClaimRequest; receipts: ReceiptParam[] };
   Claims: { planId: string };
-  ClaimDetail: { claimId: string };
+  ClaimDetail: { claimId: string; isJustSubmitted?: boolean };
+  ClaimDocuments: { claimId: string; requestId: string; message: string };
+  Receipts: { receipts: ReceiptParam[]; index: number };
   PdfViewer: RemotePdf;
 
   // Coverage

@@ -26,6 +26,8 @@ export interface Outbox extends FlushScheduler {
    * Resolves after the first attempt, with the entry if it is still waiting or was refused.
    */
   enqueue<E extends Endpoint>(mutation: Mutation<E>): Promise<OutboxEntry | undefined>;
+  /** Called right after `enqueue`, tells whether the mutation was stored. */
+  hasEntry(id: string): boolean;
   /** Deletes an editable entry and its files. */
   discard(id: string): Promise<void>;
   /** Keeps an entry from being sent while it is edited. Returns the function that resumes it. */
@@ -144,6 +146,7 @@ export function createOutbox({ storage, files, api, refreshQueries }: OutboxDepe
       await scheduler.flush();
       return entryStore.findEntry(mutation.id);
     },
+    hasEntry: (id) => entryStore.findEntry(id) !== undefined,
     async discard(id) {
       const entry = entryStore.findEntry(id);
       if (entry && isEntryEditable(entry)) {

@@ -16,6 +16,7 @@ export { Text } from './primitives/Text';
 export { FullBleed } from './screen/FullBleed';
 export { ListScreen } from './screen/ListScreen';
 export { Screen } from './screen/Screen';
+export { useIsKeyboardVisible } from './screen/useIsKeyboardVisible';
 
 export { AmountRow } from './content/AmountRow';
 export { Banner } from './content/Banner';
@@ -62,6 +63,7 @@ export { useToast } from './overlays/useToast';
 export { FieldFrame } from './inputs/FieldFrame';
 export { FieldRow } from './inputs/FieldRow';
 export { InputButton } from './inputs/InputButton';
+export { PickerInput } from './inputs/PickerInput';
 export { SearchInput } from './inputs/SearchInput';
 export { SelectInput } from './inputs/SelectInput';
 export { TextInput } from './inputs/TextInput';

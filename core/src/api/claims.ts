@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { payoutSummarySchema } from '../deposits';
 import { centsSchema, createTextSchema, dateSchema, nameSchema, uuidSchema } from '../fields';
 import { BENEFIT_CODES, CLAIM_TYPES } from '../insurance/benefits';
-import { claimSummarySchema } from '../insurance/claim';
+import { claimSummarySchema, type ClaimStatus } from '../insurance/claim';
 import { reimbursementInputsSchema } from '../insurance/reimbursement';
 import type { Endpoint } from './endpoint';
 import { attachmentSchema, receiptKeySchema } from './files';
@@ -68,6 +68,13 @@ export const claimSchema = v.object({
 export type ClaimRequest = v.InferOutput<typeof claimRequestSchema>;
 export type Claim = v.InferOutput<typeof claimSchema>;
 export type ClaimStatusFilter = (typeof CLAIM_STATUS_FILTERS)[number];
+
+export const STATUSES_BY_FILTER: Record<ClaimStatusFilter, ClaimStatus[]> = {
+  open: ['Submitted', 'InReview'],
+  paid: ['Paid'],
+  rejected: ['Rejected'],
+  withdrawn: ['Withdrawn'],
+};
 
 export const claimParamsSchema = v.object({ claimId: uuidSchema });
 

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ListRow } from '../../ui';
-import { getPatientName, getServiceIcon, getServiceName, getStatusBadge } from './claimLabels';
+import { getServiceIcon, getStatusBadge } from './claimLabels';
 import type { ListedClaim } from './mergeOutbox';
 import { UploadProgress } from './UploadProgress';
+import { useClaimCaption } from './useClaimCaption';
 
 interface ClaimRowProps {
   plan: InsurancePlan;
@@ -16,17 +17,15 @@ interface ClaimRowProps {
 /** Opens its claim or draft. The amount is what was paid, and until then what was claimed. */
 export function ClaimRow({ plan, claim }: ClaimRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount, formatShortDate } = useFormat();
+  const { formatAmount } = useFormat();
   const navigation = useStackNavigation();
-  const dependantName = claim.patientId && getPatientName(plan, claim.patientId);
+  const caption = useClaimCaption(plan, claim);
 
   return (
     <ListRow
       icon={getServiceIcon(claim)}
       title={claim.providerName}
-      subtitle={[getServiceName(t, claim), dependantName, formatShortDate(claim.serviceDate)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={caption}
       value={formatAmount(claim.paidCents ?? claim.amountCents)}
       badge={getStatusBadge(t, claim)}
       onPress={() => navigation.push('ClaimDetail', { claimId: claim.id })}

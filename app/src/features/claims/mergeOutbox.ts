@@ -98,3 +98,8 @@ function applyEntry(plan: MergedPlan, entry: OutboxEntry, now: Date): MergedPlan
 export function mergeOutbox(plan: InsurancePlan, entries: OutboxEntry[], now: Date): MergedPlan {
   return entries.reduce((mergedPlan, entry) => applyEntry(mergedPlan, entry, now), replaceClaims(plan, plan.claims));
 }
+
+/** Returns `plan` without one claim, so that a claim's estimate does not count the claim itself. */
+export function omitClaim(plan: InsurancePlan, claimId: string): InsurancePlan {
+  return { ...plan, claims: plan.claims.filter(({ id }) => id !== claimId) };
+}

@@ -12,8 +12,8 @@ export interface ChipGroupProps<Value extends OptionValue> extends ChoiceProps<V
   isScrollable?: boolean;
   hint?: string;
   errorText?: string;
-  /** Follows the chips, such as a `DropdownChip`. */
-  trailing?: ReactNode;
+  /** Precedes the chips, such as a `DropdownChip`. */
+  leading?: ReactNode;
 }
 
 export function ChipGroup<Value extends OptionValue>({
@@ -25,10 +25,11 @@ export function ChipGroup<Value extends OptionValue>({
   isScrollable = false,
   hint,
   errorText,
-  trailing,
+  leading,
 }: ChipGroupProps<Value>): ReactElement {
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, !isScrollable && styles.wrapping]}>
+      {leading}
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -38,7 +39,6 @@ export function ChipGroup<Value extends OptionValue>({
           onPress={() => onChange(option.value)}
         />
       ))}
-      {trailing}
     </View>
   );
 

@@ -17,7 +17,7 @@ export interface PickerAppearance {
 
 interface PickerInputProps extends PickerAppearance {
   valueText: string | undefined;
-  icon: IconComponent;
+  icon?: IconComponent;
   isOpen: boolean;
   onOpen: () => void;
 }
@@ -52,7 +52,7 @@ export function PickerInput({
           >
             {valueText ?? placeholder}
           </Text>
-          <Icon icon={icon} />
+          {icon && <Icon icon={icon} />}
         </InputBox>
       </Pressable>
     </FieldFrame>

@@ -1,9 +1,8 @@
 import assert from 'node:assert';
 import {
   CLAIM_PAGE_SIZE,
+  STATUSES_BY_FILTER,
   uuidSchema,
-  type ClaimStatus,
-  type ClaimStatusFilter,
   type EndpointRequest,
   type listClaimsEndpoint,
 } from '@tandem/core';
@@ -15,13 +14,6 @@ import { CLAIM_ORDER_SQL, CLAIM_SUMMARY_SQL } from '../insurance/claimSummarySql
 import { toSearchText } from './toSearchText';
 
 type ClaimFilters = EndpointRequest<typeof listClaimsEndpoint>['query'];
-
-const STATUSES_BY_FILTER: Record<ClaimStatusFilter, ClaimStatus[]> = {
-  open: ['Submitted', 'InReview'],
-  paid: ['Paid'],
-  rejected: ['Rejected'],
-  withdrawn: ['Withdrawn'],
-};
 
 function buildConditions({ planId, status, patient, search, cursor }: ClaimFilters): RawBuilder<unknown>[] {
   const conditions = [sql`true`];

@@ -1,0 +1,45 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '../../../navigation/useStackNavigation';
+import { OutboxEntryNotice } from '../../../outbox/OutboxEntryNotice';
+import { useOutboxEntries } from '../../../outbox/useQueuedMutations';
+import { Button, Card, Column, Text } from '../../../ui';
+import { UploadProgress } from '../UploadProgress';
+import type { ClaimDetail } from './useClaimDetailQuery';
+
+/** The open document requests, and the answers that wait in the outbox. */
+export function DocumentRequestCard({ claim, record }: ClaimDetail): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const entries = useOutboxEntries();
+  const openRequests = record?.documentRequests.filter(({ fulfilledAt }) => fulfilledAt === null) ?? [];
+
+  return (
+    <Card gap="sm">
+      <Text role="heading" variant="bodyStrong" color="warning">
+        {t('claimDetail.documentsRequested')}
+      </Text>
+      {openRequests.length === 0 && <Text color="onSurfaceVariant">{t('claimDetail.documentsUnknown')}</Text>}
+      {openRequests.map(({ id: requestId, message }) => {
+        const entry = entries.find(({ id }) => id === requestId);
+        return (
+          <Column key={requestId}>
+            <Text>{message}</Text>
+            <UploadProgress entryId={requestId} />
+            {entry ? (
+              <OutboxEntryNotice entry={entry} />
+            ) : (
+              <Button
+                isCompact
+                icon={Paperclip}
+                label={t('claimDetail.addDocuments')}
+                onPress={() => navigation.navigate('ClaimDocuments', { claimId: claim.id, requestId, message })}
+              />
+            )}
+          </Column>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { getClaimEndpoint, type Claim } from '@tandem/core';
+import { useEffect } from 'react';
+import { getQueryKey } from '../../../query/getQueryKey';
+import type { QueryState } from '../../../query/QueryState';
+import { useApiQuery } from '../../../query/useApiQuery';
+import { useSession } from '../../../session/SessionContext';
+import { useHomeQuery } from '../../plans/queries';
+import { CLAIM_QUERY_ENDPOINTS } from '../claimMutations';
+import type { ListedClaim, MergedPlan } from '../mergeOutbox';
+import { useMergedPlans } from '../useMergedPlan';
+
+export interface ClaimDetail {
+  plan: MergedPlan;
+  claim: ListedClaim;
+  /** The server's full record. A draft has none, and neither has a claim that was never opened online. */
+  record: Claim | undefined;
+}
+
+/** Finds a claim in the outbox, in Home's response or on the server, and prefers the most recent copy. */
+export function useClaimDetailQuery(claimId: string): QueryState<ClaimDetail> {
+  const { queryClient, outbox } = useSession();
+  const homeQuery = useHomeQuery();
+  const plans = useMergedPlans(homeQuery.data?.insurancePlans ?? []);
+  const listedClaim = plans.flatMap((plan) => plan.listedClaims).find(({ id }) => id === claimId);
+  const isDraft = listedClaim?.isDraft === true;
+  const recordQuery = useApiQuery(getClaimEndpoint, { params: { claimId } }, { isEnabled: !isDraft });
+  const record = recordQuery.data;
+
+  const isRecordNewer = recordQuery.dataUpdatedAt > homeQuery.dataUpdatedAt && !listedClaim?.outboxEntry;
+  const claim = isRecordNewer ? record : (listedClaim ?? record);
+  const plan = plans.find(({ id }) => id === claim?.planId);
+
+  // A difference between the two copies means that the back office has acted since one of them was fetched.
+  const isOutOfSync =
+    record !== undefined &&
+    listedClaim !== undefined &&
+    !listedClaim.outboxEntry &&
+    (record.status !== listedClaim.status || record.hasOpenDocumentRequest !== listedClaim.hasOpenDocumentRequest);
+  useEffect(() => {
+    if (isOutOfSync) {
+      CLAIM_QUERY_ENDPOINTS.forEach(
+        (endpoint) => void queryClient.invalidateQueries({ queryKey: getQueryKey(endpoint) }, { cancelRefetch: false }),
+      );
+    }
+  }, [isOutOfSync, queryClient]);
+
+  return {
+    data: plan && claim && { plan, claim, record },
+    dataUpdatedAt: Math.max(recordQuery.dataUpdatedAt, listedClaim ? homeQuery.dataUpdatedAt : 0),
+    error: recordQuery.error ?? homeQuery.error,
+    isFetching: recordQuery.isFetching,
+    refetch: () => Promise.all([homeQuery.refetch(), isDraft ? outbox.flush() : recordQuery.refetch()]),
+  };
+}

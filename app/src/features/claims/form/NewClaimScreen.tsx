@@ -1,0 +1,44 @@
+import type { InsurancePlan } from '@tandem/core';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StackParamList, StackScreenProps } from '../../../navigation/routes';
+import { QueryPlaceholder } from '../../../query/QueryPlaceholder';
+import { useSession } from '../../../session/SessionContext';
+import { Screen, SkeletonRows } from '../../../ui';
+import { useInsurancePlanQuery } from '../../plans/queries';
+import { omitClaim } from '../mergeOutbox';
+import { useMergedPlan } from '../useMergedPlan';
+import { ClaimFormScreen } from './ClaimFormScreen';
+import { useInitialClaimForm } from './useInitialClaimForm';
+
+export function NewClaimScreen({ route }: StackScreenProps<'NewClaim'>): ReactElement {
+  const { t } = useTranslation();
+  const planQuery = useInsurancePlanQuery(route.params.planId);
+
+  return planQuery.data ? (
+    <ClaimFormLoader plan={planQuery.data} params={route.params} />
+  ) : (
+    <Screen header="close" title={t('claims.newClaim')}>
+      <QueryPlaceholder query={planQuery} skeleton={<SkeletonRows />} />
+    </Screen>
+  );
+}
+
+function ClaimFormLoader({ plan, params }: { plan: InsurancePlan; params: StackParamList['NewClaim'] }): ReactElement {
+  const { outbox } = useSession();
+  const mergedPlan = useMergedPlan(plan);
+  const { initialForm, isRestored, discardForm, startOver } = useInitialClaimForm(plan, params);
+  const { claimId, isDraftEdit } = initialForm;
+
+  useEffect(() => (isDraftEdit ? outbox.suspend(claimId) : undefined), [outbox, claimId, isDraftEdit]);
+
+  return (
+    <ClaimFormScreen
+      key={String(isRestored)}
+      plan={omitClaim(mergedPlan, claimId)}
+      initialForm={initialForm}
+      onDiscard={discardForm}
+      onStartOver={isRestored ? startOver : undefined}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import type { Session } from '../../../session/createSession';
+import { createStoredValue, type StoredValue } from '../../../storage/createStoredValue';
+import { claimFormValuesSchema } from './claimFormSchema';
+
+const storedClaimFormSchema = v.object({
+  /** The id of the claim that the form becomes, so that it cannot be submitted twice. */
+  claimId: v.string(),
+  /** Whether the form edits the outbox entry `claimId`. */
+  isDraftEdit: v.boolean(),
+  values: claimFormValuesSchema,
+  /** Chosen at Review. */
+  shouldClaimRemainder: v.boolean(),
+});
+
+export type StoredClaimForm = v.InferOutput<typeof storedClaimFormSchema>;
+
+/** A plan has at most one unfinished form. It outlives the process, which Android may end while the camera is open. */
+export function getClaimFormStorage({ draftStorage }: Session, planId: string): StoredValue<StoredClaimForm> {
+  return createStoredValue(draftStorage, `claimForms/${planId}`, storedClaimFormSchema);
+}
+
+export function updateStoredClaimForm(storage: StoredValue<StoredClaimForm>, changes: Partial<StoredClaimForm>): void {
+  const storedForm = storage.get();
+  if (storedForm) {
+    storage.set({ ...storedForm, ...changes });
+  }
+}

@@ -1,0 +1,21 @@
+export const claimReview = {
+  title: 'Review',
+  estimate: 'You should get back about',
+  estimateCaption: 'An estimate until your claim is reviewed',
+  otherPlanPaid: 'Your other plan paid',
+  planCovers: 'Plan covers {{percent}}',
+  planCoversUpTo: 'Plan covers {{percent}} of up to {{limit}}',
+  fromHsa: 'From your HSA',
+  restFromHsa: 'Rest from your HSA',
+  yourCost: 'Your cost',
+  afterDeductible: 'The first {{amount}} goes to your deductible.',
+  maximumLeft: 'Your maximum for this service has {{amount}} left.',
+  otherPlanFirst: 'Covered by another plan too? Claim there first: your HSA pays last.',
+  duplicate: 'This looks like a duplicate.',
+  duplicateMessage: 'You already have a claim for the same person, provider, date and amount.',
+  referral: 'This service needs a doctor’s referral.',
+  referralMessage: 'Add it to your receipts if you haven’t sent it yet.',
+  declaration:
+    'By submitting, you confirm that this expense is accurate and that you have declared any other reimbursement.',
+  submit: 'Submit claim',
+};

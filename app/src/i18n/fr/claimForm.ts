@@ -1,0 +1,30 @@
+import type * as en from '../en';
+
+export const claimForm: typeof en.claimForm = {
+  editTitle: 'Modifier le brouillon',
+  restored: 'Nous avons gardé la réclamation que vous aviez commencée.',
+  startOver: 'La supprimer et recommencer',
+  receiptsHint: 'Ajoutez votre reçu : jusqu’à 5 photos ou PDF.',
+  type: 'Type de réclamation',
+  patient: 'Pour qui?',
+  provider: 'Professionnel',
+  providerPlaceholder: 'Nom',
+  providerName: 'Nom du professionnel',
+  providerHint: 'Entrez le nom qui figure sur votre reçu, même s’il n’est pas dans notre répertoire.',
+  suggestions: {
+    recent: 'Récents',
+    directory: 'Dans notre répertoire',
+  },
+  benefit: 'Service',
+  serviceDate: 'Date du service',
+  amount: 'Montant',
+  addOtherPlan: 'Un autre régime en a payé une partie',
+  otherPlanPaid: 'Payé par l’autre régime',
+  otherPlanHint: 'Joignez le relevé de ce régime à vos reçus.',
+  estimate: 'Vous devriez recevoir environ {{amount}}.',
+  estimateZero: 'Votre régime ne devrait rien rembourser pour cette visite. L’étape suivante explique pourquoi.',
+  claimInstead: 'Réclamer plutôt {{amount}}',
+  receiptMissing: 'Ajoutez un reçu pour continuer.',
+  incomplete: 'Vérifiez les renseignements ci-dessus pour continuer.',
+  review: 'Vérifier la réclamation',
+};
