@@ -30,6 +30,7 @@ const listEmailsEndpoint = {
 
 /** Calls the development server directly, whatever the fake device's connectivity. */
 export interface DevApi {
+  url: string;
   /** For back-office, `/dev/` and public endpoints. */
   callBackOffice: CallEndpoint;
   /** Opens a session and returns a function that calls endpoints as that member. */
@@ -39,7 +40,7 @@ export interface DevApi {
   getLatestCode: (to: string) => Promise<string>;
 }
 
-function createEndpointCaller(apiUrl: string, bearerToken: string): CallEndpoint {
+export function createEndpointCaller(apiUrl: string, bearerToken: string): CallEndpoint {
   return async (endpoint, input) => {
     const { method, path, body } = buildHttpRequest(endpoint, input);
     const contentType = body === undefined ? undefined : { 'Content-Type': 'application/json' };
@@ -66,6 +67,7 @@ export function createDevApi(apiUrl: string): DevApi {
   }
 
   return {
+    url: apiUrl,
     callBackOffice,
     listEmails,
     getLatestCode,

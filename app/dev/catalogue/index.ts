@@ -1,6 +1,9 @@
 export { accountEntries } from './accounts';
 export { authEntries } from './auth';
 export { cardEntries } from './card';
+export { claimDetailEntries } from './claimDetail';
+export { claimFormEntries } from './claimForm';
+export { claimListEntries } from './claimList';
 export { homeEntries } from './home';
 export { insuranceEntries } from './insurance';
 export { planEntries } from './plans';

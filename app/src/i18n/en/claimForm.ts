@@ -11,6 +11,7 @@ export const claimForm = {
   providerHint: 'Type the name as it appears on your receipt. The provider doesn’t have to be in our directory.',
   suggestions: {
     recent: 'Recent',
+    sampleDirectory: 'In our directory (sample data)',
     directory: 'In our directory',
   },
   benefit: 'Service',

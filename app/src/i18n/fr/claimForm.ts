@@ -13,6 +13,7 @@ export const claimForm: typeof en.claimForm = {
   providerHint: 'Entrez le nom qui figure sur votre reçu, même s’il n’est pas dans notre répertoire.',
   suggestions: {
     recent: 'Récents',
+    sampleDirectory: 'Dans notre répertoire (données fictives)',
     directory: 'Dans notre répertoire',
   },
   benefit: 'Service',

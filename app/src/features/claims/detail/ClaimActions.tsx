@@ -1,4 +1,4 @@
-import { calculateRemainderCents, findRemainderClaim, isActiveClaim } from '@tandem/core';
+import { calculateRemainderCents, canSubmitClaims, findRemainderClaim, isActiveClaim } from '@tandem/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -30,11 +30,12 @@ export function ClaimActions(detail: ClaimDetail): ReactElement {
   const { outbox } = useSession();
   const navigation = useStackNavigation();
   const explanationPdf = useExplanationPdf(claim.id);
-  const remainderCents = calculateRemainderCents(plan, claim, usePlanToday(plan));
+  const today = usePlanToday(plan);
+  const remainderCents = calculateRemainderCents(plan, claim, today);
   const remainderClaim = findRemainderClaim(plan, claim.id);
   const receipts = listClaimReceipts(detail);
   const { originalClaimId } = claim;
-  const canStartClaim = originalClaimId === null && plan.features.includes(claim.type);
+  const canStartClaim = originalClaimId === null && plan.features.includes(claim.type) && canSubmitClaims(plan, today);
 
   const claimRemainder = useAsyncAction(() => {
     const claimId = device.createUuid();

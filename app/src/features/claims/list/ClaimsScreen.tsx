@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, type InsurancePlan } from '@tandem/core';
+import { canSubmitClaims, MAX_NAME_LENGTH, type InsurancePlan } from '@tandem/core';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
@@ -11,9 +11,8 @@ import { QueryPlaceholder } from '../../../query/QueryPlaceholder';
 import { StaleDataBanner } from '../../../query/StaleDataBanner';
 import { useSearchTerm } from '../../../query/useSearchTerm';
 import { EmptyState, ListScreen, Screen, SearchInput, Skeleton, SkeletonRows } from '../../../ui';
-import { useInsurancePlanQuery } from '../../plans/queries';
+import { useInsurancePlanQuery, usePlanToday } from '../../plans/queries';
 import { ClaimRow } from '../ClaimRow';
-import { listClaimTypes } from '../form/claimChoices';
 import { useMergedPlan } from '../useMergedPlan';
 import { ClaimFilterChips } from './ClaimFilterChips';
 import { hasFilters, type ClaimFilters } from './claimFilters';
@@ -51,9 +50,8 @@ function ClaimList({ plan }: { plan: InsurancePlan }): ReactElement {
   const waitingCount = mergedPlan.listedClaims.filter((claim) => claim.isDraft && !claim.outboxEntry?.refusal).length;
   const hasNoClaims = claims.length === 0 && !isLoading && !hasFilters(filters) && searchText === '';
   const newClaimAction =
-    listClaimTypes(plan).length === 0
-      ? undefined
-      : { label: t('claims.newClaim'), onPress: () => navigation.navigate('NewClaim', { planId: plan.id }) };
+    canSubmitClaims(plan, usePlanToday(plan))
+      ? { label: t('claims.newClaim'), onPress: () => navigation.navigate('NewClaim', { planId: plan.id }) } : undefined;
 
   function clearFilters(): void {
     setChipFilters({});
