@@ -83,7 +83,11 @@ export const claimDetailEntries: CatalogueEntry[] = [
       await app.press('claimDetail.confirmWithdraw');
     },
   }),
-  defineDetailEntry({ name: 'claim-detail-documents-requested', route: 'ClaimDetail', arrange: arrangeDocumentRequest }),
+  defineDetailEntry({
+    name: 'claim-detail-documents-requested',
+    route: 'ClaimDetail',
+    arrange: arrangeDocumentRequest,
+  }),
   defineDetailEntry({
     name: 'claim-documents',
     route: 'ClaimDocuments',

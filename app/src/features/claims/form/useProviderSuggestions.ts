@@ -1,4 +1,11 @@
-import { BENEFIT_BY_SPECIALTY, MIN_PROVIDER_NAME_LENGTH, suggestProvidersEndpoint, type BenefitCode, type ClaimSummary, type InsurancePlan } from '@tandem/core';
+import {
+  BENEFIT_BY_SPECIALTY,
+  MIN_PROVIDER_NAME_LENGTH,
+  suggestProvidersEndpoint,
+  type BenefitCode,
+  type ClaimSummary,
+  type InsurancePlan,
+} from '@tandem/core';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../query/useApiQuery';
 import { useSearchTerm } from '../../../query/useSearchTerm';

@@ -49,9 +49,9 @@ function ClaimList({ plan }: { plan: InsurancePlan }): ReactElement {
   const { claims, query, isLoading, isLoadingMore, loadMore } = useClaimList(mergedPlan, filters);
   const waitingCount = mergedPlan.listedClaims.filter((claim) => claim.isDraft && !claim.outboxEntry?.refusal).length;
   const hasNoClaims = claims.length === 0 && !isLoading && !hasFilters(filters) && searchText === '';
-  const newClaimAction =
-    canSubmitClaims(plan, usePlanToday(plan))
-      ? { label: t('claims.newClaim'), onPress: () => navigation.navigate('NewClaim', { planId: plan.id }) } : undefined;
+  const newClaimAction = canSubmitClaims(plan, usePlanToday(plan))
+    ? { label: t('claims.newClaim'), onPress: () => navigation.navigate('NewClaim', { planId: plan.id }) }
+    : undefined;
 
   function clearFilters(): void {
     setChipFilters({});
