@@ -23,6 +23,7 @@ export const coverage = {
     title: 'What will it cost me?',
     service: 'Service',
     price: 'Price',
+    emptyTitle: 'Know before you book',
     enterPrice: 'Enter the price to see what your plan pays and what’s left for you.',
     result: 'It should cost you about',
     planPays: 'Your plan pays',

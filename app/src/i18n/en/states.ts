@@ -2,7 +2,7 @@ export const states = {
   loadFailed: 'This didn’t load',
   offline: 'You’re offline.',
   refreshFailed: 'We couldn’t refresh.',
-  asOf: 'Information as of {{date}}',
+  asOf: 'As of {{date}}',
   waiting: 'Waiting to be sent.',
   waitingMessage: 'It’s saved on this phone and will go out as soon as we can reach Tandem.',
   sendNow: 'Send now',

@@ -25,6 +25,7 @@ export const coverage: typeof en.coverage = {
     title: 'Combien ça me coûtera?',
     service: 'Service',
     price: 'Prix',
+    emptyTitle: 'Sachez-le avant de réserver',
     enterPrice: 'Entrez le prix pour voir la part du régime et la vôtre.',
     result: 'Votre part devrait être d’environ',
     planPays: 'Votre régime paie',
