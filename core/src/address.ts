@@ -7,6 +7,15 @@ export const postalCodeSchema = createIdentifierSchema(
   'postal_code_invalid',
 );
 
+/** Yields `G1R`, the postal area, from a postal code that is complete or has at least its first three characters. */
+export const postalAreaCodeSchema = v.pipe(
+  createIdentifierSchema(
+    /^[ABCEGHJ-NPRSTVXY]\d[ABCEGHJ-NPRSTV-Z](\d([ABCEGHJ-NPRSTV-Z]\d?)?)?$/,
+    'postal_code_invalid',
+  ),
+  v.transform((postalCode) => postalCode.slice(0, 3)),
+);
+
 export const addressSchema = v.object({
   street: nameSchema,
   /** An apartment or suite; blank text yields `null`. */

@@ -18,6 +18,7 @@ const COLUMN_TYPES = {
   'claims.rejection_reason': 'RejectionReason | null',
   'claims.breakdown': 'BreakdownColumn',
   'files.mime': 'AttachmentMimeType',
+  'providers.specialty': 'Specialty',
 
   'funds.asset_mix': 'AssetMixColumn',
   'savings_groups.features': 'SavingsFeaturesColumn',

@@ -20,6 +20,7 @@ import { addLinkingRoutes } from './features/linking/routes';
 import { addNotificationRoutes } from './features/notifications/routes';
 import { addPasswordRoutes } from './features/passwords/routes';
 import { addPerformanceRoutes } from './features/performance/routes';
+import { addProviderRoutes } from './features/providers/routes';
 import { addSavingsBackOfficeRoutes } from './features/savings/backOfficeRoutes';
 import { addSavingsRoutes } from './features/savings/routes';
 import { addTransactionBackOfficeRoutes } from './features/transactions/backOfficeRoutes';
@@ -40,6 +41,7 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addLinkingBackOfficeRoutes,
 
   addInsuranceBackOfficeRoutes,
+  addProviderRoutes,
   addFileRoutes,
   addClaimRoutes,
   addClaimBackOfficeRoutes,

@@ -48,6 +48,7 @@ const MEMBER_ERROR_STATUSES = {
   documents_not_requested: 409,
 
   // Providers and deposits
+  postal_code_unknown: 404,
 
   // Savings
   already_enrolled: 409,

@@ -1,3 +1,4 @@
+import { getDistance } from 'geolib';
 import * as v from 'valibot';
 import type { BenefitCode } from './benefits';
 
@@ -12,6 +13,11 @@ export const SPECIALTIES = [
   'osteo',
   'acupuncture',
 ] as const;
+
+export const SEARCH_RADII_KM = [5, 25, 50] as const;
+
+/** A search returns at most this many providers, the nearest ones. */
+export const MAX_PROVIDER_COUNT = 100;
 
 export type Specialty = (typeof SPECIALTIES)[number];
 
@@ -41,3 +47,18 @@ export const providerSchema = v.object({
 });
 
 export type Provider = v.InferOutput<typeof providerSchema>;
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface NearbyProvider extends Provider {
+  distanceMeters: number;
+}
+
+export function sortProvidersByDistance(providers: Provider[], origin: Coordinates): NearbyProvider[] {
+  return providers
+    .map((provider) => ({ ...provider, distanceMeters: getDistance(origin, provider) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+}

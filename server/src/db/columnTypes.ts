@@ -14,7 +14,7 @@ import type { JSONColumnType } from 'kysely';
 
 // The types of the text and jsonb columns that dev/generateDatabaseTypes.ts overrides.
 
-export type { AttachmentMimeType, BenefitCode, NotificationKind, RejectionReason } from '@tandem/core';
+export type { AttachmentMimeType, BenefitCode, NotificationKind, RejectionReason, Specialty } from '@tandem/core';
 
 export type InsuranceFeaturesColumn = JSONColumnType<FeatureRule<InsuranceFeature>[]>;
 export type BenefitsColumn = JSONColumnType<Benefit[]>;

@@ -45,6 +45,8 @@ export const errors = {
   remainder_unavailable: 'There’s nothing left to claim from your HSA for this expense.',
   documents_not_requested: 'We no longer need documents for this claim.',
 
+  postal_code_unknown: 'We don’t know this postal code. Check it, or try one nearby.',
+
   already_enrolled: 'You’re already enrolled in this plan.',
   not_enrolled: 'Finish enrolling in this plan first.',
   enrolment_incomplete: 'A step is missing. Go back and complete it.',

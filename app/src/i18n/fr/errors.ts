@@ -44,6 +44,8 @@ export const errors: typeof en.errors = {
   remainder_unavailable: 'Il ne reste rien à réclamer au compte santé pour cette dépense.',
   documents_not_requested: 'Nous n’avons plus besoin de documents pour cette réclamation.',
 
+  postal_code_unknown: 'Nous ne connaissons pas ce code postal. Vérifiez-le ou essayez-en un à proximité.',
+
   already_enrolled: 'Vous avez déjà adhéré à ce régime.',
   not_enrolled: 'Terminez d’abord votre adhésion à ce régime.',
   enrolment_incomplete: 'Il manque une étape. Revenez en arrière pour la remplir.',

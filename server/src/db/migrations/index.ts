@@ -6,6 +6,7 @@ import * as plans from './0400_plans';
 import * as insurance from './0500_insurance';
 import * as claims from './0600_claims';
 import * as deposits from './0700_deposits';
+import * as providers from './0800_providers';
 import * as savings from './1000_savings';
 import * as mandates from './1010_mandates';
 import * as ledger from './1020_ledger';
@@ -20,6 +21,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0500_insurance': insurance,
   '0600_claims': claims,
   '0700_deposits': deposits,
+  '0800_providers': providers,
   '1000_savings': savings,
   '1010_mandates': mandates,
   '1020_ledger': ledger,

@@ -4,6 +4,7 @@ import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
 import { getInsurancePlan } from '../insurance/getInsurancePlan';
 import { notifyPlanMember } from '../notifications/notifyMember';
+import { createClaimPayout } from '../payouts/createClaimPayout';
 import { buildPaidClaimUpdate } from './buildPaidClaimUpdate';
 import { claimRemainderAutomatically } from './claimRemainder';
 import { getClaim, getClaimForUpdate } from './getClaim';
@@ -55,5 +56,6 @@ export async function decideClaim(
   }
   const kind = decision.status === 'Paid' ? 'claimPaid' : 'claimRejected';
   await notifyPlanMember(transaction, claim.planId, { kind, subjectId: claimId }, now);
+  await createClaimPayout(transaction, decidedClaim, now);
   return getClaim(transaction, claimId);
 }

@@ -2,6 +2,7 @@ import type { Attachment, Claim } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
 import { CLAIM_SUMMARY_SQL } from '../insurance/claimSummarySql';
+import { findPayout } from '../payouts/findPayout';
 import { lockPlan } from '../plans/lockPlan';
 
 function listAttachments(transaction: DatabaseTransaction, claimId: string): Promise<Attachment[]> {
@@ -48,7 +49,7 @@ export async function getClaim(transaction: DatabaseTransaction, claimId: string
     reason: row.reason,
     attachments: await listAttachments(transaction, claimId),
     documentRequests: await listDocumentRequests(transaction, claimId),
-    payout: null,
+    payout: await findPayout(transaction, { claimId }),
   };
 }
 

@@ -1,9 +1,9 @@
 import type { Claim, ClaimSummary, Expense } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
+import { toSearchText } from '../../db/toSearchText';
 import { ApiError } from '../../http/ApiError';
 import { hashRequest } from '../../security/hashRequest';
 import { getClaim } from './getClaim';
-import { toSearchText } from './toSearchText';
 
 type NewClaim = Expense &
   Pick<ClaimSummary, 'id' | 'planId' | 'source' | 'providerName'> & {

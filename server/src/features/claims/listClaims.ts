@@ -9,9 +9,9 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/Database';
 import { executeMemberQuery, type MemberCredentials } from '../../db/executeMemberQuery';
+import { toSearchText } from '../../db/toSearchText';
 import { parseInput } from '../../http/parseInput';
 import { CLAIM_ORDER_SQL, CLAIM_SUMMARY_SQL } from '../insurance/claimSummarySql';
-import { toSearchText } from './toSearchText';
 
 type ClaimFilters = EndpointRequest<typeof listClaimsEndpoint>['query'];
 

@@ -1,0 +1,55 @@
+import { sql, type Kysely } from 'kysely';
+import { buildSampleProviders } from '../seeds/buildSampleProviders';
+import { loadPostalAreas } from '../seeds/loadPostalAreas';
+import { toSearchText } from '../toSearchText';
+
+async function seedDirectory(database: Kysely<unknown>): Promise<void> {
+  const postalAreas = loadPostalAreas();
+  const providers = buildSampleProviders(postalAreas).map(({ acceptsCard, ...provider }) => ({
+    ...provider,
+    accepts_card: acceptsCard,
+    search_text: toSearchText(provider.name),
+    is_sample: true,
+  }));
+  await sql`
+    INSERT INTO postal_areas SELECT * FROM json_populate_recordset(NULL::postal_areas, ${JSON.stringify(postalAreas)})
+  `.execute(database);
+  await sql`
+    INSERT INTO providers SELECT * FROM json_populate_recordset(NULL::providers, ${JSON.stringify(providers)})
+  `.execute(database);
+}
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    CREATE TABLE postal_areas (
+      code text PRIMARY KEY,
+      locality text NOT NULL,
+      province province NOT NULL,
+      lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+      lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180)
+    );
+
+    CREATE TABLE providers (
+      id text PRIMARY KEY,
+      name text NOT NULL,
+      search_text text NOT NULL,
+      specialty text NOT NULL,
+      address text NOT NULL,
+      province province NOT NULL,
+      phone text NOT NULL,
+      lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+      lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+      accepts_card boolean NOT NULL,
+      -- The same in every row, because an import replaces the whole directory.
+      is_sample boolean NOT NULL DEFAULT false
+    );
+    CREATE INDEX ON providers (specialty, lat, lng);
+
+    ALTER TABLE postal_areas ENABLE ROW LEVEL SECURITY;
+    ALTER TABLE providers ENABLE ROW LEVEL SECURITY;
+    CREATE POLICY all_rows ON postal_areas USING (true);
+    CREATE POLICY all_rows ON providers USING (true);
+    GRANT SELECT ON postal_areas, providers TO app_member;
+  `.execute(database);
+  await seedDirectory(database);
+}

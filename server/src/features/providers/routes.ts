@@ -1,0 +1,21 @@
+import { getPostalAreaEndpoint, searchProvidersEndpoint, suggestProvidersEndpoint } from '@tandem/core';
+import { runMemberTransaction } from '../../db/transactions';
+import type { Dependencies } from '../../Dependencies';
+import type { Router } from '../../http/Router';
+import { getPostalArea } from './getPostalArea';
+import { searchProviders } from './searchProviders';
+import { suggestProviders } from './suggestProviders';
+
+export function addProviderRoutes(router: Router, { database }: Dependencies): void {
+  router.addMemberRoute(searchProvidersEndpoint, ({ session, query }) =>
+    runMemberTransaction(database, session.memberId, (transaction) => searchProviders(transaction, query)),
+  );
+
+  router.addMemberRoute(suggestProvidersEndpoint, ({ session, query }) =>
+    runMemberTransaction(database, session.memberId, (transaction) => suggestProviders(transaction, query)),
+  );
+
+  router.addMemberRoute(getPostalAreaEndpoint, ({ session, params }) =>
+    runMemberTransaction(database, session.memberId, (transaction) => getPostalArea(transaction, params.code)),
+  );
+}
