@@ -11,6 +11,7 @@ import { addBiometricsRoutes } from './features/biometrics/routes';
 import { addClaimBackOfficeRoutes } from './features/claims/backOfficeRoutes';
 import { addClaimRoutes } from './features/claims/routes';
 import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
+import { addDepositRoutes } from './features/deposits/routes';
 import { addFileRoutes } from './features/files/routes';
 import { addFundBackOfficeRoutes } from './features/funds/backOfficeRoutes';
 import { addHomeRoutes } from './features/home/routes';
@@ -42,6 +43,7 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
 
   addInsuranceBackOfficeRoutes,
   addProviderRoutes,
+  addDepositRoutes,
   addFileRoutes,
   addClaimRoutes,
   addClaimBackOfficeRoutes,

@@ -18,6 +18,7 @@ import { uploadReceipt } from '../uploadReceipt';
 import { DEMO_CLAIMS, type DemoClaim } from './demoClaims';
 import { setClockDaysAgo, type DemoContext } from './DemoContext';
 import { drawReceipt } from './drawReceipt';
+import { settlePendingPayouts } from './seedDeposits';
 import type { DemoInsurancePlan } from './seedInsurancePlans';
 
 const DOCUMENT_REQUEST_MESSAGE = 'Please add the optometrist’s prescription for these glasses.';
@@ -37,6 +38,7 @@ async function decideClaim(
   await startReview(context, claimId, submittedDaysAgo - 1);
   setClockDaysAgo(context, submittedDaysAgo - 2, '11:05');
   await context.api.backOffice.call(decideClaimEndpoint, { params: { claimId }, body: decision });
+  await settlePendingPayouts(context);
 }
 
 async function applyOutcome(context: DemoContext, claimId: string, { outcome, daysAgo }: DemoClaim): Promise<void> {

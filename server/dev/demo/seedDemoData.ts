@@ -11,6 +11,7 @@ import type { SmtpInbox } from '../SmtpInbox';
 import { DEMO_MEMBER } from './demoAccounts';
 import { setClockDaysAgo, type DemoContext } from './DemoContext';
 import { seedClaims } from './seedClaims';
+import { seedDepositAccount } from './seedDeposits';
 import { seedInsurancePlans } from './seedInsurancePlans';
 import { seedSavings } from './seedSavings';
 
@@ -19,6 +20,7 @@ const UNREAD_NOTIFICATION_DAYS = 10;
 
 async function seedFeatures(context: DemoContext): Promise<void> {
   const insurancePlan = await seedInsurancePlans(context);
+  await seedDepositAccount(context, insurancePlan.planId);
   await seedClaims(context, insurancePlan);
   await seedSavings(context);
 }

@@ -2,6 +2,7 @@ import { maskBankAccount, type BankAccount, type DepositAccount } from '@tandem/
 import type { DatabaseTransaction } from '../../db/Database';
 import { encryptBankAccount } from '../../security/bankAccountEncryption';
 import type { EncryptionKeys } from '../../security/fieldEncryption';
+import { getPlanWithFeature } from '../insurance/findPlanWithFeature';
 import { notifyPlanMember } from '../notifications/notifyMember';
 import { lockPlan } from '../plans/lockPlan';
 
@@ -12,6 +13,10 @@ export async function saveDepositAccount(
   now: Date,
 ): Promise<DepositAccount> {
   await lockPlan(transaction, planId);
+  const plan = await transaction.selectFrom('plans').select('type').where('id', '=', planId).executeTakeFirstOrThrow();
+  if (plan.type === 'insurance') {
+    await getPlanWithFeature(transaction, 'directDeposit', planId);
+  }
   const columns = { ...encryptBankAccount(encryptionKeys, bankAccount), updatedAt: now };
   await transaction
     .insertInto('depositAccounts')

@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@tandem/core';
 import type { TranslatedEmailContent } from '../../email/EmailContent';
-import { SECURITY_EMAILS } from './securityEmails';
+import { buildSecurityEmail, SECURITY_EMAILS } from './securityEmails';
 
 /** Email is not confidential, so these name no provider, benefit, patient or amount. */
 export const NOTIFICATION_EMAILS: Record<NotificationKind, TranslatedEmailContent> = {
@@ -40,22 +40,16 @@ export const NOTIFICATION_EMAILS: Record<NotificationKind, TranslatedEmailConten
     },
   },
 
-  depositAccountChanged: {
+  depositAccountChanged: buildSecurityEmail({
     en: {
       subject: 'Your direct deposit account changed',
-      paragraphs: [
-        'The bank account that receives payments from one of your plans was just changed in Tandem.',
-        'If this wasn’t you, change your password and call us right away.',
-      ],
+      message: 'From now on, payments from one of your plans go to the bank account that was just entered in Tandem.',
     },
     fr: {
       subject: 'Votre compte de dépôt direct a été modifié',
-      paragraphs: [
-        'Le compte bancaire qui reçoit les paiements de l’un de vos régimes vient d’être modifié dans Tandem.',
-        'Si ce n’était pas vous, changez votre mot de passe et appelez-nous sans tarder.',
-      ],
+      message: 'Les paiements de l’un de vos régimes iront désormais au compte qui vient d’être saisi dans Tandem.',
     },
-  },
+  }),
   depositAccountRequired: {
     en: {
       subject: 'Tell us where to deposit your money',
