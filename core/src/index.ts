@@ -24,6 +24,7 @@ export * from './api/passwords';
 export * from './api/plans';
 export * from './api/providers';
 
+export * from './insurance/benefitNames';
 export * from './insurance/benefits';
 export * from './insurance/claim';
 export * from './insurance/costShares';

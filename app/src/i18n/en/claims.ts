@@ -1,3 +1,5 @@
+import { BENEFIT_NAMES } from '@tandem/core';
+
 export const claims = {
   title: 'Claims',
   newClaim: 'New claim',
@@ -22,19 +24,7 @@ export const claims = {
   noMatch: 'No claims match',
   clearFilters: 'Show all claims',
   types: { health: 'Health', dental: 'Dental', vision: 'Vision', hsa: 'HSA' },
-  benefits: {
-    physiotherapy: 'Physiotherapy',
-    massage: 'Massage therapy',
-    chiropractic: 'Chiropractic',
-    osteopathy: 'Osteopathy',
-    acupuncture: 'Acupuncture',
-    psychology: 'Psychology',
-    prescriptionDrugs: 'Prescription drugs',
-    basicDental: 'Basic dental care',
-    majorDental: 'Major dental care',
-    eyeExam: 'Eye exam',
-    glasses: 'Glasses and contacts',
-  },
+  benefits: BENEFIT_NAMES.en,
   shortBenefits: {
     physiotherapy: 'Physiotherapy',
     massage: 'Massage',

@@ -1,3 +1,4 @@
+import { BENEFIT_NAMES } from '@tandem/core';
 import type * as en from '../en';
 
 export const claims: typeof en.claims = {
@@ -24,19 +25,7 @@ export const claims: typeof en.claims = {
   noMatch: 'Aucune réclamation trouvée',
   clearFilters: 'Tout afficher',
   types: { health: 'Santé', dental: 'Dentaire', vision: 'Vue', hsa: 'Compte santé' },
-  benefits: {
-    physiotherapy: 'Physiothérapie',
-    massage: 'Massothérapie',
-    chiropractic: 'Chiropratique',
-    osteopathy: 'Ostéopathie',
-    acupuncture: 'Acupuncture',
-    psychology: 'Psychologie',
-    prescriptionDrugs: 'Médicaments',
-    basicDental: 'Soins dentaires de base',
-    majorDental: 'Soins dentaires majeurs',
-    eyeExam: 'Examen de la vue',
-    glasses: 'Lunettes et lentilles',
-  },
+  benefits: BENEFIT_NAMES.fr,
   shortBenefits: {
     physiotherapy: 'Physio',
     massage: 'Massage',

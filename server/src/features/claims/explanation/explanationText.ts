@@ -1,4 +1,4 @@
-import type { BenefitCode, Language, RejectionReason } from '@tandem/core';
+import { BENEFIT_NAMES, type Language, type RejectionReason } from '@tandem/core';
 
 const ENGLISH_TEXT = {
   title: 'Explanation of benefits',
@@ -36,20 +36,7 @@ const ENGLISH_TEXT = {
   unpaid: 'Not reimbursed',
   note: 'If another plan covers this person, send it this document with a copy of the receipt. This is not a bill.',
 
-  services: {
-    physiotherapy: 'Physiotherapy',
-    massage: 'Massage therapy',
-    chiropractic: 'Chiropractic',
-    osteopathy: 'Osteopathy',
-    acupuncture: 'Acupuncture',
-    psychology: 'Psychology',
-    prescriptionDrugs: 'Prescription drugs',
-    basicDental: 'Basic dental care',
-    majorDental: 'Major dental care',
-    eyeExam: 'Eye exam',
-    glasses: 'Glasses and lenses',
-    hsa: 'Health spending account',
-  } satisfies Record<BenefitCode | 'hsa', string>,
+  services: { ...BENEFIT_NAMES.en, hsa: 'Health spending account' },
   rejectionReasons: {
     receiptUnreadable: 'We couldn’t read the receipt.',
     receiptIncomplete: 'The receipt is missing required details.',
@@ -100,20 +87,7 @@ const FRENCH_TEXT: ExplanationText = {
   unpaid: 'Non remboursé',
   note: 'Si un autre régime couvre cette personne, envoyez-lui ce relevé et une copie du reçu. Ceci n’est pas une facture.',
 
-  services: {
-    physiotherapy: 'Physiothérapie',
-    massage: 'Massothérapie',
-    chiropractic: 'Chiropratique',
-    osteopathy: 'Ostéopathie',
-    acupuncture: 'Acupuncture',
-    psychology: 'Psychologie',
-    prescriptionDrugs: 'Médicaments sur ordonnance',
-    basicDental: 'Soins dentaires de base',
-    majorDental: 'Soins dentaires majeurs',
-    eyeExam: 'Examen de la vue',
-    glasses: 'Lunettes et lentilles',
-    hsa: 'Compte de gestion santé',
-  },
+  services: { ...BENEFIT_NAMES.fr, hsa: 'Compte de gestion santé' },
   rejectionReasons: {
     receiptUnreadable: 'Nous n’avons pas pu lire le reçu.',
     receiptIncomplete: 'Il manque des renseignements requis sur le reçu.',
