@@ -1,17 +1,14 @@
 import { removePlanLinkEndpoint } from '@tandem/core/back-office';
 import type { Router } from '../../http/Router';
 import { clearDepositAccount } from '../deposits/clearDepositAccount';
+import { findPlanMemberId } from '../plans/findPlanMemberId';
 import { lockPlan } from '../plans/lockPlan';
 import { unlinkPlan } from './unlinkPlan';
 
 export function addLinkingBackOfficeRoutes(router: Router): void {
   router.addBackOfficeRoute(removePlanLinkEndpoint, async ({ transaction, params: { planId }, now }) => {
     await lockPlan(transaction, planId);
-    const { memberId } = await transaction
-      .selectFrom('plans')
-      .select('memberId')
-      .where('id', '=', planId)
-      .executeTakeFirstOrThrow();
+    const memberId = await findPlanMemberId(transaction, planId);
     if (memberId !== null) {
       await unlinkPlan(transaction, { planId, memberId }, now);
     }

@@ -2,6 +2,7 @@ import type { NotificationKind } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import { enqueueEmail } from '../../email/sendEmailJob';
 import { getRecipient } from './getRecipient';
+import { findPlanMemberId } from '../plans/findPlanMemberId';
 import { NOTIFICATION_EMAILS } from './notificationEmails';
 
 interface NewNotification {
@@ -28,11 +29,7 @@ export async function notifyPlanMember(
   notification: NewNotification,
   now: Date,
 ): Promise<void> {
-  const { memberId } = await transaction
-    .selectFrom('plans')
-    .select('memberId')
-    .where('id', '=', planId)
-    .executeTakeFirstOrThrow();
+  const memberId = await findPlanMemberId(transaction, planId);
   if (memberId !== null) {
     await notifyMember(transaction, memberId, notification, now);
   }
