@@ -6,12 +6,16 @@ import { NewClaimScreen } from './features/claims/form/NewClaimScreen';
 import { ClaimsScreen } from './features/claims/list/ClaimsScreen';
 import { ReceiptsScreen } from './features/claims/receipts/ReceiptsScreen';
 import { ClaimReviewScreen } from './features/claims/review/ClaimReviewScreen';
+import { DirectDepositScreen } from './features/deposits/DirectDepositScreen';
+import { EditDepositAccountScreen } from './features/deposits/EditDepositAccountScreen';
 import { PdfViewerScreen } from './features/documents/PdfViewerScreen';
 import { CostEstimateScreen } from './features/coverage/CostEstimateScreen';
 import { CoverageScreen } from './features/coverage/CoverageScreen';
 import { HsaScreen } from './features/hsa/HsaScreen';
 import { LinkPlanScreen } from './features/plans/LinkPlanScreen';
 import { AccountDetailScreen } from './features/accounts/AccountDetailScreen';
+import { FindProviderScreen } from './features/providers/FindProviderScreen';
+import { ProviderDetailScreen } from './features/providers/ProviderDetailScreen';
 import { StatementsScreen } from './features/statements/StatementsScreen';
 import { TransactionsScreen } from './features/transactions/TransactionsScreen';
 import { TransactionDetailScreen } from './features/transactions/TransactionDetailScreen';
@@ -45,6 +49,10 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         <Stack.Screen name="Hsa" component={HsaScreen} />
 
         {/* Providers and deposits */}
+        <Stack.Screen name="FindProvider" component={FindProviderScreen} />
+        <Stack.Screen name="ProviderDetail" component={ProviderDetailScreen} />
+        <Stack.Screen name="DirectDeposit" component={DirectDepositScreen} />
+        <Stack.Screen name="EditDepositAccount" component={EditDepositAccountScreen} options={MODAL} />
 
         {/* Savings */}
         <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />

@@ -1,4 +1,4 @@
-import type { ClaimRequest, PlanType } from '@tandem/core';
+import type { ClaimRequest, NearbyProvider, PlanType } from '@tandem/core';
 import type { NavigationProp, NavigatorScreenParams, RouteProp, StackActionHelpers } from '@react-navigation/native';
 
 /** A file on the phone (`path`) or on the server (`storageKey`). */
@@ -57,6 +57,10 @@ export type StackParamList = {
   Hsa: { planId: string };
 
   // Providers and deposits
+  FindProvider: { planId: string };
+  ProviderDetail: { planId: string; provider: NearbyProvider; isSampleData: boolean };
+  DirectDeposit: { planId: string };
+  EditDepositAccount: { planId: string };
 
   // Savings
   AccountDetail: { planId: string; accountId: string };

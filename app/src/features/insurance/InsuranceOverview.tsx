@@ -8,8 +8,10 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Button, ButtonRow, ListRow, RowGroup } from '../../ui';
 import { useMergedPlan } from '../claims/useMergedPlan';
 import { CoverageSummary } from '../coverage/CoverageSummary';
+import { DirectDepositRow } from '../deposits/DirectDepositRow';
 import { HsaRow } from '../hsa/HsaRow';
 import { usePlanToday } from '../plans/queries';
+import { FindProviderRow } from '../providers/FindProviderRow';
 import { CoveragePeriodBanner } from './CoveragePeriodBanner';
 
 export function InsuranceOverview({ plan: serverPlan }: { plan: InsurancePlan }): ReactElement {
@@ -53,6 +55,8 @@ export function InsuranceOverview({ plan: serverPlan }: { plan: InsurancePlan })
           onPress={() => navigation.navigate('Claims', { planId })}
         />
         {plan.features.includes('hsa') && <HsaRow plan={plan} />}
+        {plan.features.includes('providerSearch') && <FindProviderRow plan={plan} />}
+        {plan.features.includes('directDeposit') && <DirectDepositRow plan={plan} />}
       </RowGroup>
     </>
   );

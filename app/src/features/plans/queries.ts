@@ -40,6 +40,12 @@ export function useSavingsPlanQuery(planId: string): QueryState<SavingsPlan> {
   return selectPlan(homeQuery, homeQuery.data?.savingsPlans, planId);
 }
 
+export function usePlanQuery(planId: string): QueryState<InsurancePlan | SavingsPlan> {
+  const homeQuery = useHomeQuery();
+  const home = homeQuery.data;
+  return selectPlan(homeQuery, home && [...home.insurancePlans, ...home.savingsPlans], planId);
+}
+
 /** Returns the date in the plan's province, which is the date that the server applies. */
 export function usePlanToday({ province }: { province: Province }): IsoDate {
   return getToday(province, useDevice().clock.now());

@@ -26,3 +26,5 @@ export { documents } from './documents';
 export { coverage } from './coverage';
 export { hsa } from './hsa';
 export { insurance } from './insurance';
+export { providers } from './providers';
+export { deposits } from './deposits';

@@ -2,6 +2,7 @@ import type { RejectionReason } from '@tandem/core';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildPhoneUrl } from '../../../device/buildPhoneUrl';
 import { useDevice } from '../../../device/DeviceContext';
 import { Card, Column, Text, TextLink } from '../../../ui';
 import { useHomeQuery } from '../../plans/queries';
@@ -25,7 +26,7 @@ export function RejectionCard({ claim, record }: ClaimDetail): ReactElement {
           <TextLink
             icon={Phone}
             label={t('claimDetail.callInsurer', { name: insurer.name })}
-            onPress={() => device.openUrl(`tel:${insurer.phone.replace(/[^\d+]/g, '')}`)}
+            onPress={() => device.openUrl(buildPhoneUrl(insurer.phone))}
           />
         </Column>
       )}

@@ -1,0 +1,18 @@
+import { MAX_PROVIDER_COUNT, type ProviderList } from '@tandem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row, StatusBadge, Text } from '../../ui';
+
+export function ResultSummary({ providers, isSampleData }: ProviderList): ReactElement {
+  const { t } = useTranslation();
+  const count = providers.length;
+
+  return (
+    <Row gap="xs" justify="space-between" isWrapping>
+      <Text variant="secondary" aria-live="polite">
+        {count < MAX_PROVIDER_COUNT ? t('providers.count', { count }) : t('providers.countAtLimit', { count })}
+      </Text>
+      {isSampleData && <StatusBadge tone="warning" label={t('providers.sampleData')} />}
+    </Row>
+  );
+}

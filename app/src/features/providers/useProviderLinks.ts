@@ -1,0 +1,31 @@
+import type { Provider } from '@tandem/core';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { buildPhoneUrl } from '../../device/buildPhoneUrl';
+import { useDevice } from '../../device/DeviceContext';
+import { useToast } from '../../ui';
+
+interface ProviderLinks {
+  callProvider: () => Promise<void>;
+  openDirections: () => Promise<void>;
+}
+
+function buildDirectionsUrl({ name, lat, lng }: Provider): string {
+  if (Platform.OS === 'ios') {
+    return `https://maps.apple.com/?daddr=${lat},${lng}`;
+  }
+  // A geo URI opens the member's own maps app. Parentheses delimit its label.
+  return `geo:0,0?q=${lat},${lng}(${encodeURIComponent(name.replace(/[()]/g, ''))})`;
+}
+
+export function useProviderLinks(provider: Provider): ProviderLinks {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const showToast = useToast();
+
+  return {
+    callProvider: () => device.openUrl(buildPhoneUrl(provider.phone)).catch(() => showToast(t('providers.callFailed'))),
+    openDirections: () =>
+      device.openUrl(buildDirectionsUrl(provider)).catch(() => showToast(t('providers.directionsFailed'))),
+  };
+}
