@@ -52,6 +52,11 @@ export function formatAmount(amountCents: number, locale: Locale): string {
   return formatCurrency(amountCents, CENT_FORMATS[locale]);
 }
 
+/** `+$50.00` or `−$50.00`; zero has no sign. */
+export function formatSignedAmount(amountCents: number, locale: Locale): string {
+  return (amountCents > 0 ? '+' : '') + formatAmount(amountCents, locale);
+}
+
 /** Like `formatAmount`, without the cents when they are zero. */
 export function formatShortAmount(amountCents: number, locale: Locale): string {
   return formatCurrency(amountCents, amountCents % 100 === 0 ? DOLLAR_FORMATS[locale] : CENT_FORMATS[locale]);

@@ -1,10 +1,11 @@
 import { signUpEndpoint, TERMS_VERSION, verifySignUpEndpoint, type Language, type Tokens } from '@tandem/core';
 import { buildServer, JOBS, type Server } from '../src/buildServer';
-import type { Dependencies } from '../src/Dependencies';
 import { runDueJobs } from '../src/jobs/worker';
 import { ApiClient } from './ApiClient';
 import { DEV_BACK_OFFICE_KEY } from './backOfficeKey';
+import type { DevDependencies } from './createLocalDependencies';
 import type { FakeClock } from './FakeClock';
+import { PaymentSimulator } from './PaymentSimulator';
 import type { ReceivedEmail, SmtpInbox } from './SmtpInbox';
 
 export interface SignUpDetails {
@@ -24,15 +25,17 @@ export class LocalApi {
   /** Sends no bearer token. */
   readonly client: ApiClient;
   readonly backOffice: ApiClient;
+  readonly payments: PaymentSimulator;
 
   constructor(
-    readonly dependencies: Dependencies & { clock: FakeClock },
+    readonly dependencies: DevDependencies & { clock: FakeClock },
     readonly inbox: SmtpInbox,
   ) {
     this.server = buildServer(dependencies);
     this.clock = dependencies.clock;
     this.client = new ApiClient(this.server.app);
     this.backOffice = this.client.withToken(DEV_BACK_OFFICE_KEY);
+    this.payments = new PaymentSimulator(this.server.app, dependencies);
   }
 
   runJobs(): Promise<void> {

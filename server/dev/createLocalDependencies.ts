@@ -4,12 +4,14 @@ import { createSmtpMailer } from '../src/email/Mailer';
 import { saveBackOfficeKey } from '../src/security/backOfficeKeys';
 import { createDiskFileStore } from '../src/storage/FileStore';
 import { DEV_BACK_OFFICE_KEY } from './backOfficeKey';
+import { createFakeGatewayDependencies, type FakeGatewayDependencies } from './FakePaymentGateway';
 import { SmtpInbox } from './SmtpInbox';
 
 export const DEV_CONFIG: Config = {
   insurer: { name: 'Tandem Life', phone: '1-800-555-0142' },
   accessTokenLifetimeMinutes: 15,
   encryptionKeys: [{ id: 'development', secret: Buffer.alloc(32, 'development') }],
+  paymentEventSecret: `whsec_${Buffer.alloc(32, 'development').toString('base64')}`,
 };
 
 /** For a server on a FakeClock: its access tokens stay valid while the clock advances by years. */
@@ -20,13 +22,15 @@ interface LocalOptions extends Pick<Dependencies, 'clock' | 'logger' | 'config'>
   fileDirectory: string;
 }
 
+export type DevDependencies = Dependencies & FakeGatewayDependencies;
+
 interface LocalDependencies {
-  dependencies: Dependencies;
+  dependencies: DevDependencies;
   inbox: SmtpInbox;
   close: () => Promise<void>;
 }
 
-/** The production adapters, connected to a migrated database, a directory and a local SMTP inbox. */
+/** The production adapters, connected to a migrated database, a directory and a local SMTP inbox; a fake gateway. */
 export async function createLocalDependencies(options: LocalOptions): Promise<LocalDependencies> {
   const { databaseUrl, fileDirectory, clock, logger, config } = options;
   const inbox = new SmtpInbox();
@@ -34,7 +38,15 @@ export async function createLocalDependencies(options: LocalOptions): Promise<Lo
   const database = connectDatabase(databaseUrl, logger);
   await saveBackOfficeKey(database, 'development', DEV_BACK_OFFICE_KEY, clock.now());
   return {
-    dependencies: { database, mailer, fileStore: createDiskFileStore(fileDirectory), clock, logger, config },
+    dependencies: {
+      database,
+      mailer,
+      fileStore: createDiskFileStore(fileDirectory),
+      clock,
+      logger,
+      config,
+      ...createFakeGatewayDependencies(clock),
+    },
     inbox,
     close: async () => {
       mailer.close();

@@ -1,6 +1,7 @@
 import { buildServer, JOBS } from '../src/buildServer';
 import { startWorker } from '../src/jobs/worker';
 import { createLogger } from '../src/logging/createLogger';
+import { addDevPaymentRoutes } from './addDevPaymentRoutes';
 import { addDevRoutes } from './addDevRoutes';
 import { createLocalDependencies, DEV_CONFIG } from './createLocalDependencies';
 import { seedDemoData } from './demo/seedDemoData';
@@ -30,8 +31,10 @@ export async function startDevServer({ port, hasDemoData, ...locations }: DevSer
   if (hasDemoData) {
     await seedDemoData(dependencies, inbox);
   }
+  await dependencies.fakePaymentGateway.restoreMandates(dependencies.database);
   const { app } = buildServer(dependencies);
   addDevRoutes(app, dependencies.database, inbox);
+  addDevPaymentRoutes(app, dependencies);
   const url = await app.listen({ host: '127.0.0.1', port });
   const worker = await startWorker(dependencies, JOBS);
   return {

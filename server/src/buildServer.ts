@@ -10,6 +10,7 @@ import { addAuthRoutes } from './features/auth/routes';
 import { addBiometricsRoutes } from './features/biometrics/routes';
 import { addClaimBackOfficeRoutes } from './features/claims/backOfficeRoutes';
 import { addClaimRoutes } from './features/claims/routes';
+import { addEnrolmentRoutes } from './features/enrolment/routes';
 import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
 import { addDepositRoutes } from './features/deposits/routes';
 import { addFileRoutes } from './features/files/routes';
@@ -18,14 +19,19 @@ import { addHomeRoutes } from './features/home/routes';
 import { addInsuranceBackOfficeRoutes } from './features/insurance/backOfficeRoutes';
 import { addLinkingBackOfficeRoutes } from './features/linking/backOfficeRoutes';
 import { addLinkingRoutes } from './features/linking/routes';
+import { addMandateRoutes } from './features/mandates/routes';
 import { addNotificationRoutes } from './features/notifications/routes';
 import { addPasswordRoutes } from './features/passwords/routes';
+import { activateMandatesJob } from './features/payments/activateMandatesJob';
+import { addPaymentRoutes } from './features/payments/routes';
 import { addPerformanceRoutes } from './features/performance/routes';
 import { addProviderRoutes } from './features/providers/routes';
 import { addSavingsBackOfficeRoutes } from './features/savings/backOfficeRoutes';
 import { addSavingsRoutes } from './features/savings/routes';
+import { addStatementRoutes } from './features/statements/routes';
 import { addTransactionBackOfficeRoutes } from './features/transactions/backOfficeRoutes';
 import { addTransactionRoutes } from './features/transactions/routes';
+import { addWithdrawalRoutes } from './features/withdrawals/routes';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { Router } from './http/Router';
@@ -49,15 +55,20 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addClaimBackOfficeRoutes,
 
   addAddressRoutes,
+  addEnrolmentRoutes,
+  addMandateRoutes,
+  addPaymentRoutes,
   addPerformanceRoutes,
   addSavingsRoutes,
+  addStatementRoutes,
   addTransactionRoutes,
+  addWithdrawalRoutes,
   addFundBackOfficeRoutes,
   addSavingsBackOfficeRoutes,
   addTransactionBackOfficeRoutes,
 ];
 
-export const JOBS: Job[] = [sendEmailJob, deleteExpiredAuthRecordsJob, deleteUnattachedFilesJob];
+export const JOBS: Job[] = [sendEmailJob, deleteExpiredAuthRecordsJob, deleteUnattachedFilesJob, activateMandatesJob];
 
 export interface Server {
   app: FastifyInstance;

@@ -5,21 +5,25 @@ import type { Dependencies } from './Dependencies';
 import { createSmtpMailer } from './email/Mailer';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logging/createLogger';
+import { createDatabasePaymentGateway } from './payments/createDatabasePaymentGateway';
 import { readSettingsOrExit, settingsSchema } from './settings';
 import { createDiskFileStore } from './storage/FileStore';
 
 const settings = readSettingsOrExit(settingsSchema);
 const logger = createLogger(settings.LOG_LEVEL);
+const clock = { now: () => new Date() };
 const dependencies: Dependencies = {
   database: connectDatabase(settings.DATABASE_URL, logger),
   mailer: createSmtpMailer(settings.SMTP_URL, { name: settings.INSURER_NAME, address: settings.EMAIL_FROM }),
   fileStore: createDiskFileStore(settings.FILE_DIRECTORY),
-  clock: { now: () => new Date() },
+  createPaymentGateway: (transaction) => createDatabasePaymentGateway(transaction, clock, settings.MANDATE_NOTICE_DAYS),
+  clock,
   logger,
   config: {
     insurer: { name: settings.INSURER_NAME, phone: settings.INSURER_PHONE },
     accessTokenLifetimeMinutes: settings.ACCESS_TOKEN_LIFETIME_MINUTES,
     encryptionKeys: settings.ENCRYPTION_KEYS,
+    paymentEventSecret: settings.PAYMENT_EVENT_SECRET,
   },
 };
 

@@ -6,10 +6,12 @@ import { afterAll, beforeEach, expect, inject } from 'vitest';
 import { createLocalDependencies, FAKE_CLOCK_CONFIG } from '../dev/createLocalDependencies';
 import { createDatabaseIfMissing, dropDatabase, generateDatabaseUrl } from '../dev/databases';
 import { FakeClock } from '../dev/FakeClock';
+import { FAKE_NOTICE_DAYS } from '../dev/FakePaymentGateway';
 import { LocalApi } from '../dev/LocalApi';
 import type { SmtpInbox } from '../dev/SmtpInbox';
-import type { Config } from '../src/Dependencies';
+import type { Config, Dependencies } from '../src/Dependencies';
 import { createLogger } from '../src/logging/createLogger';
+import { createDatabasePaymentGateway } from '../src/payments/createDatabasePaymentGateway';
 import { LogAudit } from './LogAudit';
 
 /** Every test starts at noon in Toronto on this date. */
@@ -30,6 +32,13 @@ export class TestServer extends LocalApi {
   restart(config: Partial<Config> = {}): TestServer {
     const dependencies = { ...this.dependencies, config: { ...this.dependencies.config, ...config } };
     return new TestServer(dependencies, this.inbox, this.logAudit);
+  }
+
+  /** Returns a new instance on the same database whose gateway is the production one instead of the fake. */
+  withProductionGateway(): TestServer {
+    const createPaymentGateway: Dependencies['createPaymentGateway'] = (transaction) =>
+      createDatabasePaymentGateway(transaction, this.clock, FAKE_NOTICE_DAYS);
+    return new TestServer({ ...this.dependencies, createPaymentGateway }, this.inbox, this.logAudit);
   }
 }
 

@@ -1,4 +1,11 @@
-import { formatAmount, formatShortAmount, getLocale, type IsoDate, type Locale } from '@tandem/core';
+import {
+  formatAmount,
+  formatShortAmount,
+  formatSignedAmount,
+  getLocale,
+  type IsoDate,
+  type Locale,
+} from '@tandem/core';
 import { DateTime } from 'luxon';
 import { useDevice } from '../device/DeviceContext';
 import { useLanguage } from './useLanguage';
@@ -74,7 +81,7 @@ function createFormat(locale: Locale, currentYear: number): Format {
     locale,
     formatAmount: (amountCents) => formatAmount(amountCents, locale),
     formatShortAmount: (amountCents) => formatShortAmount(amountCents, locale),
-    formatSignedAmount: (amountCents) => getPlusSign(amountCents) + formatAmount(amountCents, locale),
+    formatSignedAmount: (amountCents) => formatSignedAmount(amountCents, locale),
     formatAmountText: (amountCents) =>
       formatDecimal(amountCents / 100, locale, { minimumFractionDigits: 2, useGrouping: false }),
     formatNumber: (value, maximumFractionDigits = 2) => formatDecimal(value, locale, { maximumFractionDigits }),

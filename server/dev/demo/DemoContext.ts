@@ -15,3 +15,10 @@ export function setClockDaysAgo({ api, today }: Omit<DemoContext, 'member'>, day
   api.clock.set(DateTime.fromISO(`${date}T${time}`, { zone: TIME_ZONE_BY_PROVINCE.QC }).toJSDate());
   return date;
 }
+
+/** Something that happens at `time` (HH:mm), `daysAgo` days before today. */
+export interface DemoStep {
+  daysAgo: number;
+  time: string;
+  run: () => Promise<unknown>;
+}

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../src/Dependencies';
 import { sendEmailJob } from '../../src/email/sendEmailJob';
 import { FAKE_CLOCK_CONFIG } from '../createLocalDependencies';
 import { FakeClock } from '../FakeClock';
+import { createFakeGatewayDependencies } from '../FakePaymentGateway';
 import { LocalApi } from '../LocalApi';
 import type { SmtpInbox } from '../SmtpInbox';
 import { DEMO_MEMBER } from './demoAccounts';
@@ -47,7 +48,11 @@ export async function seedDemoData(dependencies: Dependencies, inbox: SmtpInbox)
   }
   const now = clock.now();
   const today = getToday('QC', now);
-  const api = new LocalApi({ ...dependencies, clock: new FakeClock(now), config: FAKE_CLOCK_CONFIG }, inbox);
+  const fakeClock = new FakeClock(now);
+  const api = new LocalApi(
+    { ...dependencies, ...createFakeGatewayDependencies(fakeClock), clock: fakeClock, config: FAKE_CLOCK_CONFIG },
+    inbox,
+  );
   setClockDaysAgo({ api, today }, SIGN_UP_DAYS_AGO, '19:30');
   const member = await api.signUp({ ...DEMO_MEMBER, language: 'en' });
   await seedFeatures({ api, member, today });

@@ -11,8 +11,9 @@ import { saveSavingsGroupEndpoint, saveSavingsPlanEndpoint } from '@tandem/core/
 import { buildSavingsGroupRequest, buildSavingsPlanRequest } from '../backOfficeRequests';
 import { DEMO_MEMBER, DEMO_SAVINGS_NUMBERS, UNLINKED_SAVINGS_PLANS } from './demoAccounts';
 import { setClockDaysAgo, type DemoContext } from './DemoContext';
+import { listPayrollSteps } from './listPayrollSteps';
+import { prepareContributions } from './prepareContributions';
 import { DEMO_FUND_IDS, seedFunds } from './seedFunds';
-import { seedPayroll } from './seedPayroll';
 
 const LINK_DAYS_AGO = 390;
 
@@ -79,5 +80,11 @@ export async function seedSavings(context: DemoContext): Promise<void> {
   setClockDaysAgo(context, LINK_DAYS_AGO, '20:00');
   const planId = await seedPlans(context);
   await seedChoices(context, planId);
-  await seedPayroll(context);
+
+  // The ledger is append-only, so its steps run oldest first.
+  const steps = [...listPayrollSteps(context), ...(await prepareContributions(context, planId))];
+  for (const { daysAgo, time, run } of steps.sort((first, second) => second.daysAgo - first.daysAgo)) {
+    setClockDaysAgo(context, daysAgo, time);
+    await run();
+  }
 }

@@ -2,6 +2,7 @@ import type { DatabaseTransaction } from '../../db/Database';
 import { enqueueEmail } from '../../email/sendEmailJob';
 import { getRecipient } from '../notifications/getRecipient';
 import { buildSecurityEmail } from '../notifications/securityEmails';
+import { cancelOpenMandate } from '../payments/cancelMandate';
 
 const ACCOUNT_DELETED_EMAIL = buildSecurityEmail({
   en: {
@@ -20,7 +21,16 @@ const ACCOUNT_DELETED_EMAIL = buildSecurityEmail({
  * Foreign keys delete what belongs to the login and unlink its plans. Whatever else must end with the login runs here
  * first. Deposit accounts stay, so that payouts in progress complete. Needs the owner role.
  */
-export async function deleteAccount(transaction: DatabaseTransaction, memberId: string): Promise<void> {
+export async function deleteAccount(transaction: DatabaseTransaction, memberId: string, now: Date): Promise<void> {
+  // A contribution locks its plan and then the mandate; the same order here prevents a deadlock.
+  await transaction
+    .selectFrom('plans')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await cancelOpenMandate(transaction, memberId, now);
   await enqueueEmail(transaction, await getRecipient(transaction, memberId), ACCOUNT_DELETED_EMAIL);
   await transaction.deleteFrom('members').where('id', '=', memberId).execute();
 }

@@ -53,7 +53,9 @@ export function addAccountRoutes(router: Router, { database }: Dependencies): vo
 
   router.addMemberRoute(deleteAccountEndpoint, async (request) => {
     await reauthenticate(database, request);
-    await runOwnerTransaction(database, (transaction) => deleteAccount(transaction, request.session.memberId));
+    await runOwnerTransaction(database, (transaction) =>
+      deleteAccount(transaction, request.session.memberId, request.now),
+    );
     return {};
   });
 }

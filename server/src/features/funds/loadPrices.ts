@@ -29,3 +29,15 @@ export async function loadPrices(
     return unitPrice;
   };
 }
+
+/** Returns the date of the latest price of each of `fundIds`, which may hold duplicates. */
+export async function listLatestPriceDates(
+  transaction: DatabaseTransaction,
+  fundIds: string[],
+): Promise<Map<string, IsoDate>> {
+  const { rows } = await sql<{ id: string; pricedOn: IsoDate }>`
+    SELECT id, (SELECT max(priced_on) FROM fund_prices WHERE fund_id = id) AS priced_on
+    FROM unnest(${[...new Set(fundIds)]}::text[]) AS id
+  `.execute(transaction);
+  return new Map(rows.map(({ id, pricedOn }) => [id, pricedOn]));
+}

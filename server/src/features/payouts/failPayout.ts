@@ -3,6 +3,7 @@ import { clearDepositAccount } from '../deposits/clearDepositAccount';
 import { findDepositAccount } from '../deposits/getPlanDeposits';
 import { notifyPlanMember } from '../notifications/notifyMember';
 import { getExportedPayoutForUpdate } from './getExportedPayoutForUpdate';
+import { updateWithdrawalStatus } from './updateWithdrawalStatus';
 
 /** Records that the bank returned a payout, which can follow its settlement, and replaces it once. */
 export async function failPayout(transaction: DatabaseTransaction, payoutId: string, now: Date): Promise<void> {
@@ -20,6 +21,7 @@ export async function failPayout(transaction: DatabaseTransaction, payoutId: str
     .insertInto('payouts')
     .values({ planId, claimId, withdrawalId, amountCents, createdAt: now })
     .execute();
+  await updateWithdrawalStatus(transaction, withdrawalId, 'Pending');
 
   // The member may have entered another account since the export, and the bank has not refused that one.
   const account = await findDepositAccount(transaction, planId);

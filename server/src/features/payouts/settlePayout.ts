@@ -1,5 +1,6 @@
 import type { DatabaseTransaction } from '../../db/Database';
 import { getExportedPayoutForUpdate } from './getExportedPayoutForUpdate';
+import { updateWithdrawalStatus } from './updateWithdrawalStatus';
 
 /** Does nothing to a payout that is already Settled, or Failed, which is final. */
 export async function settlePayout(transaction: DatabaseTransaction, payoutId: string, now: Date): Promise<void> {
@@ -12,4 +13,5 @@ export async function settlePayout(transaction: DatabaseTransaction, payoutId: s
     .set({ status: 'Settled', closedAt: now })
     .where('id', '=', payoutId)
     .execute();
+  await updateWithdrawalStatus(transaction, payout.withdrawalId, 'Settled');
 }

@@ -2,7 +2,6 @@ import {
   isPersonalAccountType,
   shiftDate,
   sumCents,
-  type EnrolmentStep,
   type SavedBeneficiary,
   type SavingsPlan,
   type WithdrawalBlock,
@@ -16,6 +15,7 @@ import { listMandates } from '../mandates/getMandate';
 import { listTransactions } from '../transactions/listTransactions';
 import { hasShortfall } from '../transactions/shortfalls';
 import { listBeneficiaries } from './beneficiaries';
+import { getEnrolment } from './getEnrolment';
 import { getPlanTerms } from './getPlanTerms';
 import { listGoals } from './goals';
 import { listAccountContributions } from './listAccountContributions';
@@ -32,15 +32,6 @@ async function findWithdrawalBlock(
     return 'shortfall';
   }
   return beneficiaries.some(({ isLocked }) => isLocked) ? 'irrevocableBeneficiary' : null;
-}
-
-async function listCompletedSteps(transaction: DatabaseTransaction, planId: string): Promise<EnrolmentStep[]> {
-  const enrolment = await transaction
-    .selectFrom('enrolments')
-    .select('answers')
-    .where('planId', '=', planId)
-    .executeTakeFirst();
-  return enrolment?.answers.completedSteps ?? [];
 }
 
 export async function getSavingsPlan(
@@ -68,7 +59,7 @@ export async function getSavingsPlan(
   return {
     ...terms,
     ...(await getPlanDeposits(transaction, planId)),
-    completedEnrolmentSteps: terms.enrolled ? [] : await listCompletedSteps(transaction, planId),
+    completedEnrolmentSteps: terms.enrolled ? [] : (await getEnrolment(transaction, planId)).completedSteps,
     valuationDate: terms.today,
     balanceCents: history.closingBalanceCents,
     yearGrowthCents: history.growthCents,

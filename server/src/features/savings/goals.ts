@@ -1,4 +1,4 @@
-import { isGoalDateAllowed, MAX_GOAL_COUNT, type Goal } from '@tandem/core';
+import { isGoalDateAllowed, MAX_GOAL_COUNT, type Goal, type IsoDate } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError, createFieldError } from '../../http/ApiError';
 import type { PlanTerms } from './getPlanTerms';
@@ -13,6 +13,13 @@ export function listGoals(transaction: DatabaseTransaction, planId: string): Pro
     .execute();
 }
 
+/** `path` names the field in the refusal. */
+export function assertGoalDateAllowed(path: string, targetDate: IsoDate, today: IsoDate, savedDate?: IsoDate): void {
+  if (!isGoalDateAllowed(targetDate, today, savedDate)) {
+    throw createFieldError(path, 'date_not_in_future', `targetDate (${targetDate}) is not after today (${today})`);
+  }
+}
+
 export async function saveGoal(
   transaction: DatabaseTransaction,
   plan: PlanTerms,
@@ -23,10 +30,7 @@ export async function saveGoal(
   if (!savedGoal && goals.length >= MAX_GOAL_COUNT) {
     throw new ApiError('too_many_goals', `plan ${plan.id} already has ${MAX_GOAL_COUNT} goals`);
   }
-  if (!isGoalDateAllowed(fields.targetDate, plan.today, savedGoal?.targetDate)) {
-    const message = `targetDate (${fields.targetDate}) is not after today (${plan.today})`;
-    throw createFieldError('targetDate', 'date_not_in_future', message);
-  }
+  assertGoalDateAllowed('targetDate', fields.targetDate, plan.today, savedGoal?.targetDate);
   await transaction
     .insertInto('goals')
     .values({ planId: plan.id, id, ...fields })

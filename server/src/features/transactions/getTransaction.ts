@@ -1,6 +1,7 @@
 import type { Transaction, TransactionSummary } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
+import { findPayout } from '../payouts/findPayout';
 import { listTransactions } from './listTransactions';
 
 async function listTrades(transaction: DatabaseTransaction, transactionId: string): Promise<Transaction['trades']> {
@@ -28,11 +29,12 @@ async function addDetails(transaction: DatabaseTransaction, summary: Transaction
     provincialCents: row.provincialTaxCents,
     netCents: summary.amountCents - row.federalTaxCents - row.provincialTaxCents,
   };
+  const payout = summary.kind === 'Withdrawal' ? await findPayout(transaction, { withdrawalId: summary.id }) : null;
   return {
     ...summary,
     trades: await listTrades(transaction, summary.id),
     withholding: summary.kind === 'Withdrawal' ? withholding : null,
-    bankAccountLast4: row.accountLast4,
+    bankAccountLast4: payout?.accountLast4 ?? row.accountLast4,
     shortfallCents: row.shortfallResolvedAt === null ? row.shortfallCents : 0,
   };
 }

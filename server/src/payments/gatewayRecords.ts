@@ -1,0 +1,45 @@
+import type { MandateStatus } from '@tandem/core';
+import type { DatabaseTransaction } from '../db/Database';
+
+// These keep the production gateway's tables in step with events. Another gateway has no row there to update.
+
+export async function recordPaymentStatus(
+  transaction: DatabaseTransaction,
+  paymentId: string,
+  status: 'Settled' | 'Failed',
+): Promise<void> {
+  await transaction
+    .updateTable('gatewayPayments')
+    .set({ status })
+    .where('id', '=', paymentId)
+    .where('status', '<>', 'Failed')
+    .execute();
+}
+
+export async function recordMandateStatus(
+  transaction: DatabaseTransaction,
+  gatewayMandateId: string,
+  status: MandateStatus,
+): Promise<void> {
+  await transaction.updateTable('gatewayMandates').set({ status }).where('id', '=', gatewayMandateId).execute();
+}
+
+/** Fails the mandate's payments that have not gone to the bank, and returns the ids of those that have. */
+export async function failUnexportedPayments(
+  transaction: DatabaseTransaction,
+  gatewayMandateId: string,
+): Promise<string[]> {
+  await transaction
+    .updateTable('gatewayPayments')
+    .set({ status: 'Failed' })
+    .where('gatewayMandateId', '=', gatewayMandateId)
+    .where('status', '=', 'Pending')
+    .execute();
+  const exportedPayments = await transaction
+    .selectFrom('gatewayPayments')
+    .select('id')
+    .where('gatewayMandateId', '=', gatewayMandateId)
+    .where('status', '<>', 'Failed')
+    .execute();
+  return exportedPayments.map(({ id }) => id);
+}
