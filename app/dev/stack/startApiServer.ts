@@ -32,5 +32,7 @@ export function startApiServer(entryPointArguments: string[]): ApiServer {
     });
     child.once('exit', (exitCode) => reject(new ServerExitError(`server exited with code ${String(exitCode)}`)));
   });
+  // The server can fail before the caller awaits `url`, which must not count as an unhandled rejection.
+  url.catch(() => undefined);
   return { url, stop };
 }

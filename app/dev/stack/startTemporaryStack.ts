@@ -16,19 +16,18 @@ export async function buildPreviewBundle(previewUrl: string): Promise<void> {
 /** Starts the API and the preview on free ports, with a new database that `stop` deletes. */
 export async function startTemporaryStack({ hasDemoData }: { hasDemoData: boolean }): Promise<PreviewServer> {
   const apiServer = startApiServer(['dev/temporaryServer.ts', ...(hasDemoData ? ['--demo'] : [])]);
+  const previewServer = await startPreviewServer(0, apiServer.url);
 
-  async function startBundledPreview(): Promise<PreviewServer> {
-    const previewServer = await startPreviewServer(0, apiServer.url);
-    await buildPreviewBundle(previewServer.url);
-    return previewServer;
+  async function stop(): Promise<void> {
+    apiServer.stop();
+    await previewServer.stop();
   }
 
-  const [previewServer] = await Promise.all([startBundledPreview(), apiServer.url]);
-  return {
-    url: previewServer.url,
-    async stop() {
-      apiServer.stop();
-      await previewServer.stop();
-    },
-  };
+  try {
+    await Promise.all([buildPreviewBundle(previewServer.url), apiServer.url]);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { url: previewServer.url, stop };
 }
