@@ -55,6 +55,7 @@ export * from './savings/goals';
 export * from './savings/mandate';
 export * from './savings/mandateAgreement';
 export * from './savings/payroll';
+export * from './savings/projection';
 export * from './savings/proposeAllocation';
 export * from './savings/returns';
 export * from './savings/savingsAccount';
