@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { AccountDetailScreen } from './features/accounts/AccountDetailScreen';
+import { AddressScreen } from './features/address/AddressScreen';
+import { BeneficiariesScreen } from './features/beneficiaries/BeneficiariesScreen';
 import { PaymentCardScreen } from './features/card/PaymentCardScreen';
 import { ClaimDetailScreen } from './features/claims/detail/ClaimDetailScreen';
 import { ClaimDocumentsScreen } from './features/claims/detail/ClaimDocumentsScreen';
@@ -6,19 +9,23 @@ import { NewClaimScreen } from './features/claims/form/NewClaimScreen';
 import { ClaimsScreen } from './features/claims/list/ClaimsScreen';
 import { ReceiptsScreen } from './features/claims/receipts/ReceiptsScreen';
 import { ClaimReviewScreen } from './features/claims/review/ClaimReviewScreen';
+import { ContributionRateScreen } from './features/contributionRate/ContributionRateScreen';
+import { CostEstimateScreen } from './features/coverage/CostEstimateScreen';
+import { CoverageScreen } from './features/coverage/CoverageScreen';
 import { DirectDepositScreen } from './features/deposits/DirectDepositScreen';
 import { EditDepositAccountScreen } from './features/deposits/EditDepositAccountScreen';
 import { PdfViewerScreen } from './features/documents/PdfViewerScreen';
-import { CostEstimateScreen } from './features/coverage/CostEstimateScreen';
-import { CoverageScreen } from './features/coverage/CoverageScreen';
+import { EnrolmentScreen } from './features/enrolment/EnrolmentScreen';
+import { EditGoalScreen } from './features/goals/EditGoalScreen';
+import { GoalsScreen } from './features/goals/GoalsScreen';
 import { HsaScreen } from './features/hsa/HsaScreen';
+import { InvestmentsScreen } from './features/investments/InvestmentsScreen';
 import { LinkPlanScreen } from './features/plans/LinkPlanScreen';
-import { AccountDetailScreen } from './features/accounts/AccountDetailScreen';
 import { FindProviderScreen } from './features/providers/FindProviderScreen';
 import { ProviderDetailScreen } from './features/providers/ProviderDetailScreen';
 import { StatementsScreen } from './features/statements/StatementsScreen';
-import { TransactionsScreen } from './features/transactions/TransactionsScreen';
 import { TransactionDetailScreen } from './features/transactions/TransactionDetailScreen';
+import { TransactionsScreen } from './features/transactions/TransactionsScreen';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { Stack } from './navigation/Stack';
 import { TabNavigator } from './TabNavigator';
@@ -61,6 +68,13 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
 
         {/* Enrolment and investments */}
+        <Stack.Screen name="Enrolment" component={EnrolmentScreen} options={MODAL} />
+        <Stack.Screen name="ContributionRate" component={ContributionRateScreen} />
+        <Stack.Screen name="Goals" component={GoalsScreen} />
+        <Stack.Screen name="EditGoal" component={EditGoalScreen} options={MODAL} />
+        <Stack.Screen name="Beneficiaries" component={BeneficiariesScreen} />
+        <Stack.Screen name="Investments" component={InvestmentsScreen} />
+        <Stack.Screen name="Address" component={AddressScreen} />
 
         {/* Settings */}
       </Stack.Navigator>

@@ -1,8 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../navigation/useStackNavigation';
-import { ConfirmSheet } from '../ui';
+import { LeaveSheet } from './LeaveSheet';
 
 interface LeaveGuard {
   /** Render it in the screen. */
@@ -13,7 +12,6 @@ interface LeaveGuard {
 
 /** Asks before the screen is removed while `hasChanges`. `onDiscard` runs when the member confirms. */
 export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => unknown): LeaveGuard {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isLeavingAllowedRef = useRef(false);
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
@@ -40,15 +38,10 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => unknown): L
       isLeavingAllowedRef.current = true;
     },
     leaveSheet: (
-      <ConfirmSheet
+      <LeaveSheet
         isOpen={pendingAction !== undefined}
-        isDestructive
-        title={t('states.leaveTitle')}
-        message={t('states.leaveMessage')}
-        confirmLabel={t('states.leave')}
-        cancelLabel={t('states.keepEditing')}
-        onConfirm={leaveScreen}
-        onClose={() => setPendingAction(undefined)}
+        onLeave={leaveScreen}
+        onKeepEditing={() => setPendingAction(undefined)}
       />
     ),
   };

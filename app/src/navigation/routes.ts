@@ -69,6 +69,13 @@ export type StackParamList = {
   TransactionDetail: { transactionId: string };
 
   // Enrolment and investments
+  Enrolment: { planId: string };
+  ContributionRate: { planId: string; ratePct?: number };
+  Goals: { planId: string };
+  EditGoal: { planId: string; goalId?: string };
+  Beneficiaries: { planId: string };
+  Investments: { planId: string };
+  Address: undefined;
 
   // Settings
 };

@@ -28,3 +28,13 @@ export function useQueuedMutations<Body>(
     .filter((entry) => entry.endpointKey === getEndpointKey(endpoint))
     .map((entry) => ({ entry, body: v.parse(endpoint.body, entry.request.body) }));
 }
+
+/** Returns the last waiting or refused request to `endpoint` for one resource. */
+export function useLatestQueuedMutation<Body>(
+  endpoint: Endpoint & { body: v.GenericSchema<unknown, Body> },
+  resourceKey: string,
+): QueuedMutation<Body> | undefined {
+  return useQueuedMutations(endpoint)
+    .filter(({ entry }) => entry.resourceKey === resourceKey)
+    .at(-1);
+}

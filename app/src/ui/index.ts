@@ -12,6 +12,8 @@ export { Pressable, type Action } from './primitives/Pressable';
 export { Row } from './primitives/Row';
 export { Spinner } from './primitives/Spinner';
 export { Text } from './primitives/Text';
+export { useAndroidBackButton } from './primitives/useAndroidBackButton';
+export { useAnnouncement } from './primitives/useAnnouncement';
 
 export { FullBleed } from './screen/FullBleed';
 export { ListScreen } from './screen/ListScreen';

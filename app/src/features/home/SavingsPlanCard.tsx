@@ -10,15 +10,14 @@ import { Card, Column, Icon, IconTile, Row, SPACING, Text } from '../../ui';
 import { useHomeQuery } from '../plans/queries';
 import { formatAccountList } from '../savings/accountLabels';
 import { getGrowthColor } from '../savings/getGrowthColor';
-import { useHasPlanEnded } from '../savings/useHasPlanEnded';
+import { useCanEnrol } from '../savings/useCanEnrol';
 import { Sparkline } from './Sparkline';
 
 export function SavingsPlanCard({ plan }: { plan: SavingsPlan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const hasSeveralPlans = (useHomeQuery().data?.savingsPlans.length ?? 0) > 1;
-  const hasEnded = useHasPlanEnded(plan);
-  const canEnrol = !plan.enrolled && !hasEnded && plan.features.includes('enrolment');
+  const canEnrol = useCanEnrol(plan);
   const subtitleParts = [hasSeveralPlans && plan.groupName, formatAccountList(t, plan.accounts)];
 
   return (

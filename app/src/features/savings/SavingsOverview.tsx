@@ -1,27 +1,46 @@
-import type { SavingsPlan } from '@tandem/core';
+import type { SavingsFeature, SavingsPlan } from '@tandem/core';
 import type { ReactElement } from 'react';
 import { RowGroup } from '../../ui';
+import { BeneficiariesRow } from '../beneficiaries/BeneficiariesRow';
+import { ContributionRateRow } from '../contributionRate/ContributionRateRow';
+import { EmployerMatchBanner } from '../contributionRate/EmployerMatchBanner';
+import { EnrolmentInvitation } from '../enrolment/EnrolmentInvitation';
+import { GoalsSection } from '../goals/GoalsSection';
+import { InvestmentsRow } from '../investments/InvestmentsRow';
 import { StatementsLink } from '../statements/StatementsLink';
 import { AccountRow } from './AccountRow';
 import { NotEnrolledState } from './NotEnrolledState';
 import { SavingsBalance } from './SavingsBalance';
 import { SavingsNotice } from './SavingsNotice';
+import { useCanEnrol } from './useCanEnrol';
+import { useHasPlanEnded } from './useHasPlanEnded';
 
 export function SavingsOverview({ plan }: { plan: SavingsPlan }): ReactElement {
+  const canEnrol = useCanEnrol(plan);
+  const canChangeRate = !useHasPlanEnded(plan) && plan.enrolled;
+  const canManage = (feature: SavingsFeature): boolean => plan.enrolled && plan.features.includes(feature);
   if (!plan.enrolled && plan.balanceCents === 0) {
-    return <NotEnrolledState plan={plan} />;
+    return canEnrol ? <EnrolmentInvitation plan={plan} /> : <NotEnrolledState plan={plan} />;
   }
 
   return (
     <>
       <SavingsBalance plan={plan} />
       <SavingsNotice plan={plan} />
+      {canChangeRate && <EmployerMatchBanner plan={plan} />}
       <RowGroup>
         {plan.accounts.map((account) => (
           <AccountRow key={account.id} plan={plan} account={account} />
         ))}
       </RowGroup>
-      <RowGroup>{plan.features.includes('statements') && <StatementsLink plan={plan} />}</RowGroup>
+      {canManage('goals') && <GoalsSection plan={plan} />}
+      <RowGroup>
+        {canManage('investments') && <InvestmentsRow plan={plan} />}
+        {canManage('beneficiaries') && <BeneficiariesRow plan={plan} />}
+        {canChangeRate && <ContributionRateRow plan={plan} />}
+        {plan.features.includes('statements') && <StatementsLink plan={plan} />}
+      </RowGroup>
+      {canEnrol && <EnrolmentInvitation plan={plan} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { useServices } from '../../services/ServicesContext';
 import { useSession } from '../../session/SessionContext';
 import { ListRow, RowGroup, Screen } from '../../ui';
+import { AddressRow } from '../address/AddressRow';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function MoreScreen(): ReactElement {
     <Screen header="large" title={t('tabs.more')}>
       <RowGroup>
         <ListRow icon={Link} title={t('plans.link')} onPress={() => navigation.navigate('LinkPlan', {})} />
+        <AddressRow />
         <ListRow icon={LogOut} isDestructive title={t('auth.signOut')} onPress={signOut.run} />
       </RowGroup>
       <ErrorBanner error={signOut.error} />

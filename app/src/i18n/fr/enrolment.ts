@@ -1,0 +1,50 @@
+import type * as en from '../en';
+
+export const enrolment: typeof en.enrolment = {
+  title: 'Adhésion',
+  start: 'Adhérer',
+  resume: 'Poursuivre l’adhésion',
+  progress_one: 'Vous avez terminé {{count}} étape sur {{total}}.',
+  progress_other: 'Vous avez terminé {{count}} étapes sur {{total}}.',
+  matchOffer: '{{groupName}} ajoute {{match}} à votre épargne.',
+  yearlyMatch: 'jusqu’à {{amount}} par année',
+  offline: 'L’adhésion exige une connexion.',
+  offlineMessage: 'Les étapes terminées sont enregistrées. Continuez une fois de retour en ligne.',
+  titles: {
+    personalInfo: 'Parlez-nous de vous',
+    goal: 'Fixez un objectif',
+    beneficiaries: 'Désignez vos bénéficiaires',
+    investments: 'Choisissez vos placements',
+    contributionRate: 'Choisissez votre taux',
+    confirm: 'Vérifiez et confirmez',
+  },
+  sections: {
+    personalInfo: 'Renseignements personnels',
+    goal: 'Objectif d’épargne',
+    beneficiaries: 'Bénéficiaires',
+    investments: 'Placements',
+    contributionRate: 'Taux de cotisation',
+  },
+  personalInfoMessage: 'Chaque étape est enregistrée : vous pouvez arrêter et reprendre plus tard.',
+  legalName: 'Nom légal',
+  birthDate: 'Date de naissance',
+  sin: 'Numéro d’assurance sociale',
+  sinHint: 'Requis pour vos feuillets fiscaux. Il n’est jamais conservé sur ce téléphone.',
+  savedSinHint: 'Laissez ce champ vide pour garder le numéro déjà fourni.',
+  maskedSin: '••• ••• {{sinLast3}}',
+  sinSummary: 'NAS se terminant par {{sinLast3}}',
+  homeAddress: 'Adresse du domicile',
+  skipGoal: 'Passer pour l’instant',
+  noGoal: 'Aucun pour l’instant',
+  beneficiariesMessage: 'Ces personnes recevront votre épargne à votre décès.',
+  irrevocable_one: '{{names}} sera bénéficiaire irrévocable.',
+  irrevocable_other: '{{names}} seront bénéficiaires irrévocables.',
+  authorization:
+    'En adhérant, vous autorisez {{groupName}} à retenir vos cotisations sur votre paie. Vous pouvez modifier votre taux en tout temps.',
+  confirm: 'Confirmer mon adhésion',
+  enrolled: 'Votre adhésion est confirmée',
+  deductionsStart:
+    '{{groupName}} retiendra {{rate}} de votre paie dès que le service de la paie aura traité votre adhésion.',
+  noDeductions:
+    'Rien ne sera retenu sur votre paie pour l’instant. Vous pouvez fixer un taux en tout temps dans Épargne.',
+};

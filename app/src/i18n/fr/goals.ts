@@ -1,0 +1,32 @@
+import type * as en from '../en';
+
+export const goals: typeof en.goals = {
+  title: 'Objectifs',
+  add: 'Ajouter un objectif',
+  new: 'Nouvel objectif',
+  edit: 'Modifier l’objectif',
+  editNamed: 'Modifier {{name}}',
+  emptyTitle: 'Pour quoi épargnez-vous?',
+  emptyMessage: 'Fixez un montant et une date, et nous vous dirons si vous êtes en bonne voie.',
+  invitation: 'Fixez un objectif pour suivre vos progrès',
+  name: 'Nom de l’objectif',
+  namePlaceholder: 'Retraite, première maison…',
+  target: 'Montant visé',
+  targetHint: 'En dollars d’aujourd’hui. Nous tenons compte de l’inflation.',
+  date: 'Date visée',
+  progress: '{{saved}} sur {{target}} d’ici {{date}}',
+  progressLabel: 'Progression vers {{name}}',
+  targetByDate: '{{target}} d’ici {{date}}',
+  fillOrder: 'Votre solde finance vos objectifs dans l’ordre, en commençant par le plus proche.',
+  reached: 'Votre solde couvre déjà cet objectif.',
+  datePassed: 'Cette date est passée. Choisissez-en une autre pour voir une estimation.',
+  gap: 'Avec {{extra}}, vous seriez en bonne voie.',
+  extraPerPay: '{{amount}} de plus par paie',
+  raiseRate: 'Voir avec {{rate}} de la paie',
+  outOfReach:
+    'Les retenues sur la paie ne suffiront pas d’ici là. Essayez une date plus éloignée ou un montant moindre.',
+  delete: 'Supprimer cet objectif',
+  deleteTitle: 'Supprimer cet objectif?',
+  deleteMessage: 'Votre épargne reste en place et compte pour vos autres objectifs.',
+  deletionRequested: 'Vous avez demandé de supprimer cet objectif.',
+};
