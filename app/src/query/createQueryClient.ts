@@ -12,6 +12,14 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Compares timestamps, because the timers behind `Query.isStale` pause while the app is in the background. */
+export async function refetchStaleQueries(queryClient: QueryClient): Promise<void> {
+  await queryClient.refetchQueries(
+    { type: 'active', predicate: (query) => query.isStaleByTime(STALE_TIME_MS) || query.state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
+
 /** Refetches the matching queries that are on screen. Rejects only when the server is unreachable. */
 export async function refreshQueries(queryClient: QueryClient, queryKeys: string[][]): Promise<void> {
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));

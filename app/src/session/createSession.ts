@@ -3,7 +3,7 @@ import { createApiClient, type ApiClient } from '../api/createApiClient';
 import type { Transport } from '../api/createTransport';
 import type { Device, KeyValueStore } from '../device/Device';
 import { createOutbox, type Outbox } from '../outbox/createOutbox';
-import { createQueryClient, refreshQueries } from '../query/createQueryClient';
+import { createQueryClient, refetchStaleQueries, refreshQueries } from '../query/createQueryClient';
 import { clearStorage, createScopedStorage } from '../storage/createScopedStorage';
 import { createAuthorizer } from './createAuthorizer';
 import { createBiometricKey, type BiometricKey } from './createBiometricKey';
@@ -79,11 +79,7 @@ export function createSession(
     cacheStorage,
     downloadDirectory,
     async synchronize() {
-      const refetch = queryClient.refetchQueries(
-        { type: 'active', predicate: (query) => query.isStale() || query.state.status === 'error' },
-        { cancelRefetch: false },
-      );
-      await Promise.all([outbox.flush(), refetch]);
+      await Promise.all([outbox.flush(), refetchStaleQueries(queryClient)]);
     },
     close() {
       isClosed = true;

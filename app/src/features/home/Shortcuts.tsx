@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/DeviceContext';
+import { useNow } from '../../device/useNow';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Row } from '../../ui';
 import { usePlanChooser } from '../plans/usePlanChooser';
@@ -13,7 +13,7 @@ export function Shortcuts({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { choosePlan, planSheet } = usePlanChooser();
-  const now = useDevice().clock.now();
+  const now = useNow();
   const plansWithClaims = home.insurancePlans.filter((plan) => canSubmitClaims(plan, getToday(plan.province, now)));
   const plansWithCard = home.insurancePlans.filter((plan) => plan.card);
 

@@ -9,7 +9,7 @@ import {
   type SavingsPlan,
 } from '@tandem/core';
 import { ApiError } from '../../api/ApiError';
-import { useDevice } from '../../device/DeviceContext';
+import { useNow } from '../../device/useNow';
 import type { QueryState } from '../../query/QueryState';
 import { useApiQuery } from '../../query/useApiQuery';
 
@@ -48,5 +48,5 @@ export function usePlanQuery(planId: string): QueryState<InsurancePlan | Savings
 
 /** Returns the date in the plan's province, which is the date that the server applies. */
 export function usePlanToday({ province }: { province: Province }): IsoDate {
-  return getToday(province, useDevice().clock.now());
+  return getToday(province, useNow());
 }
