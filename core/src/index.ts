@@ -64,3 +64,6 @@ export * from './savings/splitCents';
 export * from './savings/transaction';
 export * from './savings/withdrawals';
 export * from './savings/withholding';
+
+export * from './actionItems/ActionItem';
+export * from './actionItems/listActionItems';

@@ -64,6 +64,8 @@ export function buildInsurancePlan(overrides: Partial<InsurancePlan> = {}): Insu
     benefits: [buildBenefit()],
     hsaAllotments: [{ startsOn: '2020-01-01', allotmentCents: 50_000 }],
     claims: [],
+    depositAccount: null,
+    pendingPayoutCents: 0,
     ...overrides,
   };
 }

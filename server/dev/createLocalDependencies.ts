@@ -4,12 +4,13 @@ import { createSmtpMailer } from '../src/email/Mailer';
 import { saveBackOfficeKey } from '../src/security/backOfficeKeys';
 import { createDiskFileStore } from '../src/storage/FileStore';
 import { DEV_BACK_OFFICE_KEY } from './backOfficeKey';
-import { createFakeGatewayDependencies, type FakeGatewayDependencies } from './FakePaymentGateway';
+import { createFakeGatewayDependencies, FAKE_NOTICE_DAYS, type FakeGatewayDependencies } from './FakePaymentGateway';
 import { SmtpInbox } from './SmtpInbox';
 
 export const DEV_CONFIG: Config = {
   insurer: { name: 'Tandem Life', phone: '1-800-555-0142' },
   accessTokenLifetimeMinutes: 15,
+  mandateNoticeDays: FAKE_NOTICE_DAYS,
   encryptionKeys: [{ id: 'development', secret: Buffer.alloc(32, 'development') }],
   paymentEventSecret: `whsec_${Buffer.alloc(32, 'development').toString('base64')}`,
 };

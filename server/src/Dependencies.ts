@@ -9,6 +9,7 @@ import type { FileStore } from './storage/FileStore';
 export interface Config {
   insurer: { name: string; phone: string };
   accessTokenLifetimeMinutes: number;
+  mandateNoticeDays: number;
   encryptionKeys: EncryptionKeys;
   /** Verifies payment events, in the Standard Webhooks form `whsec_<base64>`. */
   paymentEventSecret: string;

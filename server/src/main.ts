@@ -22,6 +22,7 @@ const dependencies: Dependencies = {
   config: {
     insurer: { name: settings.INSURER_NAME, phone: settings.INSURER_PHONE },
     accessTokenLifetimeMinutes: settings.ACCESS_TOKEN_LIFETIME_MINUTES,
+    mandateNoticeDays: settings.MANDATE_NOTICE_DAYS,
     encryptionKeys: settings.ENCRYPTION_KEYS,
     paymentEventSecret: settings.PAYMENT_EVENT_SECRET,
   },

@@ -17,6 +17,8 @@ const memberSchema = v.object({
 const homeSchema = v.object({
   member: memberSchema,
   insurer: v.object({ name: v.string(), phone: v.string() }),
+  /** The days between accepting a mandate and its first debit. */
+  mandateNoticeDays: v.number(),
   unreadNotificationCount: v.number(),
   insurancePlans: v.array(insurancePlanSchema),
   savingsPlans: v.array(savingsPlanSchema),

@@ -23,6 +23,8 @@ export const savingsAccountSchema = v.object({
   holdings: v.array(holdingSchema),
   /** Pending and settled contributions of this calendar year, from every source. */
   yearContributionCents: v.number(),
+  /** Whether one of those contributions came from the member's bank account. */
+  hasYearLumpSum: v.boolean(),
   /** The federal dollar limit of this year, or of the latest year on record. `null` for a DPSP or pension. */
   contributionLimit: v.nullable(v.object({ year: v.number(), limitCents: v.number() })),
 });

@@ -6,7 +6,11 @@ import { countUnreadNotifications } from '../notifications/inbox';
 import { getSavingsPlan } from '../savings/getSavingsPlan';
 
 /** `transaction` is a member transaction: row-level security selects the member and their plans. */
-export async function getHome(transaction: DatabaseTransaction, { insurer }: Config, now: Date): Promise<Home> {
+export async function getHome(
+  transaction: DatabaseTransaction,
+  { insurer, mandateNoticeDays }: Config,
+  now: Date,
+): Promise<Home> {
   const member = await transaction
     .selectFrom('members')
     .select(['id', 'email', 'language', 'province', 'termsVersion'])
@@ -21,6 +25,7 @@ export async function getHome(transaction: DatabaseTransaction, { insurer }: Con
   const home: Home = {
     member: { ...member, firstName: plans[0]?.holderFirstName ?? null },
     insurer,
+    mandateNoticeDays,
     unreadNotificationCount: await countUnreadNotifications(transaction),
     insurancePlans: [],
     savingsPlans: [],

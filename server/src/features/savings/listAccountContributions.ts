@@ -5,7 +5,7 @@ import type { PlanTerms } from './getPlanTerms';
 
 type AccountContributions = Pick<
   SavingsAccount,
-  'id' | 'type' | 'pendingContributionCents' | 'yearContributionCents' | 'contributionLimit'
+  'id' | 'type' | 'pendingContributionCents' | 'yearContributionCents' | 'hasYearLumpSum' | 'contributionLimit'
 >;
 
 /** Returns the plan's accounts, each with this year's contributions and limit. */
@@ -13,12 +13,12 @@ export async function listAccountContributions(
   transaction: DatabaseTransaction,
   { id: planId, today, timeZone }: PlanTerms,
 ): Promise<AccountContributions[]> {
+  const isThisYear = sql`occurred_at >= date_trunc('year', ${today}::timestamp) AT TIME ZONE ${timeZone}`;
   const { rows } = await sql<AccountContributions>`
     SELECT accounts.id, accounts.type,
       coalesce(sum(amount_cents) FILTER (WHERE status = 'Pending'), 0)::float8 AS pending_contribution_cents,
-      coalesce(sum(amount_cents) FILTER (
-        WHERE occurred_at >= date_trunc('year', ${today}::timestamp) AT TIME ZONE ${timeZone}
-      ), 0)::float8 AS year_contribution_cents,
+      coalesce(sum(amount_cents) FILTER (WHERE ${isThisYear}), 0)::float8 AS year_contribution_cents,
+      count(*) FILTER (WHERE ${isThisYear} AND source = 'member') > 0 AS has_year_lump_sum,
       (
         SELECT json_build_object('year', year, 'limitCents', limit_cents) FROM contribution_limits
         WHERE account_type = accounts.type AND year <= extract(year FROM ${today}::date)
