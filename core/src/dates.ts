@@ -10,6 +10,8 @@ export interface Period {
   endsOn: IsoDate;
 }
 
+const MS_PER_DAY = 86_400_000;
+
 function parseDate(date: IsoDate): DateTime {
   return DateTime.fromISO(date, { zone: 'utc' });
 }
@@ -42,7 +44,8 @@ export function shiftDate(date: IsoDate, duration: DurationLikeObject): IsoDate 
 }
 
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return parseDate(endDate).diff(parseDate(startDate), 'days').days;
+  // Date.parse reads a date without a time as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
 /** Returns the period that contains `date`, among consecutive periods of `monthCount` months aligned on `anchorDate`. */

@@ -13,4 +13,5 @@ export type PdfBlock =
   | { type: 'paragraph'; text: string }
   | { type: 'note'; text: string }
   | { type: 'fields'; fields: { label: string; value: string }[] }
+  | { type: 'pageBreak' }
   | PdfTable;

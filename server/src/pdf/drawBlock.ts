@@ -84,6 +84,9 @@ export function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): void {
     case 'fields':
       drawFields(document, block);
       break;
+    case 'pageBreak':
+      document.addPage();
+      break;
     case 'table':
       drawTable(document, block);
       break;

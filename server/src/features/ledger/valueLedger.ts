@@ -32,21 +32,21 @@ export function isDeposit({ kind }: { kind: TransactionKind }): boolean {
   return kind !== 'Fee' && kind !== 'Return';
 }
 
-/** Values the ledger on each of `dates`, which are in ascending order. Every balance in the product comes from here. */
+/** `lines` and `dates` are oldest first. Every balance in the product comes from here. */
 export function valueLedger(lines: LedgerLine[], dates: IsoDate[], getUnitPrice: PriceLookup): Valuation[] {
   const unitsByHolding = new Map<string, Pick<LedgerLine, 'accountId' | 'fundId' | 'units'>>();
   let netDepositCents = 0;
-  let previousDate = '';
+  let lineIndex = 0;
 
   return dates.map((date) => {
-    for (const line of lines.filter(({ postedOn }) => postedOn > previousDate && postedOn <= date)) {
+    for (let line = lines[lineIndex]; line && line.postedOn <= date; line = lines[lineIndex]) {
       const { accountId, fundId } = line;
       const key = `${accountId}/${fundId}`;
       const units = addUnits(unitsByHolding.get(key)?.units ?? ZERO_UNITS, line.units);
       unitsByHolding.set(key, { accountId, fundId, units });
       netDepositCents += isDeposit(line) ? line.amountCents : 0;
+      lineIndex += 1;
     }
-    previousDate = date;
 
     const holdings = [...unitsByHolding.values()]
       .filter(({ units }) => units !== ZERO_UNITS)

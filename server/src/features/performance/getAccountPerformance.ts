@@ -1,33 +1,14 @@
-import {
-  calculatePersonalReturn,
-  shiftDate,
-  sumCents,
-  type AccountPerformance,
-  type CashFlow,
-  type ChartRange,
-  type Period,
-} from '@tandem/core';
+import { shiftDate, sumCents, type AccountPerformance, type ChartRange } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
-import { loadHistory, type History } from '../ledger/loadHistory';
-import { isDeposit, type LedgerLine } from '../ledger/valueLedger';
+import { calculatePeriodReturn } from '../ledger/calculatePeriodReturn';
+import { loadHistory } from '../ledger/loadHistory';
+import type { LedgerLine } from '../ledger/valueLedger';
 import { getPlanTerms } from '../savings/getPlanTerms';
 import { getSavingsAccount } from '../savings/getSavingsAccount';
 
 const MONTH_COUNT_BY_RANGE: Record<ChartRange, number> = { '1M': 1, '1Y': 12, '5Y': 60 };
 /** About one point for every three pixels of a phone's width. */
 const MAX_POINT_COUNT = 120;
-
-function listCashFlows(history: History, { startsOn, endsOn }: Period): CashFlow[] {
-  const centsByDate = new Map([[startsOn, history.openingBalanceCents]]);
-  for (const { postedOn, amountCents } of history.lines.filter(isDeposit)) {
-    centsByDate.set(postedOn, (centsByDate.get(postedOn) ?? 0) + amountCents);
-  }
-  const deposits = [...centsByDate].filter(([, amountCents]) => amountCents !== 0);
-  return [
-    ...deposits.map(([date, amountCents]) => ({ date, amountCents: -amountCents })),
-    { date: endsOn, amountCents: history.closingBalanceCents },
-  ];
-}
 
 export async function getAccountPerformance(
   transaction: DatabaseTransaction,
@@ -52,6 +33,6 @@ export async function getAccountPerformance(
     withdrawalCents: -sumLines(({ kind }) => kind === 'Withdrawal'),
     growthCents: history.growthCents,
     balanceCents: history.closingBalanceCents,
-    personalReturn: calculatePersonalReturn(listCashFlows(history, period)),
+    personalReturn: calculatePeriodReturn(history, period.startsOn, today),
   };
 }

@@ -1,17 +1,13 @@
 import { formatAmount, formatSignedAmount, getLocale, type Language } from '@tandem/core';
+import { formatDecimal } from '../../pdf/formatDecimal';
 import { formatLongDate } from '../../pdf/formatLongDate';
 import type { PdfBlock, PdfTable } from '../../pdf/PdfBlock';
 import type { AccountStatement, StatementLine } from './loadAccountStatements';
 import { STATEMENT_TEXT } from './statementText';
 
 // Every digit of the units is shown, so that the columns add up exactly.
-const UNIT_FORMAT: Intl.NumberFormatOptions = { minimumFractionDigits: 6 };
-const PRICE_FORMAT: Intl.NumberFormatOptions = {
-  style: 'currency',
-  currency: 'CAD',
-  minimumFractionDigits: 4,
-  maximumFractionDigits: 6,
-};
+const UNIT_FORMAT: Intl.NumberFormatOptions = { minimumFractionDigits: 6, useGrouping: false };
+const PRICE_FORMAT: Intl.NumberFormatOptions = { style: 'currency', currency: 'CAD', minimumFractionDigits: 4 };
 
 function describeLine(line: StatementLine, language: Language): string {
   const text = STATEMENT_TEXT[language];
@@ -35,24 +31,22 @@ function describeLine(line: StatementLine, language: Language): string {
 function buildHoldingsTable({ holdings, closingBalanceCents }: AccountStatement, language: Language): PdfTable {
   const text = STATEMENT_TEXT[language];
   const locale = getLocale(language);
-  const formatDecimal = (decimal: string, options: Intl.NumberFormatOptions): string =>
-    Number(decimal).toLocaleString(locale, options).replace('-', '−');
   return {
     type: 'table',
     columns: [
-      { label: text.fund, widthPct: 22 },
-      { label: text.openingUnits, widthPct: 16, align: 'right' },
-      { label: text.tradedUnits, widthPct: 16, align: 'right' },
-      { label: text.closingUnits, widthPct: 16, align: 'right' },
-      { label: text.unitPrice, widthPct: 15, align: 'right' },
-      { label: text.value, widthPct: 15, align: 'right' },
+      { label: text.fund, widthPct: 19 },
+      { label: text.openingUnits, widthPct: 17, align: 'right' },
+      { label: text.tradedUnits, widthPct: 18, align: 'right' },
+      { label: text.closingUnits, widthPct: 17, align: 'right' },
+      { label: text.unitPrice, widthPct: 13, align: 'right' },
+      { label: text.value, widthPct: 16, align: 'right' },
     ],
     rows: holdings.map((holding) => [
       holding.fundName[language],
-      formatDecimal(holding.openingUnits, UNIT_FORMAT),
-      formatDecimal(holding.tradedUnits, { ...UNIT_FORMAT, signDisplay: 'exceptZero' }),
-      formatDecimal(holding.closingUnits, UNIT_FORMAT),
-      holding.unitPrice === null ? '—' : formatDecimal(holding.unitPrice, PRICE_FORMAT),
+      formatDecimal(holding.openingUnits, language, UNIT_FORMAT),
+      formatDecimal(holding.tradedUnits, language, { ...UNIT_FORMAT, signDisplay: 'exceptZero' }),
+      formatDecimal(holding.closingUnits, language, UNIT_FORMAT),
+      holding.unitPrice === null ? '—' : formatDecimal(holding.unitPrice, language, PRICE_FORMAT),
       formatAmount(holding.valueCents, locale),
     ]),
     totalRow: [text.total, '', '', '', '', formatAmount(closingBalanceCents, locale)],
@@ -76,18 +70,15 @@ function buildTransactionsTable({ lines }: AccountStatement, language: Language)
   };
 }
 
-export function buildInvestmentBlocks(account: AccountStatement, language: Language): PdfBlock[] {
+export function buildAccountBlocks(account: AccountStatement, language: Language): PdfBlock[] {
   const text = STATEMENT_TEXT[language];
+  const accountName = text.accountTypes[account.type];
   return [
-    { type: 'heading', text: text.formatInvestmentsHeading(text.accountTypes[account.type]) },
+    { type: 'heading', text: text.formatInvestmentsHeading(accountName) },
     buildHoldingsTable(account, language),
+    { type: 'heading', text: text.formatTransactionsHeading(accountName) },
+    account.lines.length === 0
+      ? { type: 'note', text: text.noTransactions }
+      : buildTransactionsTable(account, language),
   ];
-}
-
-export function buildTransactionBlocks(account: AccountStatement, language: Language): PdfBlock[] {
-  const text = STATEMENT_TEXT[language];
-  const heading = text.formatTransactionsHeading(text.accountTypes[account.type]);
-  return account.lines.length === 0
-    ? []
-    : [{ type: 'heading', text: heading }, buildTransactionsTable(account, language)];
 }

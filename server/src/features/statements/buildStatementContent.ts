@@ -1,11 +1,41 @@
-import { formatAmount, formatSignedAmount, getLocale, sumCents, type Language, type Period } from '@tandem/core';
+import {
+  formatAmount,
+  formatSignedAmount,
+  getLocale,
+  shiftDate,
+  sumCents,
+  type Language,
+  type Period,
+} from '@tandem/core';
+import { formatDecimal } from '../../pdf/formatDecimal';
 import { formatLongDate } from '../../pdf/formatLongDate';
+import type { PdfBlock } from '../../pdf/PdfBlock';
 import type { PdfContent } from '../../pdf/renderPdf';
+import { calculatePeriodReturn, type PeriodActivity } from '../ledger/calculatePeriodReturn';
 import type { PlanTerms } from '../savings/getPlanTerms';
-import { buildInvestmentBlocks, buildTransactionBlocks } from './buildAccountBlocks';
+import { buildAccountBlocks } from './buildAccountBlocks';
 import { buildSummaryTable } from './buildSummaryTable';
 import type { AccountStatement } from './loadAccountStatements';
 import { STATEMENT_TEXT } from './statementText';
+
+const RETURN_FORMAT: Intl.NumberFormatOptions = {
+  style: 'percent',
+  minimumFractionDigits: 1,
+  signDisplay: 'exceptZero',
+};
+
+function buildReturnBlocks(activity: PeriodActivity, { startsOn, endsOn }: Period, language: Language): PdfBlock[] {
+  const personalReturn = calculatePeriodReturn(activity, shiftDate(startsOn, { days: -1 }), endsOn);
+  if (personalReturn === null) {
+    return [];
+  }
+  const text = STATEMENT_TEXT[language];
+  const percent = formatDecimal(personalReturn.pct / 100, language, RETURN_FORMAT);
+  return [
+    { type: 'heading', text: text.formatReturn(percent) },
+    { type: 'paragraph', text: text.returnExplanation },
+  ];
+}
 
 export function buildStatementContent(
   plan: PlanTerms,
@@ -16,8 +46,11 @@ export function buildStatementContent(
   const text = STATEMENT_TEXT[language];
   const locale = getLocale(language);
   const closingDate = formatLongDate(period.endsOn, language);
-  const openingCents = sumCents(accounts.map((account) => account.openingBalanceCents));
-  const closingCents = sumCents(accounts.map((account) => account.closingBalanceCents));
+  const activity = {
+    openingBalanceCents: sumCents(accounts.map((account) => account.openingBalanceCents)),
+    lines: accounts.flatMap((account) => account.lines),
+    closingBalanceCents: sumCents(accounts.map((account) => account.closingBalanceCents)),
+  };
   return {
     title: text.title,
     subtitle: text.formatPeriod(formatLongDate(period.startsOn, language), closingDate),
@@ -26,8 +59,10 @@ export function buildStatementContent(
       {
         type: 'figure',
         label: text.formatBalanceOn(closingDate),
-        value: formatAmount(closingCents, locale),
-        caption: text.formatChange(formatSignedAmount(closingCents - openingCents, locale)),
+        value: formatAmount(activity.closingBalanceCents, locale),
+        caption: text.formatChange(
+          formatSignedAmount(activity.closingBalanceCents - activity.openingBalanceCents, locale),
+        ),
       },
       {
         type: 'fields',
@@ -39,9 +74,10 @@ export function buildStatementContent(
       },
       { type: 'heading', text: text.summary },
       buildSummaryTable(accounts, language),
-      ...accounts.flatMap((account) => buildInvestmentBlocks(account, language)),
-      ...accounts.flatMap((account) => buildTransactionBlocks(account, language)),
+      ...buildReturnBlocks(activity, period, language),
       { type: 'note', text: text.note },
+      { type: 'pageBreak' },
+      ...accounts.flatMap((account) => buildAccountBlocks(account, language)),
     ],
   };
 }

@@ -23,6 +23,9 @@ const en = {
   },
   marketChange: 'Market change',
   closingBalance: 'Closing balance',
+  formatReturn: (percent: string): string => `Your personal return: ${percent}`,
+  returnExplanation:
+    'This is how your money did over the quarter, after fees. It reflects when you contributed and withdrew.',
 
   formatInvestmentsHeading: (account: string): string => `${account}: investments`,
   fund: 'Fund',
@@ -33,6 +36,7 @@ const en = {
   value: 'Value',
 
   formatTransactionsHeading: (account: string): string => `${account}: transactions`,
+  noTransactions: 'No transactions this quarter.',
   date: 'Date',
   description: 'Description',
   amount: 'Amount',
@@ -77,16 +81,20 @@ const fr: StatementText = {
   },
   marketChange: 'Variation du marché',
   closingBalance: 'Solde de clôture',
+  formatReturn: (percent) => `Votre rendement personnel\u00a0: ${percent}`,
+  returnExplanation:
+    'Il s’agit du rendement de votre épargne pour le trimestre, après les frais. Il tient compte du moment de vos cotisations et de vos retraits.',
 
   formatInvestmentsHeading: (account) => `${account}\u00a0: placements`,
   fund: 'Fonds',
   openingUnits: 'Unités au début',
-  tradedUnits: 'Achats et ventes',
+  tradedUnits: 'Achats, ventes',
   closingUnits: 'Unités à la fin',
-  unitPrice: 'Valeur unitaire',
+  unitPrice: 'Prix unitaire',
   value: 'Valeur',
 
   formatTransactionsHeading: (account) => `${account}\u00a0: transactions`,
+  noTransactions: 'Aucune transaction ce trimestre.',
   date: 'Date',
   description: 'Description',
   amount: 'Montant',
@@ -103,7 +111,7 @@ const fr: StatementText = {
   formatTransfer: (amount) => `Transfert de ${amount} entre fonds`,
   formatReversal: (description) => `${description} (annulation)`,
 
-  note: 'Les valeurs unitaires sont nettes des frais de gestion des fonds. La valeur de vos placements peut baisser comme elle peut monter. Ce relevé n’est pas un feuillet fiscal. Si un renseignement vous semble inexact, appelez-nous.',
+  note: 'Les prix unitaires sont nets des frais de gestion des fonds. La valeur de vos placements peut baisser comme elle peut monter. Ce relevé n’est pas un feuillet fiscal. Appelez-nous si un renseignement vous semble inexact.',
 };
 
 export const STATEMENT_TEXT: Record<Language, StatementText> = { en, fr };

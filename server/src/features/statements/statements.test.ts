@@ -80,6 +80,18 @@ describe("a statement's PDF", () => {
     );
   });
 
+  it('keeps each figure of a large holding on one line', async () => {
+    const member = await createInvestorWithFinalPrices({ balanceCents: 90_000_000 });
+
+    expect(await readStatement(member)).toContain('90000.000000 +20.000000 90020.000000 $11.0000 $990,220.00');
+  });
+
+  it('shows the personal return of the quarter', async () => {
+    const member = await createInvestorWithFinalPrices();
+
+    expect(await readStatement(member)).toContain('Your personal return: +10.9%');
+  });
+
   it("is in the member's language", async () => {
     const member = await createInvestorWithFinalPrices();
     await member.client.call(saveLanguageEndpoint, { body: { language: 'fr' } });
