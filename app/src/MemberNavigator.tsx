@@ -23,6 +23,10 @@ import { InvestmentsScreen } from './features/investments/InvestmentsScreen';
 import { LinkPlanScreen } from './features/plans/LinkPlanScreen';
 import { FindProviderScreen } from './features/providers/FindProviderScreen';
 import { ProviderDetailScreen } from './features/providers/ProviderDetailScreen';
+import { ContributeScreen } from './features/contributions/ContributeScreen';
+import { MandateScreen } from './features/mandates/MandateScreen';
+import { NewMandateScreen } from './features/mandates/NewMandateScreen';
+import { WithdrawScreen } from './features/withdrawals/WithdrawScreen';
 import { StatementsScreen } from './features/statements/StatementsScreen';
 import { TransactionDetailScreen } from './features/transactions/TransactionDetailScreen';
 import { TransactionsScreen } from './features/transactions/TransactionsScreen';
@@ -66,6 +70,10 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         <Stack.Screen name="Statements" component={StatementsScreen} />
         <Stack.Screen name="Transactions" component={TransactionsScreen} />
         <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+        <Stack.Screen name="Contribute" component={ContributeScreen} options={MODAL} />
+        <Stack.Screen name="NewMandate" component={NewMandateScreen} options={MODAL} />
+        <Stack.Screen name="Mandate" component={MandateScreen} />
+        <Stack.Screen name="Withdraw" component={WithdrawScreen} options={MODAL} />
 
         {/* Enrolment and investments */}
         <Stack.Screen name="Enrolment" component={EnrolmentScreen} options={MODAL} />

@@ -67,6 +67,11 @@ export type StackParamList = {
   Statements: { planId: string };
   Transactions: { accountId?: string };
   TransactionDetail: { transactionId: string };
+  /** `draftId` names the outbox entry to replace. */
+  Contribute: { planId: string; accountId?: string; amountCents?: number; draftId?: string };
+  NewMandate: undefined;
+  Mandate: { mandateId: string };
+  Withdraw: { planId: string };
 
   // Enrolment and investments
   Enrolment: { planId: string };

@@ -1,6 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@tandem/core';
 import { useSession } from '../session/SessionContext';
-import { getQueryKey } from './getQueryKey';
+import { invalidateEndpoints } from './invalidateEndpoints';
 
 /** Returns a function for a write that needs the server's answer. Every other write goes through the outbox. */
 export function useApiMutation<E extends Endpoint>(
@@ -10,9 +10,7 @@ export function useApiMutation<E extends Endpoint>(
   const { api, queryClient } = useSession();
   return async (input) => {
     const response = await api.callEndpoint(endpoint, input);
-    await Promise.all(
-      invalidatedEndpoints.map((invalidated) => queryClient.invalidateQueries({ queryKey: getQueryKey(invalidated) })),
-    );
+    await invalidateEndpoints(queryClient, invalidatedEndpoints);
     return response;
   };
 }

@@ -7,6 +7,7 @@ import { DisplaySection } from './DisplaySection';
 import { InboxSection } from './InboxSection';
 import { LifecycleSection } from './LifecycleSection';
 import type { PanelProps } from './PanelProps';
+import { PaymentsSection } from './PaymentsSection';
 import { PermissionsSection } from './PermissionsSection';
 
 const queryClient = new QueryClient({ defaultOptions: { queries: { refetchInterval: 2000, retry: false } } });
@@ -23,6 +24,7 @@ export function Panel({ phone, controls, api }: PanelProps): ReactElement {
       </div>
       <div>
         <InboxSection api={api} />
+        <PaymentsSection api={api} controls={controls} />
         <ClaimsSection api={api} />
       </div>
     </QueryClientProvider>

@@ -1,6 +1,7 @@
-import { canSubmitClaims, getToday, type Home } from '@tandem/core';
+import { canSubmitClaims, getToday, listContributionAccounts, type Home } from '@tandem/core';
 import Camera from 'lucide-react-native/icons/camera';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../device/useNow';
@@ -16,6 +17,9 @@ export function Shortcuts({ home }: { home: Home }): ReactElement {
   const now = useNow();
   const plansWithClaims = home.insurancePlans.filter((plan) => canSubmitClaims(plan, getToday(plan.province, now)));
   const plansWithCard = home.insurancePlans.filter((plan) => plan.card);
+  const plansWithContributions = home.savingsPlans.filter(
+    (plan) => listContributionAccounts(plan, getToday(plan.province, now)).length > 0,
+  );
 
   return (
     <Row align="stretch" isWrapping>
@@ -32,6 +36,14 @@ export function Shortcuts({ home }: { home: Home }): ReactElement {
           icon={CreditCard}
           label={t('home.card')}
           onPress={() => choosePlan(plansWithCard, (planId) => navigation.navigate('PaymentCard', { planId }))}
+        />
+      )}
+      {plansWithContributions.length > 0 && (
+        <Shortcut
+          icon={Plus}
+          tone="savings"
+          label={t('home.contribute')}
+          onPress={() => choosePlan(plansWithContributions, (planId) => navigation.navigate('Contribute', { planId }))}
         />
       )}
       {planSheet}

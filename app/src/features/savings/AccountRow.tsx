@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { ListRow, Text } from '../../ui';
+import { ListRow } from '../../ui';
 import { ACCOUNT_ICONS } from './accountLabels';
 import { useHasPlanEnded } from './useHasPlanEnded';
 
@@ -28,12 +28,6 @@ export function AccountRow({ plan, account }: { plan: SavingsPlan; account: Savi
       subtitle={hasPlanEnded ? undefined : describeFunding()}
       value={formatAmount(account.balanceCents)}
       onPress={() => navigation.navigate('AccountDetail', { planId: plan.id, accountId: account.id })}
-    >
-      {account.pendingContributionCents > 0 && (
-        <Text variant="secondary" color="warning">
-          {t('savings.pendingContributions', { amount: formatAmount(account.pendingContributionCents) })}
-        </Text>
-      )}
-    </ListRow>
+    />
   );
 }

@@ -3,7 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { useRefetchOnReturn } from '../../query/useRefetchOnReturn';
 import { AmountRow, Banner, Card } from '../../ui';
+import { LEDGER_ENDPOINTS } from './ledgerEndpoints';
 import { TradeList } from './TradeList';
 import { TransactionHero } from './TransactionHero';
 import { WithholdingCard } from './WithholdingCard';
@@ -13,6 +15,7 @@ export function TransactionDetail({ transaction }: { transaction: Transaction })
   const { formatAmount, formatLongDate } = useFormat();
   const { kind, status, bankAccountLast4, shortfallCents, withholding, trades } = transaction;
   const isWithdrawal = kind === 'Withdrawal';
+  useRefetchOnReturn(LEDGER_ENDPOINTS, status === 'Pending');
 
   return (
     <>

@@ -18,10 +18,15 @@ export function TransactionDetailScreen({ route, navigation }: StackScreenProps<
   const transactionQuery = useApiQuery(getTransactionEndpoint, { params: { transactionId } }, { isEnabled: !queued });
 
   if (queued) {
+    const { planId, accountId, amountCents } = queued;
     return (
       <Screen title={t('transactions.detailTitle')}>
         <TransactionHero transaction={queued} />
-        <OutboxEntryNotice entry={queued.entry} onDiscarded={navigation.goBack} />
+        <OutboxEntryNotice
+          entry={queued.entry}
+          onEdit={() => navigation.replace('Contribute', { planId, accountId, amountCents, draftId: transactionId })}
+          onDiscarded={navigation.goBack}
+        />
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 export const transactions = {
   title: 'Transactions',
   detailTitle: 'Transaction',
+  view: 'View the transaction',
   emptyTitle: 'No transactions yet',
   emptyMessage: 'Contributions, withdrawals and fees will show up here.',
   types: {

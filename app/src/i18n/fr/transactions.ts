@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const transactions: typeof en.transactions = {
   title: 'Opérations',
   detailTitle: 'Opération',
+  view: 'Voir l’opération',
   emptyTitle: 'Aucune opération',
   emptyMessage: 'Vos cotisations, vos retraits et vos frais s’afficheront ici.',
   types: {

@@ -1,0 +1,32 @@
+export const mandates = {
+  title: 'Pre-authorized debit',
+  statuses: { PendingSubmission: 'Not active yet', Active: 'Active', Cancelled: 'Cancelled', Failed: 'Refused' },
+  cancelling: 'Cancelling',
+  notSetUp: 'Set it up to contribute any time',
+  activatesOn: 'Active from {{date}}',
+  requiredTitle: 'Connect your bank account',
+  requiredMessage:
+    'Set up pre-authorized debit once, then contribute whenever you like. We only debit the amounts that you confirm.',
+  setUp: 'Set up pre-authorized debit',
+  pendingTitle: 'You can contribute from {{date}}',
+  pendingMessage: 'A notice period applies before the first debit from {{bankAccount}}. We’ll tell you when it’s over.',
+  view: 'View my agreement',
+  bankAccountTitle: 'Which account should we debit?',
+  bankAccountMessage: 'Use a Canadian chequing account in your name.',
+  accept: 'I have read and accept this agreement.',
+  authorize: 'Authorize debits',
+  createdTitle: 'Your bank account is connected',
+  createdMessage: 'You can contribute from {{date}}. We’ve emailed you a copy of the agreement.',
+  acceptedOn: 'Accepted {{date}}',
+  notices: {
+    PendingSubmission: 'You can contribute from {{date}}, once the notice period is over.',
+    Cancelled: 'This agreement is cancelled. We no longer debit this account.',
+    Failed: 'Your bank refused this agreement. Check your account numbers and set it up again.',
+  },
+  cancel: 'Cancel this agreement',
+  cancelTitle: 'Cancel pre-authorized debit?',
+  cancelMessage:
+    'Contributions that haven’t gone to your bank yet will be cancelled. Payroll contributions continue. A new agreement has a new notice period.',
+  confirmCancel: 'Cancel the agreement',
+  keep: 'Keep it',
+};
