@@ -2,6 +2,16 @@ import type { ReactElement } from 'react';
 import { AccountDetailScreen } from './features/accounts/AccountDetailScreen';
 import { AddressScreen } from './features/address/AddressScreen';
 import { BeneficiariesScreen } from './features/beneficiaries/BeneficiariesScreen';
+import { NotificationsScreen } from './features/notifications/NotificationsScreen';
+import { LinkedPlansScreen } from './features/plans/LinkedPlansScreen';
+import { VerifyLinkScreen } from './features/plans/VerifyLinkScreen';
+import { ChangeEmailScreen } from './features/settings/ChangeEmailScreen';
+import { ChangePasswordScreen } from './features/settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from './features/settings/DeleteAccountScreen';
+import { ExportDataScreen } from './features/settings/ExportDataScreen';
+import { SessionsScreen } from './features/settings/SessionsScreen';
+import { VerifyEmailChangeScreen } from './features/settings/VerifyEmailChangeScreen';
+import { TermsScreen } from './features/terms/TermsScreen';
 import { PaymentCardScreen } from './features/card/PaymentCardScreen';
 import { ClaimDetailScreen } from './features/claims/detail/ClaimDetailScreen';
 import { ClaimDocumentsScreen } from './features/claims/detail/ClaimDocumentsScreen';
@@ -85,6 +95,16 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         <Stack.Screen name="Address" component={AddressScreen} />
 
         {/* Settings */}
+        <Stack.Screen name="VerifyLink" component={VerifyLinkScreen} />
+        <Stack.Screen name="LinkedPlans" component={LinkedPlansScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+        <Stack.Screen name="VerifyEmailChange" component={VerifyEmailChangeScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Sessions" component={SessionsScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="ExportData" component={ExportDataScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -2,8 +2,10 @@ import { linkPlanEndpoint } from '@tandem/core';
 import { createInsurancePlan, type InsuranceOverrides } from '../dev/api/createPlans';
 import { testApi } from './testApi';
 
+export const TEST_PASSWORD = 'plum-lantern-river-42';
+
 export function buildCredentials() {
-  return { email: `${crypto.randomUUID()}@example.com`, password: 'plum-lantern-river-42' };
+  return { email: `${crypto.randomUUID()}@example.com`, password: TEST_PASSWORD };
 }
 
 /** Signs up a member without plans. `callApi` uses a session of its own, like a second phone. */

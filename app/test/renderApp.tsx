@@ -6,6 +6,7 @@ import { createFakeDevice, type FakeDevice } from '../dev/device/createFakeDevic
 import { App } from '../src/App';
 import type { DeviceViews } from '../src/device/DeviceViews';
 import { NativeStackView } from '../src/navigation/NativeStackView';
+import { TEST_PASSWORD } from './createTestMember';
 import { fillField, pressButton, waitUntilLoaded } from './interactions';
 import { TEST_API_URL } from './testApi';
 
@@ -29,11 +30,15 @@ export async function renderApp(phone = createFakeDevice()): Promise<FakeDevice>
   return phone;
 }
 
-/** Signs in from the Sign-in screen and waits for Home. */
-export async function signIn({ email, password }: Credentials) {
+export async function submitSignIn({ email, password }: Credentials) {
   await fillField('Email', email);
   await fillField('Password', password);
   await pressButton('Sign in');
+}
+
+/** Signs in from the Sign-in screen and waits for Home. */
+export async function signIn(member: Credentials) {
+  await submitSignIn(member);
   await screen.findByRole('tab', { name: 'Home' });
   await waitUntilLoaded();
 }
@@ -47,9 +52,21 @@ export async function renderSignedInApp(member: Credentials, phone?: FakeDevice)
   return launchedPhone;
 }
 
-/** Ends the process of a signed-in app, launches it again and waits for Home. */
-export async function restartSignedInApp(phone: FakeDevice) {
+/** Ends the app's process and launches it again. A signed-in app is then locked. */
+export async function restartApp(phone: FakeDevice) {
   await screen.unmountAsync();
   await renderApp(phone);
+}
+
+/** Enters a password on the lock. */
+export async function submitUnlockPassword(password = TEST_PASSWORD) {
+  await fillField('Password', password);
+  await pressButton('Unlock');
+}
+
+/** Ends the process of a signed-in app, launches it again, unlocks it and waits for Home. */
+export async function restartSignedInApp(phone: FakeDevice) {
+  await restartApp(phone);
+  await submitUnlockPassword();
   await screen.findByRole('tab', { name: 'Home' });
 }

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
-const SECRET_FIELD_NAME = /password|token$|^code$|^account(Number)?$|^socialInsuranceNumber$|^sin$/i;
+const SECRET_FIELD_NAME =
+  /password|token$|^challenge$|^signature$|^code$|^account(Number)?$|^socialInsuranceNumber$|^sin$/i;
 
 /** Collects a server's log and the secrets that its requests carried, to show that the two never overlap. */
 export class LogAudit {

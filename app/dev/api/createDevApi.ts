@@ -35,7 +35,7 @@ export interface DevApi {
   callBackOffice: CallEndpoint;
   /** Opens a session and returns a function that calls endpoints as that member. */
   signIn: (member: Credentials) => Promise<CallEndpoint>;
-  signUp: (member: Credentials) => Promise<void>;
+  signUp: (member: Credentials, termsVersion?: string) => Promise<void>;
   listEmails: (to?: string) => Promise<EndpointResponse<typeof listEmailsEndpoint>>;
   getLatestCode: (to: string) => Promise<string>;
 }
@@ -75,8 +75,8 @@ export function createDevApi(apiUrl: string): DevApi {
       const { accessToken } = await callBackOffice(signInEndpoint, { body: member });
       return createEndpointCaller(apiUrl, accessToken);
     },
-    async signUp(member) {
-      const terms = { version: TERMS_VERSION, language: 'en', acceptedAt: new Date().toISOString() } as const;
+    async signUp(member, termsVersion = TERMS_VERSION) {
+      const terms = { version: termsVersion, language: 'en', acceptedAt: new Date().toISOString() } as const;
       const { verificationId } = await callBackOffice(signUpEndpoint, { body: { ...member, language: 'en', terms } });
       const code = await getLatestCode(member.email);
       await callBackOffice(verifySignUpEndpoint, { body: { verificationId, code } });

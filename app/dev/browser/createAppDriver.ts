@@ -25,7 +25,7 @@ export interface AppDriver {
   holdRequests: (pattern: RequestPattern) => Promise<void>;
   /** Answers matching requests with the API's internal error. */
   failRequests: (pattern: RequestPattern) => Promise<void>;
-  /** A cold start. It ends `holdRequests` and `failRequests`. */
+  /** A cold start, which locks a signed-in app. It ends `holdRequests` and `failRequests`. */
   restart: () => Promise<void>;
 }
 

@@ -12,3 +12,15 @@ export async function signIn(app: AppDriver, member: Credentials): Promise<void>
   await app.press('auth.signIn');
   await app.waitForText('tabs.home');
 }
+
+/** Enters a password on the lock, which follows `app.restart()`. */
+export async function submitUnlockPassword(app: AppDriver, password: string): Promise<void> {
+  await app.fill('auth.password', password);
+  await app.press('lock.unlock');
+}
+
+/** Answers the sheet that a request with reauthentication opens. */
+export async function confirmWithPassword(app: AppDriver, password: string): Promise<void> {
+  await app.page.getByRole('dialog').getByLabel(app.t('auth.password'), { exact: true }).fill(password);
+  await app.press('reauthentication.confirm');
+}

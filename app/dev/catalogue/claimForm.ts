@@ -1,5 +1,6 @@
 import { MAX_ATTACHMENT_BYTES } from '@tandem/core';
 import { createReceiptPhoto } from '../device/sampleReceipts';
+import { submitUnlockPassword } from '../browser/signIn';
 import type { CatalogueEntry, EntryContext } from './CatalogueEntry';
 import { fillClaimForm, linkPlanWithClaim } from './claimSteps';
 
@@ -65,10 +66,12 @@ export const claimFormEntries: CatalogueEntry[] = [
   defineFilledFormEntry({
     name: 'claim-form-restored',
     route: 'NewClaim',
-    async steps({ app }) {
+    async steps({ app, member }) {
       await app.press('claimForm.addOtherPlan');
       await app.fill('claimForm.otherPlanPaid', '40');
       await app.restart();
+      await submitUnlockPassword(app, member.password);
+      await app.waitForText('tabs.home');
       await app.press('home.claim');
     },
   }),

@@ -23,6 +23,12 @@ export interface RemotePdf {
   sharedFileName: string;
 }
 
+/** A code that is on its way to `email`. */
+interface PendingVerification {
+  verificationId: string;
+  email: string;
+}
+
 export type TabParamList = {
   Home: undefined;
   Insurance: { planId: string } | undefined;
@@ -34,8 +40,10 @@ export type StackParamList = {
   // Signed out
   Welcome: undefined;
   SignUp: undefined;
-  VerifySignUp: { verificationId: string; email: string };
+  VerifySignUp: PendingVerification;
   SignIn: undefined;
+  ResetPassword: { email: string };
+  VerifyPasswordReset: PendingVerification;
 
   // Plans
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -83,6 +91,16 @@ export type StackParamList = {
   Address: undefined;
 
   // Settings
+  VerifyLink: PendingVerification;
+  LinkedPlans: undefined;
+  Notifications: undefined;
+  ChangeEmail: undefined;
+  VerifyEmailChange: PendingVerification;
+  ChangePassword: undefined;
+  Sessions: undefined;
+  Terms: undefined;
+  ExportData: undefined;
+  DeleteAccount: undefined;
 };
 
 export type StackNavigation = NavigationProp<StackParamList> & StackActionHelpers<StackParamList>;

@@ -8,6 +8,8 @@ export interface QueryOptions {
   /** Pass `false` for searches, whose results would otherwise accumulate in storage. */
   isPersisted?: boolean;
   isEnabled?: boolean;
+  /** Refetches each time that the screen opens, however recent the cached response is. */
+  isRefetchedOnMount?: boolean;
 }
 
 interface CachedRequest<Response> {
@@ -15,6 +17,18 @@ interface CachedRequest<Response> {
   fetchResponse(): Promise<Response>;
   readResponse(): Response | undefined;
   readUpdatedAt(): number | undefined;
+}
+
+function getStorageKeys(path: string): { responseKey: string; updatedAtKey: string } {
+  return { responseKey: `responses${path}`, updatedAtKey: `updatedAt${path}` };
+}
+
+/** Deletes every cached response and download apart from that of `endpoint`, which has no parameters. */
+export async function deleteCacheExcept(session: Session, endpoint: Endpoint): Promise<void> {
+  const predicate = ({ queryKey }: { queryKey: readonly unknown[] }): boolean => queryKey[0] !== endpoint.path;
+  await session.deleteCache(Object.values(getStorageKeys(endpoint.path)));
+  session.queryClient.removeQueries({ predicate, type: 'inactive' });
+  await session.queryClient.invalidateQueries({ predicate });
 }
 
 /** One GET request whose last response stays in the member's encrypted storage, with no age limit. */
@@ -25,8 +39,9 @@ export function createCachedRequest<E extends Endpoint>(
   { isPersisted = true }: QueryOptions,
 ): CachedRequest<EndpointResponse<E>> {
   const { path } = buildHttpRequest(endpoint, input);
-  const storedResponse = createStoredValue<E['response']>(cacheStorage, `responses${path}`, endpoint.response);
-  const storedUpdatedAt = createStoredValue(cacheStorage, `updatedAt${path}`, v.number());
+  const { responseKey, updatedAtKey } = getStorageKeys(path);
+  const storedResponse = createStoredValue<E['response']>(cacheStorage, responseKey, endpoint.response);
+  const storedUpdatedAt = createStoredValue(cacheStorage, updatedAtKey, v.number());
   return {
     queryKey: getQueryKey(endpoint, path),
     async fetchResponse() {

@@ -16,5 +16,6 @@ export function useApiQuery<E extends Endpoint>(
     initialData: () => request.readResponse(),
     initialDataUpdatedAt: () => request.readUpdatedAt(),
     enabled: options.isEnabled,
+    refetchOnMount: options.isRefetchedOnMount ? 'always' : true,
   });
 }

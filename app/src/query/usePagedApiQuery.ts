@@ -32,5 +32,6 @@ export function usePagedApiQuery<E extends PagedEndpoint>(
     },
     initialDataUpdatedAt: () => firstPageRequest.readUpdatedAt(),
     enabled: options.isEnabled,
+    refetchOnMount: options.isRefetchedOnMount ? 'always' : true,
   });
 }

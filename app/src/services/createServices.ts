@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand';
 import { createApiClient, type ApiClient } from '../api/createApiClient';
 import { createTransport, type Transport } from '../api/createTransport';
 import type { Device } from '../device/Device';
+import { createPasswordVerifier } from '../session/createPasswordVerifier';
 import { createSessionManager, type SessionManager } from '../session/createSessionManager';
 import { createPersistentStore } from '../storage/createPersistentStore';
 
@@ -37,8 +38,13 @@ export async function createServices(device: Device, apiUrl: string, i18n: i18n)
 
   const transport = createTransport(device, apiUrl);
   const publicApi = createApiClient(transport);
-  const sessionManager = createSessionManager({ device, storage, transport, publicApi });
-  sessionManager.state.subscribe(() => preferences.setState({ hasSignedIn: true }));
+  const passwordVerifier = createPasswordVerifier(device);
+  const sessionManager = createSessionManager({ device, storage, transport, publicApi, passwordVerifier });
+  sessionManager.state.subscribe(({ lastEvent }) =>
+    preferences.setState(
+      lastEvent === 'deletion' ? { hasSignedIn: false, termsAcceptance: undefined } : { hasSignedIn: true },
+    ),
+  );
   // A reported disconnection shows at once; the next response, if there is one, corrects it.
   const unsubscribeConnectivity = device.subscribeToConnectivity((isConnected) =>
     transport.reachability.setState({ isReachable: isConnected }),

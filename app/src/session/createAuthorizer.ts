@@ -1,4 +1,5 @@
-import { ERROR_STATUSES, refreshTokensEndpoint } from '@tandem/core';
+import { ERROR_STATUSES, refreshTokensEndpoint, tokensSchema, type Tokens } from '@tandem/core';
+import * as v from 'valibot';
 import { ApiError, hasErrorCode } from '../api/ApiError';
 import type { ApiClient, Authorize } from '../api/createApiClient';
 import type { Keychain } from '../device/Device';
@@ -10,25 +11,41 @@ interface AuthorizerOptions {
   keychain: Keychain;
   /** Absent after a cold start: access tokens are never stored. */
   initialAccessToken: string | undefined;
+  /** A locked app neither reads the refresh token nor sends a request. */
+  waitUntilUnlocked: () => Promise<void>;
   /** A closed session must neither use nor overwrite the refresh token, which may belong to the next member. */
   isClosed: () => boolean;
   /** Called for a 401 that one refresh does not resolve. */
   onExpired: () => void;
 }
 
+interface Authorizer {
+  authorize: Authorize;
+  /** For a request that revokes the session's tokens and responds with new ones. */
+  authorizeTokenReplacement: Authorize;
+}
+
 function createUnauthenticatedError(message: string): ApiError {
   return new ApiError(ERROR_STATUSES.unauthenticated, { code: 'unauthenticated', message });
 }
 
-export function createAuthorizer(options: AuthorizerOptions): Authorize {
-  const { publicApi, keychain, isClosed, onExpired } = options;
+export function createAuthorizer(options: AuthorizerOptions): Authorizer {
+  const { publicApi, keychain, waitUntilUnlocked, isClosed, onExpired } = options;
   let accessToken = options.initialAccessToken;
   let pendingRefresh: Promise<string> | undefined;
+  let pendingReplacement: Promise<unknown> | undefined;
 
   function assertOpen(): void {
     if (isClosed()) {
       throw createUnauthenticatedError('session is closed');
     }
+  }
+
+  async function saveTokens(tokens: Tokens): Promise<Tokens> {
+    assertOpen();
+    await keychain.set(REFRESH_TOKEN_ITEM, tokens.refreshToken);
+    accessToken = tokens.accessToken;
+    return tokens;
   }
 
   async function exchangeRefreshToken(): Promise<string> {
@@ -38,14 +55,13 @@ export function createAuthorizer(options: AuthorizerOptions): Authorize {
       throw createUnauthenticatedError(`keychain has no item ${REFRESH_TOKEN_ITEM}`);
     }
     const tokens = await publicApi.callEndpoint(refreshTokensEndpoint, { body: { refreshToken } });
-    assertOpen();
-    await keychain.set(REFRESH_TOKEN_ITEM, tokens.refreshToken);
-    accessToken = tokens.accessToken;
-    return accessToken;
+    return (await saveTokens(tokens)).accessToken;
   }
 
   /** Concurrent requests share one refresh. */
   async function getAccessToken(rejectedToken?: string): Promise<string> {
+    await waitUntilUnlocked();
+    await pendingReplacement;
     assertOpen();
     if (accessToken !== undefined && accessToken !== rejectedToken) {
       return accessToken;
@@ -68,7 +84,7 @@ export function createAuthorizer(options: AuthorizerOptions): Authorize {
     }
   };
 
-  return async (send) => {
+  const authorize: Authorize = async (send) => {
     try {
       const response = await sendWithRefresh(send);
       // A late response must not reach the cache of a member who has signed out.
@@ -81,4 +97,14 @@ export function createAuthorizer(options: AuthorizerOptions): Authorize {
       throw error;
     }
   };
+
+  const authorizeTokenReplacement: Authorize = (send) =>
+    authorize((headers) => {
+      const replacement = send(headers).then((json) => saveTokens(v.parse(tokensSchema, json)));
+      // Other requests wait for the outcome, because a revoked refresh token would end the session.
+      pendingReplacement = Promise.allSettled([replacement]);
+      return replacement;
+    });
+
+  return { authorize, authorizeTokenReplacement };
 }

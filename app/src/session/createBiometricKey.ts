@@ -9,7 +9,7 @@ const biometricStateSchema = v.object({
   /** Present while biometrics are enabled. `type` is stored because iOS does not report it during a lockout. */
   key: v.optional(v.object({ type: v.picklist(BIOMETRY_TYPES), publicKey: v.string() })),
   failedPromptCount: v.number(),
-  /** The biometry that an enrolment change disabled, until the member has seen why. */
+  /** The biometry that an enrolment change disabled, until the member next enters the password. */
   invalidatedType: v.optional(v.picklist(BIOMETRY_TYPES)),
   wasOffered: v.boolean(),
 });
@@ -38,7 +38,7 @@ export function createBiometricKey(biometrics: Biometrics, storage: KeyValueStor
   const state = createPersistentStore(storage, 'biometrics', biometricStateSchema, initialState);
 
   function resetFailures(): void {
-    state.setState({ failedPromptCount: 0 });
+    state.setState({ failedPromptCount: 0, invalidatedType: undefined });
   }
 
   async function disable(): Promise<void> {
@@ -51,7 +51,7 @@ export function createBiometricKey(biometrics: Biometrics, storage: KeyValueStor
     disable,
     resetFailures,
     enable(type, publicKey) {
-      state.setState({ key: { type, publicKey }, failedPromptCount: 0, invalidatedType: undefined, wasOffered: true });
+      state.setState({ key: { type, publicKey }, failedPromptCount: 0, invalidatedType: undefined });
     },
     async sign(payload, prompt) {
       const result = await biometrics.sign(payload, prompt);

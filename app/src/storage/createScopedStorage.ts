@@ -15,6 +15,9 @@ export function createScopedStorage(storage: KeyValueStore, scope: string): KeyV
   };
 }
 
-export function clearStorage(storage: KeyValueStore): void {
-  storage.listKeys().forEach((key) => storage.delete(key));
+export function clearStorage(storage: KeyValueStore, keptKeys: string[] = []): void {
+  storage
+    .listKeys()
+    .filter((key) => !keptKeys.includes(key))
+    .forEach((key) => storage.delete(key));
 }

@@ -78,5 +78,5 @@ export { EmailField } from './fields/EmailField';
 export { HeroAmountField } from './fields/HeroAmountField';
 export { PasswordField } from './fields/PasswordField';
 export { SelectField } from './fields/SelectField';
-export { TextField } from './fields/TextField';
+export { TextField, type TextFieldProps } from './fields/TextField';
 export { useField } from './fields/useField';

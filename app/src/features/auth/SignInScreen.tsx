@@ -9,7 +9,7 @@ import { useFormSubmit } from '../../forms/useFormSubmit';
 import { useSchemaForm } from '../../forms/useSchemaForm';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { Banner, Button, EmailField, Intro, PasswordField, Screen } from '../../ui';
+import { Banner, Button, EmailField, Intro, PasswordField, Screen, TextLink } from '../../ui';
 import { BrandHeader } from './BrandHeader';
 
 const formSchema = v.pick(signInEndpoint.body, ['email', 'password']);
@@ -22,7 +22,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   const form = useSchemaForm(formSchema, { email: '', password: '' });
   const signIn = useFormSubmit(form, async (credentials) => {
     const tokens = await publicApi.callEndpoint(signInEndpoint, { body: { ...credentials, deviceName: device.name } });
-    await sessionManager.startSession(tokens, 'signIn');
+    await sessionManager.startSession(tokens, credentials.password, 'signIn');
   });
 
   const footer = (
@@ -40,6 +40,10 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
       <EmailField control={form.control} name="email" label={t('auth.email')} autoComplete="username" />
       <PasswordField control={form.control} name="password" label={t('auth.password')} onSubmitEditing={signIn.run} />
       <ErrorBanner error={signIn.error} />
+      <TextLink
+        label={t('auth.forgotPassword')}
+        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, signUpEndpoint, type TermsAcceptance } from '@tandem/core';
+import { signUpEndpoint, type TermsAcceptance } from '@tandem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -8,16 +8,18 @@ import { useSchemaForm } from '../../forms/useSchemaForm';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { Button, EmailField, Intro, PasswordField, Screen } from '../../ui';
+import { Button, EmailField, Intro, Screen } from '../../ui';
 import { BrandHeader } from './BrandHeader';
+import { NewPasswordField } from './NewPasswordField';
 
 const formSchema = v.pick(signUpEndpoint.body, ['email', 'password']);
 
 interface SignUpScreenProps extends StackScreenProps<'SignUp'> {
   terms: TermsAcceptance;
+  onPasswordChosen: (password: string) => void;
 }
 
-export function SignUpScreen({ navigation, terms }: SignUpScreenProps): ReactElement {
+export function SignUpScreen({ navigation, terms, onPasswordChosen }: SignUpScreenProps): ReactElement {
   const { t } = useTranslation();
   const { publicApi } = useServices();
   const language = useLanguage();
@@ -25,6 +27,7 @@ export function SignUpScreen({ navigation, terms }: SignUpScreenProps): ReactEle
   const signUp = useFormSubmit(form, async ({ email, password }) => {
     const body = { email, password, language, terms };
     const { verificationId } = await publicApi.callEndpoint(signUpEndpoint, { body });
+    onPasswordChosen(password);
     navigation.navigate('VerifySignUp', { verificationId, email });
   });
 
@@ -40,12 +43,10 @@ export function SignUpScreen({ navigation, terms }: SignUpScreenProps): ReactEle
       <BrandHeader />
       <Intro title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} />
       <EmailField control={form.control} name="email" label={t('auth.email')} />
-      <PasswordField
-        isNew
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('auth.password')}
-        hint={t('auth.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
         onSubmitEditing={signUp.run}
       />
       <ErrorBanner error={signUp.error} />

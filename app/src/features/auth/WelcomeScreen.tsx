@@ -1,27 +1,16 @@
-import { TERMS_VERSION } from '@tandem/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/DeviceContext';
-import { useLanguage } from '../../i18n/useLanguage';
-import { useServices } from '../../services/ServicesContext';
 import { BottomSheet, Button, Card, EmptyState, Screen, Text, TextLink } from '../../ui';
 import { TermsText } from './TermsText';
+import { useAcceptTerms } from './useAcceptTerms';
 import { WelcomeBanner } from './WelcomeBanner';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useDevice();
-  const { preferences } = useServices();
-  const language = useLanguage();
+  const acceptTerms = useAcceptTerms();
   const [isDeclined, setIsDeclined] = useState(false);
   const [isTermsOpen, setIsTermsOpen] = useState(false);
-
-  function acceptTerms(): void {
-    preferences.setState({
-      termsAcceptance: { version: TERMS_VERSION, language, acceptedAt: clock.now().toISOString() },
-    });
-  }
 
   if (isDeclined) {
     return (

@@ -2,6 +2,7 @@ import { getHomeEndpoint, linkPlanEndpoint, planNumbersSchema } from '@tandem/co
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/ApiError';
 import { ErrorBanner } from '../../api/ErrorBanner';
 import { useFormSubmit } from '../../forms/useFormSubmit';
 import { useSchemaForm } from '../../forms/useSchemaForm';
@@ -19,8 +20,23 @@ export function LinkPlanScreen({ route, navigation }: StackScreenProps<'LinkPlan
   const linkPlan = useApiMutation(linkPlanEndpoint, [getHomeEndpoint]);
   const form = useSchemaForm(planNumbersSchema, { ...EMPTY_NUMBERS, type: route.params.type ?? 'insurance' });
   const type = useWatch({ control: form.control, name: 'type' });
+
+  /** Rethrows any `error` other than a request for the link code. */
+  function openVerification(error: unknown): void {
+    if (!hasErrorCode(error, 'link_code_required') || !error.response.verification) {
+      throw error;
+    }
+    const { verificationId, maskedEmail } = error.response.verification;
+    navigation.navigate('VerifyLink', { verificationId, email: maskedEmail });
+  }
+
   const link = useFormSubmit(form, async (body) => {
-    await linkPlan({ body });
+    try {
+      await linkPlan({ body });
+    } catch (error) {
+      openVerification(error);
+      return;
+    }
     showToast(t('plans.linked'));
     navigation.goBack();
   });

@@ -1,10 +1,10 @@
 import { passwordSchema } from '@tandem/core';
 import type { Control } from 'react-hook-form';
 import * as v from 'valibot';
-import { hasErrorCode } from '../../api/ApiError';
 import type { AsyncAction } from '../../forms/useAsyncAction';
 import { useFormSubmit } from '../../forms/useFormSubmit';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { showIncorrectPassword } from './showIncorrectPassword';
 
 const formSchema = v.object({ password: passwordSchema });
 
@@ -17,12 +17,7 @@ interface PasswordForm {
 export function usePasswordForm(submitPassword: (password: string) => Promise<unknown>): PasswordForm {
   const form = useSchemaForm(formSchema, { password: '' });
   const submit = useFormSubmit(form, ({ password }) =>
-    submitPassword(password).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'password_incorrect')) {
-        throw error;
-      }
-      form.setError('password', { message: 'password_incorrect' }, { shouldFocus: true });
-    }),
+    submitPassword(password).catch((error: unknown) => showIncorrectPassword(error, form, 'password')),
   );
   return { control: form.control, submit };
 }

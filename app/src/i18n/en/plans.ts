@@ -3,6 +3,16 @@ export const plans = {
   linkThisPlan: 'Link this plan',
   skip: 'I’ll do this later',
   linked: 'Your plan is linked.',
+  codeMessage:
+    'This plan has another email on file. To protect it, we sent a 6-digit code to {{email}}. If you can’t open that inbox, call your insurer.',
+  linkedPlans: 'Linked plans',
+  planCount_one: '{{count}} plan',
+  planCount_other: '{{count}} plans',
+  noneLinked: 'No plans linked yet',
+  unlink: 'Unlink',
+  unlinkTitle: 'Unlink this plan?',
+  unlinkThisPlan: 'Unlink this plan',
+  unlinked: 'The plan is unlinked.',
   planType: 'Type of plan',
   whichPlan: 'Which plan?',
   whereToFindNumbers: 'Your numbers are on your welcome letter, or you can ask your employer for them.',
@@ -11,12 +21,16 @@ export const plans = {
     numbers: 'Contract and certificate numbers',
     emptyTitle: 'Add your group insurance',
     emptyMessage: 'Link it to send claims, show your card and see what’s left of your coverage.',
+    unlinkMessage:
+      'Your {{groupName}} card and claims will leave the app, and claims you haven’t sent can’t go out. You stay covered, and you can link the plan again.',
   },
   savings: {
     name: 'Savings',
     numbers: 'Group and member numbers',
     emptyTitle: 'Add your workplace savings',
     emptyMessage: 'Link your plan to follow your balance, contribute and choose your investments.',
+    unlinkMessage:
+      'Your {{groupName}} savings will leave the app. Your money stays invested, payroll contributions continue, and you can link the plan again.',
   },
   fields: {
     contractNo: 'Contract number',

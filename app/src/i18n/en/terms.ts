@@ -2,6 +2,8 @@ export const terms = {
   title: 'Terms of use',
   summary:
     'Tandem shows the plans that your employer holds for you, and lets you claim, contribute and keep your details up to date. Your plan contract decides what is covered. We use your information only to run your plans.',
+  updateTitle: 'Our terms have changed',
+  updateMessage: 'Read and accept the new version to keep using Tandem.',
   version: 'Version {{version}}',
   sections: {
     service: {

@@ -14,6 +14,16 @@ export const auth: typeof en.auth = {
   needAccount: 'Créer un compte',
   signOut: 'Fermer la session',
   sessionExpired: 'Votre session a pris fin. Ce qui n’a pas encore été envoyé le sera dès votre retour.',
+  forgotPassword: 'Mot de passe oublié?',
+  resetTitle: 'Réinitialisez votre mot de passe',
+  resetMessage: 'Choisissez-en un nouveau. Nous vous enverrons un code pour confirmer votre identité.',
+  newPassword: 'Nouveau mot de passe',
+  sendCode: 'M’envoyer un code',
+  resetCodeMessage:
+    'Si un compte existe pour {{email}}, nous y avons envoyé un code à 6 chiffres. Il est valide 10 minutes.',
+  deletedTitle: 'Votre compte est supprimé',
+  deletedMessage:
+    'Vos renseignements ont été effacés de ce téléphone. Votre couverture et votre épargne restent chez votre assureur.',
   codeTitle: 'Consultez vos courriels',
   codeMessage: 'Nous avons envoyé un code à 6 chiffres à {{email}}. Il est valide 10 minutes.',
   code: 'Code de vérification',

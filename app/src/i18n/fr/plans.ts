@@ -5,6 +5,16 @@ export const plans: typeof en.plans = {
   linkThisPlan: 'Associer ce régime',
   skip: 'Plus tard',
   linked: 'Votre régime est associé.',
+  codeMessage:
+    'Un autre courriel est inscrit à ce régime. Par sécurité, nous avons envoyé un code à 6 chiffres à {{email}}. Si vous n’y avez pas accès, appelez votre assureur.',
+  linkedPlans: 'Régimes associés',
+  planCount_one: '{{count}} régime',
+  planCount_other: '{{count}} régimes',
+  noneLinked: 'Aucun régime associé',
+  unlink: 'Retirer',
+  unlinkTitle: 'Retirer ce régime?',
+  unlinkThisPlan: 'Retirer ce régime',
+  unlinked: 'Le régime est retiré.',
   planType: 'Type de régime',
   whichPlan: 'Quel régime?',
   whereToFindNumbers:
@@ -14,12 +24,16 @@ export const plans: typeof en.plans = {
     numbers: 'Numéros de contrat et de certificat',
     emptyTitle: 'Ajoutez votre assurance collective',
     emptyMessage: 'Associez-la pour faire vos réclamations, présenter votre carte et suivre vos garanties.',
+    unlinkMessage:
+      'Votre carte et vos réclamations de {{groupName}} seront retirées de l’application, et les réclamations non envoyées ne pourront pas partir. Votre couverture continue, et vous pourrez associer de nouveau ce régime.',
   },
   savings: {
     name: 'Épargne',
     numbers: 'Numéros de groupe et de participant',
     emptyTitle: 'Ajoutez votre épargne collective',
     emptyMessage: 'Associez votre régime pour suivre votre solde, cotiser et choisir vos placements.',
+    unlinkMessage:
+      'Votre épargne de {{groupName}} sera retirée de l’application. Votre argent reste investi, les retenues sur la paie continuent et vous pourrez associer de nouveau ce régime.',
   },
   fields: {
     contractNo: 'Numéro de contrat',

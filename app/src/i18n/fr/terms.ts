@@ -4,6 +4,8 @@ export const terms: typeof en.terms = {
   title: 'Conditions d’utilisation',
   summary:
     'Tandem présente les régimes offerts par votre employeur et vous permet de réclamer, de cotiser et de tenir votre dossier à jour. Votre contrat détermine ce qui est couvert. Vos renseignements servent uniquement à gérer vos régimes.',
+  updateTitle: 'Nos conditions ont changé',
+  updateMessage: 'Lisez et acceptez la nouvelle version pour continuer à utiliser Tandem.',
   version: 'Version {{version}}',
   sections: {
     service: {

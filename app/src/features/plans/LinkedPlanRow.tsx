@@ -1,0 +1,46 @@
+import { getHomeEndpoint, unlinkPlanEndpoint, type PlanType } from '@tandem/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../api/useErrorMessage';
+import { useAsyncAction } from '../../forms/useAsyncAction';
+import { useApiMutation } from '../../query/useApiMutation';
+import { ConfirmSheet, ListRow, useToast } from '../../ui';
+import { getPlanNumber, type Plan } from './planLabels';
+import { PLAN_TYPE_ICONS } from './PlanTypeRows';
+
+export function LinkedPlanRow({ type, plan }: { type: PlanType; plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unlinkPlan = useApiMutation(unlinkPlanEndpoint, [getHomeEndpoint]);
+  const unlink = useAsyncAction(async () => {
+    await unlinkPlan({ params: { planId: plan.id } });
+    setIsConfirming(false);
+    showToast(t('plans.unlinked'));
+  });
+
+  return (
+    <>
+      <ListRow
+        icon={PLAN_TYPE_ICONS[type]}
+        tone={type === 'savings' ? 'savings' : 'primary'}
+        title={plan.groupName}
+        subtitle={`${t(`plans.${type}.name`)} · ${getPlanNumber(plan)}`}
+        actionLabel={t('plans.unlink')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        isDestructive
+        title={t('plans.unlinkTitle')}
+        message={t(`plans.${type}.unlinkMessage`, { groupName: plan.groupName })}
+        confirmLabel={t('plans.unlinkThisPlan')}
+        isLoading={unlink.isPending}
+        errorText={unlink.error && getErrorMessage(unlink.error)}
+        onConfirm={unlink.run}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

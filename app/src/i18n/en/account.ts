@@ -1,0 +1,41 @@
+export const account = {
+  passwordTitle: 'Change your password',
+  passwordMessage: 'You’ll stay signed in here. Your other phones will be signed out.',
+  currentPassword: 'Current password',
+  changePassword: 'Change password',
+  passwordChanged: 'Your password is changed.',
+  emailTitle: 'Change your email',
+  emailMessage: 'You sign in with {{email}}. We’ll send a code to the new address to confirm it.',
+  newEmail: 'New email',
+  emailUnchanged: 'This is already your email.',
+  emailCodeMessage:
+    'We sent a 6-digit code to {{email}}, unless it already has a Tandem account. It works for 10 minutes.',
+  emailChanged: 'Your email is changed.',
+  export: 'Export my data',
+  exportTitle: 'Get a copy of your data',
+  exportMessage: 'One JSON file that you can save or send to another service.',
+  exportAccount: 'Account',
+  exportAccountDetail: 'Your details, phones and notifications',
+  exportInsuranceDetail: 'Dependants, claims and payments. Receipts stay in each claim.',
+  exportSavingsDetail: 'Transactions, investments, goals and beneficiaries',
+  exportWarning: 'The file has health and financial details, and no password. Keep it somewhere private.',
+  exportAndShare: 'Export and share',
+  exportFileName: 'tandem-data.json',
+  delete: 'Delete my account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage: 'This can’t be undone. Here is what happens.',
+  consequences: {
+    login: {
+      title: 'Your sign-in is removed',
+      detail: 'Every phone is signed out, and your data is erased from this one.',
+    },
+    debits: {
+      title: 'Bank debits are cancelled',
+      detail: 'Payments already on their way still go through. Payroll contributions continue.',
+    },
+    plans: {
+      title: 'Your plans continue',
+      detail: 'Your insurer keeps your coverage, claims and savings. You can link them to a new account.',
+    },
+  },
+};

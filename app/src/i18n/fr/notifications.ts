@@ -1,0 +1,35 @@
+import type * as en from '../en';
+
+export const notifications: typeof en.notifications = {
+  title: 'Notifications',
+  bellLabel_one: 'Notifications, {{count}} non lue',
+  bellLabel_other: 'Notifications, {{count}} non lues',
+  unread_one: '{{count}} non lue',
+  unread_other: '{{count}} non lues',
+  new: 'Nouveau',
+  markAllRead: 'Tout marquer comme lu',
+  emptyTitle: 'Rien de nouveau',
+  emptyMessage:
+    'Les décisions sur vos réclamations, les problèmes de paiement et les changements de sécurité s’afficheront ici.',
+  unknownKind: 'Mettez Tandem à jour pour lire ceci',
+  kinds: {
+    biometricsEnabled: 'Connexion biométrique activée',
+    biometricsDisabled: 'Connexion biométrique désactivée',
+    passwordChanged: 'Mot de passe modifié',
+    emailChanged: 'Courriel modifié',
+    sessionRevoked: 'Session fermée à distance',
+    dataExported: 'Données exportées',
+    planUnlinked: 'Régime retiré',
+    claimPaid: 'Réclamation payée',
+    claimRejected: 'Réclamation refusée',
+    claimDocumentsRequested: 'Document requis pour une réclamation',
+    depositAccountChanged: 'Dépôt direct modifié',
+    depositAccountRequired: 'Ajoutez un compte pour recevoir un paiement',
+    payoutReturned: 'Paiement retourné par votre banque',
+    beneficiariesChanged: 'Bénéficiaires modifiés',
+    contributionFailed: 'Une cotisation a échoué',
+    mandateActivated: 'Vous pouvez cotiser depuis votre banque',
+    mandateCancelled: 'Prélèvement autorisé annulé',
+    mandateFailed: 'Le prélèvement n’a pas pu être établi',
+  },
+};
