@@ -29,7 +29,7 @@ const openDeposit: OpenSubject = (navigation, planId) => navigation.navigate('Di
 const openBeneficiaries: OpenSubject = (navigation, planId) => navigation.navigate('Beneficiaries', { planId });
 const openTransaction: OpenSubject = (navigation, transactionId) =>
   navigation.navigate('TransactionDetail', { transactionId });
-const openMandate: OpenSubject = (navigation) => navigation.popTo('Tabs', { screen: 'Savings' });
+const openMandate: OpenSubject = (navigation, mandateId) => navigation.navigate('Mandate', { mandateId });
 
 /** How each kind looks and where it leads. Its title is `notifications.kinds` in the translations. */
 export const NOTIFICATION_PRESENTATIONS: Record<NotificationKind, NotificationPresentation> = {
