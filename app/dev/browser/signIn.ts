@@ -18,9 +18,3 @@ export async function submitUnlockPassword(app: AppDriver, password: string): Pr
   await app.fill('auth.password', password);
   await app.press('lock.unlock');
 }
-
-/** Answers the sheet that a request with reauthentication opens. */
-export async function confirmWithPassword(app: AppDriver, password: string): Promise<void> {
-  await app.page.getByRole('dialog').getByLabel(app.t('auth.password'), { exact: true }).fill(password);
-  await app.press('reauthentication.confirm');
-}

@@ -1,6 +1,6 @@
 import { signInEndpoint } from '@tandem/core';
-import { confirmWithPassword } from '../browser/signIn';
 import type { CatalogueEntry, EntryContext } from './CatalogueEntry';
+import { confirmWithPassword } from './confirmWithPassword';
 import { acceptBiometricOffer, enrolFaceId, openMoreRow } from './settingsSteps';
 
 const NEW_PASSWORD = 'canoe under the birches';
@@ -62,7 +62,7 @@ export const securityEntries: CatalogueEntry[] = [
       await openMoreRow(context, 'auth.email');
       await context.app.fill('account.newEmail', `new.${context.member.email}`);
       await context.app.press('auth.sendCode');
-      await confirmWithPassword(context.app, context.member.password);
+      await confirmWithPassword(context);
     },
   },
   { ...SESSIONS, name: 'security-sessions', isFullest: true },
@@ -104,7 +104,7 @@ export const securityEntries: CatalogueEntry[] = [
     isFullest: true,
     async steps(context) {
       await submitExport(context);
-      await confirmWithPassword(context.app, 'not my password');
+      await confirmWithPassword(context, 'not my password');
     },
   },
   {
@@ -122,7 +122,7 @@ export const securityEntries: CatalogueEntry[] = [
       await openMoreRow(context, 'account.delete');
       await context.app.waitForText('account.deleteTitle');
       await context.app.press('account.delete');
-      await confirmWithPassword(context.app, context.member.password);
+      await confirmWithPassword(context);
     },
   },
 ];

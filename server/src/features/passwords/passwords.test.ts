@@ -142,6 +142,18 @@ describe('POST /auth/password/reset', () => {
     expect(await signIn(email, password)).toMatchObject({ status: 200 });
   });
 
+  it('refuses an eleventh code in one day', async () => {
+    const { email } = buildSignUpDetails();
+    for (let index = 0; index < 10; index += 1) {
+      await startReset(email);
+      server.clock.advance({ hours: 2 });
+    }
+
+    const response = await server.client.send(startPasswordResetEndpoint, { body: { email, password: NEW_PASSWORD } });
+
+    expect(response).toMatchObject({ status: 429, body: { code: 'too_many_attempts' } });
+  });
+
   it('ends a lockout', async () => {
     const member = await createTestMember(server);
     await Promise.all(Array.from({ length: 5 }, () => checkPassword(member.memberId, 'wrong')));

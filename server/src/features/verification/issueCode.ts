@@ -8,13 +8,17 @@ import { generateToken } from '../../security/generateToken';
 import { hashPassword } from '../../security/passwordHashes';
 import { buildCodeEmail, CODE_LIFETIME_MINUTES, type VerificationPurpose } from './verificationEmails';
 
-const CODE_EMAIL_LIMIT: AttemptLimit = {
-  name: 'codeEmail',
-  maxAttemptCount: 5,
-  windowMinutes: 60,
-  lockMinutes: 60,
-  errorCode: 'too_many_attempts',
-};
+/** Each code allows five guesses, so the daily limit is what bounds guessing over months. */
+const CODE_EMAIL_LIMITS: AttemptLimit[] = [
+  { name: 'codeEmail', maxAttemptCount: 5, windowMinutes: 60, lockMinutes: 60, errorCode: 'too_many_attempts' },
+  {
+    name: 'dailyCodeEmail',
+    maxAttemptCount: 10,
+    windowMinutes: 1440,
+    lockMinutes: 720,
+    errorCode: 'too_many_attempts',
+  },
+];
 
 export interface CodeRecipient {
   purpose: VerificationPurpose;
@@ -34,7 +38,9 @@ export async function issueCode(
   recipient: CodeRecipient,
   now: Date,
 ): Promise<string> {
-  await recordAttempt(transaction, CODE_EMAIL_LIMIT, `${recipient.purpose}:${recipient.email}`, now);
+  for (const limit of CODE_EMAIL_LIMITS) {
+    await recordAttempt(transaction, limit, `${recipient.purpose}:${recipient.email}`, now);
+  }
   if (recipient.isDecoy) {
     return hashPassword(generateToken());
   }
