@@ -21,8 +21,8 @@ export const providerEntries: CatalogueEntry[] = [
     ...SEARCH,
     name: 'providers-empty',
     async steps(context) {
-      await searchPostalCode(context, 'G4X 1A1');
-      await context.app.press('providers.specialties.psychology');
+      await context.app.controlDevice('setLocation', { lat: 49, lng: -64.48 });
+      await openSearch(context);
     },
   },
   {

@@ -5,7 +5,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useLanguage } from '../../i18n/useLanguage';
-import { Banner, FieldRow, Text, TextField } from '../../ui';
+import { Banner, FieldRow, TextField } from '../../ui';
 import { Cheque } from './Cheque';
 
 export const EMPTY_BANK_ACCOUNT: BankAccount = { institution: '', transit: '', accountNumber: '' };
@@ -49,7 +49,7 @@ export function BankAccountFields({ control }: { control: Control<BankAccount, u
         />
       )}
       {renderField('accountNumber')}
-      <Text variant="secondary">{t('deposits.whereToFind')}</Text>
+      <Banner tone="neutral" message={t('deposits.whereToFind')} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { BENEFIT_BY_SPECIALTY, type InsurancePlan, type Provider } from '@tandem/core';
+import { BENEFIT_BY_SPECIALTY, isWithinPeriod, type InsurancePlan, type Provider } from '@tandem/core';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -8,16 +8,18 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Banner, ListRow, RowGroup } from '../../ui';
+import { usePlanToday } from '../plans/queries';
 
 /** What the plan pays for a visit to `provider`, and how. */
 export function ProviderCoverage({ plan, provider }: { plan: InsurancePlan; provider: Provider }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const navigation = useStackNavigation();
+  const today = usePlanToday(plan);
   const planId = plan.id;
   const benefit = plan.benefits.find(({ code }) => code === BENEFIT_BY_SPECIALTY[provider.specialty]);
 
-  if (!benefit) {
+  if (!benefit || !isWithinPeriod(today, plan)) {
     return <Banner tone="neutral" icon={ShieldOff} message={t('errors.benefit_not_covered')} />;
   }
   return (

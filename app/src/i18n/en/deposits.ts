@@ -33,7 +33,7 @@ export const deposits = {
   hints: {
     transit: '5 digits',
     institution: '3 digits',
-    accountNumber: '7 to 12 digits. At Desjardins, your folio and its check digit.',
+    accountNumber: '7 to 12 digits, with any zeros at the start',
   },
   cheque: {
     description:

@@ -35,7 +35,7 @@ export const deposits: typeof en.deposits = {
   hints: {
     transit: '5 chiffres',
     institution: '3 chiffres',
-    accountNumber: 'De 7 à 12 chiffres. Chez Desjardins, votre folio et son chiffre vérificateur.',
+    accountNumber: 'De 7 à 12 chiffres, y compris les zéros du début',
   },
   cheque: {
     description:
