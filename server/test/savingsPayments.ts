@@ -13,10 +13,9 @@ import {
 import type { ApiResponse } from '../dev/ApiClient';
 import type { SavingsOverrides } from '../dev/createSavingsPlan';
 import type { SignedInMember } from '../dev/LocalApi';
+import { buildDepositAccountRequest, SAMPLE_BANK_ACCOUNT } from '../dev/depositRequests';
 import { createSavingsMember, type SavingsMember } from './createSavingsMember';
 import type { TestServer } from './createTestServer';
-
-const BANK_ACCOUNT = { institution: '815', transit: '20030', accountNumber: '0734821' };
 
 export interface ContributingMember extends SavingsMember {
   mandateId: string;
@@ -25,7 +24,7 @@ export interface ContributingMember extends SavingsMember {
 export function buildMandateRequest({ password }: SignedInMember): MandateRequest {
   return {
     id: randomUUID(),
-    bankAccount: BANK_ACCOUNT,
+    bankAccount: SAMPLE_BANK_ACCOUNT,
     agreement: { version: MANDATE_AGREEMENT_VERSION, language: 'en' },
     reauthentication: { method: 'password', password },
   };
@@ -59,11 +58,8 @@ export async function contribute({ client, rrspId }: SavingsMember, amountCents:
   return id;
 }
 
-export async function addDepositAccount({ client, planId, password }: SavingsMember): Promise<void> {
-  await client.call(saveDepositAccountEndpoint, {
-    params: { planId },
-    body: { bankAccount: BANK_ACCOUNT, reauthentication: { method: 'password', password } },
-  });
+export async function addDepositAccount(member: SavingsMember): Promise<void> {
+  await member.client.call(saveDepositAccountEndpoint, buildDepositAccountRequest(member));
 }
 
 export function buildWithdrawalRequest({ rrspId, password }: SavingsMember, amountCents: number): WithdrawalRequest {

@@ -7,10 +7,9 @@ import {
   saveDepositAccountEndpoint,
 } from '@tandem/core';
 import { sendMandateEventEndpoint, sendPaymentEventEndpoint } from '@tandem/server/dev/paymentEndpoints';
+import { SAMPLE_BANK_ACCOUNT } from '@tandem/server/dev/depositRequests';
 import type { Credentials, DevApi } from './createDevApi';
 import { createSavingsPlan, type SavingsOverrides } from './createPlans';
-
-const BANK_ACCOUNT = { institution: '815', transit: '20030', accountNumber: '0734821' };
 
 export interface SavingsArrangement extends SavingsOverrides {
   mandateStatus?: 'PendingSubmission' | 'Active' | 'Failed';
@@ -35,7 +34,7 @@ export async function arrangeSavings(
   const { planId } = await callAsMember(linkPlanEndpoint, { body: numbers });
   const mandateId = crypto.randomUUID();
   const body = {
-    bankAccount: BANK_ACCOUNT,
+    bankAccount: SAMPLE_BANK_ACCOUNT,
     reauthentication: { method: 'password', password: member.password },
   } as const;
 

@@ -8,9 +8,9 @@ import {
   type SavingsAccountType,
 } from '@tandem/core';
 import { FAKE_NOTICE_DAYS } from '../FakePaymentGateway';
+import { SAMPLE_BANK_ACCOUNT } from '../depositRequests';
 import { setClockDaysAgo, type DemoContext, type DemoStep } from './DemoContext';
 
-const BANK_ACCOUNT = { institution: '815', transit: '20030', accountNumber: '0734821' };
 const MANDATE_DAYS_AGO = 385;
 
 const TFSA_LUMP_SUMS = [
@@ -23,7 +23,7 @@ const TFSA_LUMP_SUMS = [
 async function seedBankAccounts(context: DemoContext, planId: string): Promise<void> {
   const { api, member } = context;
   const body = {
-    bankAccount: BANK_ACCOUNT,
+    bankAccount: SAMPLE_BANK_ACCOUNT,
     reauthentication: { method: 'password', password: member.password },
   } as const;
   setClockDaysAgo(context, MANDATE_DAYS_AGO, '20:10');

@@ -32,8 +32,8 @@ export function Cheque({ highlightedName }: { highlightedName: keyof BankAccount
       <View style={styles.drawing}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`} fill="none">
           <Rect width={104} height={8} rx={4} fill={colors.outline} opacity={0.55} />
-          <Rect y={14} width={72} height={6} rx={3} fill={colors.surfaceVariant} />
-          <Rect x={232} y={28} width={86} height={22} rx={6} fill={colors.surfaceVariant} />
+          <Rect transform="translate(0 14)" width={72} height={6} rx={3} fill={colors.surfaceVariant} />
+          <Rect transform="translate(232 28)" width={86} height={22} rx={6} fill={colors.surfaceVariant} />
           <Path d={WRITING_LINES_PATH} stroke={colors.outline} opacity={0.45} />
           <Path d={SIGNATURE_PATH} stroke={colors.primary} strokeWidth={1.5} strokeLinecap="round" />
         </Svg>

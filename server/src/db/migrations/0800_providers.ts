@@ -43,7 +43,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       -- The same in every row, because an import replaces the whole directory.
       is_sample boolean NOT NULL DEFAULT false
     );
-    CREATE INDEX ON providers (specialty, lat, lng);
 
     ALTER TABLE postal_areas ENABLE ROW LEVEL SECURITY;
     ALTER TABLE providers ENABLE ROW LEVEL SECURITY;
@@ -52,4 +51,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     GRANT SELECT ON postal_areas, providers TO app_member;
   `.execute(database);
   await seedDirectory(database);
+  // Building the index after the rows is faster than updating it for each.
+  await sql`CREATE INDEX ON providers (specialty, lat, lng)`.execute(database);
 }

@@ -44,5 +44,6 @@ function parsePostalArea(row: unknown): PostalArea | undefined {
 export function loadPostalAreas(): PostalArea[] {
   // The package parses 5 MB of data, so only the first migration loads it.
   const { codes } = v.parse(packageSchema, createRequire(import.meta.url)('zipcodes'));
-  return Object.values(codes).flatMap((row) => parsePostalArea(row) ?? []);
+  const canadianCodes = Object.keys(codes).filter((code) => /^[A-Z]/.test(code));
+  return canadianCodes.flatMap((code) => parsePostalArea(codes[code]) ?? []);
 }

@@ -1,4 +1,5 @@
-import { getHomeEndpoint, linkPlanEndpoint, saveDepositAccountEndpoint } from '@tandem/core';
+import { exportDataEndpoint, getHomeEndpoint, linkPlanEndpoint, saveDepositAccountEndpoint } from '@tandem/core';
+import { removePlanLinkEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import { buildDepositAccountRequest } from '../../../dev/depositRequests';
 import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
@@ -110,5 +111,37 @@ describe('PUT /plans/:planId/deposit-account', () => {
     const response = await member.client.send(saveDepositAccountEndpoint, request);
 
     expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
+  });
+});
+
+describe('a deposit account', () => {
+  it('is cleared when the back office unlinks the plan', async () => {
+    const member = await createInsuredMember(server);
+    await member.client.call(saveDepositAccountEndpoint, buildDepositAccountRequest(member));
+
+    await server.backOffice.call(removePlanLinkEndpoint, { params: { planId: member.planId } });
+
+    await member.client.call(linkPlanEndpoint, { body: member.numbers });
+    expect(await getInsuranceDepositAccount(member)).toBeNull();
+  });
+
+  it('is masked in the data export', async () => {
+    const member = await createInsuredMember(server);
+    const request = buildDepositAccountRequest(member);
+    await member.client.call(saveDepositAccountEndpoint, request);
+
+    const { sections } = await member.client.call(exportDataEndpoint, {
+      body: { reauthentication: request.body.reauthentication },
+    });
+
+    expect(sections.depositAccounts).toEqual([
+      {
+        planId: member.planId,
+        institution: '815',
+        transit: '20030',
+        accountLast4: '4821',
+        updatedAt: '2026-06-15T16:00:00.000Z',
+      },
+    ]);
   });
 });

@@ -27,13 +27,13 @@ export async function exportPayouts(
     .updateTable('payouts')
     .from('depositAccounts as account')
     .innerJoin('plans', 'plans.id', 'account.planId')
-    .set(({ ref }) => ({
+    .set((expression) => ({
       status: 'Exported',
       exportedAt: now,
-      institution: ref('account.institution'),
-      transit: ref('account.transit'),
-      accountLast4: ref('account.accountLast4'),
-      encryptedAccountNumber: ref('account.encryptedAccountNumber'),
+      institution: expression.ref('account.institution'),
+      transit: expression.ref('account.transit'),
+      accountLast4: expression.ref('account.accountLast4'),
+      encryptedAccountNumber: expression.ref('account.encryptedAccountNumber'),
     }))
     .whereRef('payouts.planId', '=', 'account.planId')
     .where('status', '=', 'Pending')

@@ -19,7 +19,7 @@ export async function suggestProviders(
     .select([...PROVIDER_COLUMNS, 'searchText'])
     .distinctOn('searchText')
     .where('province', '=', province)
-    .where(({ and }) => and(words.map((word) => sql<boolean>`strpos(search_text, ${word}) > 0`)))
+    .where((expression) => expression.and(words.map((word) => sql<boolean>`strpos(search_text, ${word}) > 0`)))
     .orderBy('searchText')
     .orderBy('id');
   const providers = await transaction
