@@ -24,6 +24,8 @@ export interface Session {
   passwordVerifier: PasswordVerifier;
   /** The member's unsent input, such as a half-filled form. Like the outbox, it survives an expired session. */
   draftStorage: KeyValueStore;
+  /** The member's choices that only this phone knows. */
+  preferenceStorage: KeyValueStore;
   /** Receipts that are not sent yet. */
   uploadDirectory: string;
   /** Server data, which can be deleted at any time. */
@@ -96,6 +98,7 @@ export function createSession(
     passwordVerifier,
     biometricKey: createBiometricKey(device.biometrics, memberStorage),
     draftStorage: createScopedStorage(memberStorage, 'drafts'),
+    preferenceStorage: createScopedStorage(memberStorage, 'preferences'),
     uploadDirectory: `${memberScope}/uploads`,
     cacheStorage,
     downloadDirectory,

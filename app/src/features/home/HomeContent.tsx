@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { EmptyState } from '../../ui';
+import { ActionItemList } from '../actionItems/ActionItemList';
 import { PlanTypeRows } from '../plans/PlanTypeRows';
 import { InsurancePlanCard } from './InsurancePlanCard';
 import { RecentActivity } from './RecentActivity';
@@ -32,6 +33,7 @@ export function HomeContent({ home }: { home: Home }): ReactElement {
       {home.savingsPlans.map((plan) => (
         <SavingsPlanCard key={plan.id} plan={plan} />
       ))}
+      <ActionItemList home={home} />
       <RecentActivity home={home} />
     </>
   );

@@ -6,6 +6,8 @@ import { RowGroup, SectionHeader } from '../../ui';
 import { ClaimRow } from '../claims/ClaimRow';
 import { useMergedPlans } from '../claims/useMergedPlan';
 import { usePlanChooser } from '../plans/usePlanChooser';
+import { TransactionRow } from '../transactions/TransactionRow';
+import { useQueuedContributions } from '../transactions/useQueuedContributions';
 
 const ACTIVITY_ROW_COUNT = 3;
 
@@ -14,23 +16,35 @@ export function RecentActivity({ home }: { home: Home }): ReactElement | null {
   const navigation = useStackNavigation();
   const { choosePlan, planSheet } = usePlanChooser();
   const plansWithClaims = useMergedPlans(home.insurancePlans).filter((plan) => plan.listedClaims.length > 0);
-  const activities = plansWithClaims.flatMap((plan) =>
+  const serverTransactions = home.savingsPlans.flatMap((plan) => plan.recentTransactions);
+  const transactionActivities = [...useQueuedContributions(serverTransactions), ...serverTransactions].map(
+    (transaction) => ({
+      occurredAtMs: Date.parse(transaction.occurredAt),
+      row: <TransactionRow key={transaction.id} transaction={transaction} />,
+    }),
+  );
+  const claimActivities = plansWithClaims.flatMap((plan) =>
     plan.listedClaims.map((claim) => ({
       occurredAtMs: Date.parse(claim.submittedAt),
       row: <ClaimRow key={claim.id} plan={plan} claim={claim} />,
     })),
   );
+  const activities = [...claimActivities, ...transactionActivities];
   if (activities.length === 0) {
     return null;
   }
 
-  const openClaims = (): void => choosePlan(plansWithClaims, (planId) => navigation.navigate('Claims', { planId }));
+  function openHistory(): void {
+    if (plansWithClaims.length > 0) {
+      choosePlan(plansWithClaims, (planId) => navigation.navigate('Claims', { planId }));
+    } else {
+      navigation.navigate('Transactions', {});
+    }
+  }
+
   return (
     <>
-      <SectionHeader
-        title={t('home.recentActivity')}
-        action={plansWithClaims.length > 0 ? { label: t('common.seeAll'), onPress: openClaims } : undefined}
-      />
+      <SectionHeader title={t('home.recentActivity')} action={{ label: t('common.seeAll'), onPress: openHistory }} />
       <RowGroup>
         {activities
           .sort((first, second) => second.occurredAtMs - first.occurredAtMs)

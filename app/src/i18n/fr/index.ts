@@ -44,3 +44,4 @@ export { hsa } from './hsa';
 export { insurance } from './insurance';
 export { providers } from './providers';
 export { deposits } from './deposits';
+export { actionItems } from './actionItems';

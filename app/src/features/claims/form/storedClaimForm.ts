@@ -20,6 +20,10 @@ export function getClaimFormStorage({ draftStorage }: Session, planId: string): 
   return createStoredValue(draftStorage, `claimForms/${planId}`, storedClaimFormSchema);
 }
 
+export function isBlankClaimForm({ values }: StoredClaimForm): boolean {
+  return values.receipts.length === 0 && values.providerName === '' && values.amount === '';
+}
+
 export function updateStoredClaimForm(storage: StoredValue<StoredClaimForm>, changes: Partial<StoredClaimForm>): void {
   const storedForm = storage.get();
   if (storedForm) {

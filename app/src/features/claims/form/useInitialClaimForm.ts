@@ -9,7 +9,7 @@ import { useSession } from '../../../session/SessionContext';
 import { usePlanToday } from '../../plans/queries';
 import { deleteReceiptFiles, listDraftReceipts } from '../receipts/Receipt';
 import { buildClaimFormValues } from './buildClaimFormValues';
-import { getClaimFormStorage, type StoredClaimForm } from './storedClaimForm';
+import { getClaimFormStorage, isBlankClaimForm, type StoredClaimForm } from './storedClaimForm';
 
 interface InitialClaimForm {
   initialForm: StoredClaimForm;
@@ -23,10 +23,6 @@ interface InitialClaimForm {
 
 function toPrefill(draft: OutboxEntry): ClaimPrefill {
   return { ...v.parse(claimRequestSchema, draft.request.body), receipts: listDraftReceipts(draft) };
-}
-
-function isBlank({ values }: StoredClaimForm): boolean {
-  return values.receipts.length === 0 && values.providerName === '' && values.amount === '';
 }
 
 /** Chooses the form that New Claim opens with, and stores it. */
@@ -55,7 +51,7 @@ export function useInitialClaimForm(plan: InsurancePlan, params: StackParamList[
   function findRestorableForm(): StoredClaimForm | undefined {
     const form = storage.get();
     // An edit is obsolete once the outbox has sent the unedited draft.
-    return !form || isBlank(form) || (form.isDraftEdit && !findEditableDraft(form.claimId)) ? undefined : form;
+    return !form || isBlankClaimForm(form) || (form.isDraftEdit && !findEditableDraft(form.claimId)) ? undefined : form;
   }
 
   const [state, setState] = useState(() => {
