@@ -13,6 +13,14 @@ export const DEV_CONFIG: Config = {
   mandateNoticeDays: FAKE_NOTICE_DAYS,
   encryptionKeys: [{ id: 'development', secret: Buffer.alloc(32, 'development') }],
   paymentEventSecret: `whsec_${Buffer.alloc(32, 'development').toString('base64')}`,
+  trustedProxies: [],
+  // In development, tests and benchmarks, every member's requests come from one address.
+  limits: {
+    requestsPerMinute: 1e9,
+    authRequestsPer10Minutes: 1e9,
+    uploadsPerDay: 1e9,
+    uploadBytesPerDay: 1e12,
+  },
 };
 
 /** For a server on a FakeClock: its access tokens stay valid while the clock advances by years. */

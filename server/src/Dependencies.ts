@@ -6,6 +6,16 @@ import type { PaymentGateway } from './payments/PaymentGateway';
 import type { EncryptionKeys } from './security/fieldEncryption';
 import type { FileStore } from './storage/FileStore';
 
+export interface Limits {
+  /** Per client address, on each instance. */
+  requestsPerMinute: number;
+  /** Sign-up, sign-in and password reset requests per client address, across instances. */
+  authRequestsPer10Minutes: number;
+  /** Per member, over the last 24 hours. */
+  uploadsPerDay: number;
+  uploadBytesPerDay: number;
+}
+
 export interface Config {
   insurer: { name: string; phone: string };
   accessTokenLifetimeMinutes: number;
@@ -13,6 +23,9 @@ export interface Config {
   encryptionKeys: EncryptionKeys;
   /** Verifies payment events, in the Standard Webhooks form `whsec_<base64>`. */
   paymentEventSecret: string;
+  /** The addresses or CIDR ranges whose X-Forwarded-For header names the client. */
+  trustedProxies: string[];
+  limits: Limits;
 }
 
 /** Everything that differs between production, development and tests. An entry point supplies it. */

@@ -1,6 +1,5 @@
-import helmet from '@fastify/helmet';
 import type { Endpoint } from '@tandem/core';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from './Dependencies';
 import { sendEmailJob } from './email/sendEmailJob';
 import { addAccountRoutes } from './features/account/routes';
@@ -15,12 +14,14 @@ import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFiles
 import { addDepositRoutes } from './features/deposits/routes';
 import { addFileRoutes } from './features/files/routes';
 import { addFundBackOfficeRoutes } from './features/funds/backOfficeRoutes';
+import { addHealthRoutes } from './features/health/routes';
 import { addHomeRoutes } from './features/home/routes';
 import { addInsuranceBackOfficeRoutes } from './features/insurance/backOfficeRoutes';
 import { addLinkingBackOfficeRoutes } from './features/linking/backOfficeRoutes';
 import { addLinkingRoutes } from './features/linking/routes';
 import { addMandateRoutes } from './features/mandates/routes';
 import { addNotificationRoutes } from './features/notifications/routes';
+import { addOpenApiRoutes } from './features/openApi/routes';
 import { addPasswordRoutes } from './features/passwords/routes';
 import { activateMandatesJob } from './features/payments/activateMandatesJob';
 import { addPaymentRoutes } from './features/payments/routes';
@@ -32,8 +33,7 @@ import { addStatementRoutes } from './features/statements/routes';
 import { addTransactionBackOfficeRoutes } from './features/transactions/backOfficeRoutes';
 import { addTransactionRoutes } from './features/transactions/routes';
 import { addWithdrawalRoutes } from './features/withdrawals/routes';
-import { ApiError } from './http/ApiError';
-import { handleError } from './http/handleError';
+import { createApp } from './http/createApp';
 import { Router } from './http/Router';
 import type { Job } from './jobs/Job';
 
@@ -66,6 +66,9 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addFundBackOfficeRoutes,
   addSavingsBackOfficeRoutes,
   addTransactionBackOfficeRoutes,
+
+  addHealthRoutes,
+  addOpenApiRoutes,
 ];
 
 export const JOBS: Job[] = [sendEmailJob, deleteExpiredAuthRecordsJob, deleteUnattachedFilesJob, activateMandatesJob];
@@ -76,19 +79,7 @@ export interface Server {
 }
 
 export function buildServer(dependencies: Dependencies): Server {
-  const loggerInstance: FastifyBaseLogger = dependencies.logger;
-  const app = Fastify({ loggerInstance, frameworkErrors: handleError });
-  void app.register(helmet);
-  app.addHook('onRequest', (_request, reply, done) => {
-    // Responses hold health and financial data, which the phone's HTTP cache would store unencrypted.
-    void reply.header('cache-control', 'no-store');
-    done();
-  });
-  app.setErrorHandler(handleError);
-  app.setNotFoundHandler((request) => {
-    throw new ApiError('not_found', `no ${request.method} route matches the path`);
-  });
-
+  const app = createApp(dependencies);
   const router = new Router(app, dependencies.database, dependencies.clock);
   for (const addRoutes of ROUTE_TABLE) {
     addRoutes(router, dependencies);

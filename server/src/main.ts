@@ -1,13 +1,16 @@
+import type { Runner } from 'graphile-worker';
 import { buildServer, JOBS } from './buildServer';
 import { connectDatabase } from './db/Database';
-import { migrateDatabase } from './db/migrateDatabase';
+import { assertMigrated } from './db/migrateDatabase';
 import type { Dependencies } from './Dependencies';
 import { createSmtpMailer } from './email/Mailer';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logging/createLogger';
 import { createDatabasePaymentGateway } from './payments/createDatabasePaymentGateway';
-import { readSettingsOrExit, settingsSchema } from './settings';
+import { buildConfig, readSettingsOrExit, settingsSchema } from './settings';
 import { createDiskFileStore } from './storage/FileStore';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 const settings = readSettingsOrExit(settingsSchema);
 const logger = createLogger(settings.LOG_LEVEL);
@@ -19,27 +22,36 @@ const dependencies: Dependencies = {
   createPaymentGateway: (transaction) => createDatabasePaymentGateway(transaction, clock, settings.MANDATE_NOTICE_DAYS),
   clock,
   logger,
-  config: {
-    insurer: { name: settings.INSURER_NAME, phone: settings.INSURER_PHONE },
-    accessTokenLifetimeMinutes: settings.ACCESS_TOKEN_LIFETIME_MINUTES,
-    mandateNoticeDays: settings.MANDATE_NOTICE_DAYS,
-    encryptionKeys: settings.ENCRYPTION_KEYS,
-    paymentEventSecret: settings.PAYMENT_EVENT_SECRET,
-  },
+  config: buildConfig(settings),
 };
-
-await migrateDatabase(dependencies.database, logger);
 const { app } = buildServer(dependencies);
-const worker = await startWorker(dependencies, JOBS);
-await app.listen({ host: settings.HOST, port: settings.PORT });
 
-async function stopServer(): Promise<void> {
-  await app.close();
-  await worker.stop();
+async function startServer(): Promise<Runner> {
+  await assertMigrated(dependencies.database);
+  await dependencies.fileStore.assertWritable();
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+  return startWorker(dependencies, JOBS);
+}
+
+/** Stops accepting work, and lets the requests and jobs in progress finish. */
+async function stopServer(worker: Runner): Promise<void> {
+  logger.info('server is stopping');
+  setTimeout(
+    () => exitWithError(new Error(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`)),
+    SHUTDOWN_TIMEOUT_MS,
+  ).unref();
+  await Promise.all([app.close(), worker.stop()]);
   dependencies.mailer.close();
   await dependencies.database.close();
 }
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void stopServer());
+function exitWithError(error: unknown): never {
+  logger.fatal({ err: error }, error instanceof Error ? error.message : 'server failed');
+  process.exit(1);
 }
+
+// The listeners stay registered: npm forwards a signal that a terminal has already sent to the whole process group.
+const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+const worker = await startServer().catch(exitWithError);
+await stopSignal;
+await stopServer(worker);

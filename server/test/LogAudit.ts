@@ -21,8 +21,8 @@ export class LogAudit {
   }
 
   listLoggedSecrets(): string[] {
-    // Timestamps and durations are numbers in the log, and can contain any six digits.
-    const loggedText = this.log.replace(/":[\d.]+/g, '":');
+    // Timestamps, durations and request ids can contain any six digits.
+    const loggedText = this.log.replace(/":[\d.]+|"reqId":"[\w-]+"/g, '');
     return [...this.secrets].filter((secret) => loggedText.includes(secret));
   }
 

@@ -146,3 +146,13 @@ export const addClaimDocumentsEndpoint = {
 export function buildClaimExplanationPath(claimId: string): string {
   return `/claims/${claimId}/explanation`;
 }
+
+export const downloadClaimExplanationEndpoint = {
+  method: 'GET',
+  path: buildClaimExplanationPath(':claimId'),
+  access: 'member',
+  summary: "Download a decided claim's explanation of benefits",
+  params: claimParamsSchema,
+  response: v.never(),
+  responseMediaTypes: ['application/pdf'],
+} satisfies Endpoint;

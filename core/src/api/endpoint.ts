@@ -14,7 +14,13 @@ export interface Endpoint {
   params?: FieldsSchema;
   query?: FieldsSchema;
   body?: v.GenericSchema;
+  /** For a request that carries raw bytes instead of `body`. */
+  requestMediaTypes?: readonly string[];
   response: v.GenericSchema;
+  /** For a response that is not JSON; `response` is then `v.never()`. */
+  responseMediaTypes?: readonly string[];
+  /** Records a back-office read in the audit log, which records every write. */
+  isAudited?: boolean;
 }
 
 type RequestPart = 'params' | 'query' | 'body';

@@ -72,6 +72,9 @@ const BACK_OFFICE_ERROR_STATUSES = {
   already_exists: 409,
   claim_transition_invalid: 409,
   paid_amount_too_large: 422,
+  transaction_not_reversible: 409,
+  nothing_to_export: 409,
+  not_ready: 503,
 } as const;
 
 export const ERROR_STATUSES = { ...MEMBER_ERROR_STATUSES, ...BACK_OFFICE_ERROR_STATUSES };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-
-// `PUT` and `GET /files/{key}` carry raw bytes, so they have no Endpoint definition.
+import { uuidSchema } from '../fields';
+import type { Endpoint } from './endpoint';
 
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
 export const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
@@ -30,3 +30,23 @@ export function buildReceiptKey(memberId: string, fileId: string): string {
 export function buildFilePath(storageKey: string): string {
   return `/files/${storageKey}`;
 }
+
+export const downloadFileEndpoint = {
+  method: 'GET',
+  path: buildFilePath(buildReceiptKey(':memberId', ':fileId')),
+  access: 'member',
+  summary: 'Download a receipt',
+  params: v.object({ memberId: uuidSchema, fileId: uuidSchema }),
+  response: v.never(),
+  responseMediaTypes: ATTACHMENT_MIME_TYPES,
+} satisfies Endpoint;
+
+export const uploadFileEndpoint = {
+  method: 'PUT',
+  path: downloadFileEndpoint.path,
+  access: 'member',
+  summary: 'Upload a receipt; its content decides its type',
+  params: downloadFileEndpoint.params,
+  requestMediaTypes: ATTACHMENT_MIME_TYPES,
+  response: attachmentSchema,
+} satisfies Endpoint;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { uuidSchema } from '../fields';
 import type { Endpoint } from './endpoint';
 
 const statementSchema = v.object({
@@ -24,3 +25,13 @@ export const listStatementsEndpoint = {
 export function buildStatementPath({ planId, period }: Pick<Statement, 'planId' | 'period'>): string {
   return `/statements/${planId}/${period}`;
 }
+
+export const downloadStatementEndpoint = {
+  method: 'GET',
+  path: buildStatementPath({ planId: ':planId', period: ':period' }),
+  access: 'member',
+  summary: "Download a quarter's statement",
+  params: v.object({ planId: uuidSchema, period: v.pipe(v.string(), v.regex(/^\d{4}-Q[1-4]$/)) }),
+  response: v.never(),
+  responseMediaTypes: ['application/pdf'],
+} satisfies Endpoint;

@@ -1,10 +1,8 @@
-import * as v from 'valibot';
-import { connectDatabase, type Database } from '../db/Database';
-import { migrateDatabase } from '../db/migrateDatabase';
-import { createLogger } from '../logging/createLogger';
+import type { Database } from '../db/Database';
+import { assertMigrated } from '../db/migrateDatabase';
+import { runDatabaseCommand } from '../db/runDatabaseCommand';
 import { revokeBackOfficeKeys, saveBackOfficeKey } from '../security/backOfficeKeys';
 import { generateToken } from '../security/generateToken';
-import { readSettingsOrExit, settingsSchema } from '../settings';
 
 /** Prints the key once: the database stores only its hash. */
 async function createKey(database: Database, name: string): Promise<void> {
@@ -15,8 +13,7 @@ async function createKey(database: Database, name: string): Promise<void> {
 
 async function revokeKeys(database: Database, name: string): Promise<void> {
   if ((await revokeBackOfficeKeys(database, name, new Date())) === 0) {
-    console.error(`No active key has the name ${name}.`);
-    process.exitCode = 1;
+    throw new Error(`no active key has the name ${name}`);
   }
 }
 
@@ -25,12 +22,7 @@ if ((action !== 'create' && action !== 'revoke') || !name) {
   console.error('Usage: npm run back-office-key -- create|revoke NAME');
   process.exit(2);
 }
-const { DATABASE_URL } = readSettingsOrExit(v.pick(settingsSchema, ['DATABASE_URL']));
-const logger = createLogger('error', process.stderr);
-const database = connectDatabase(DATABASE_URL, logger);
-try {
-  await migrateDatabase(database, logger);
+await runDatabaseCommand(async (database) => {
+  await assertMigrated(database);
   await (action === 'create' ? createKey(database, name) : revokeKeys(database, name));
-} finally {
-  await database.close();
-}
+});

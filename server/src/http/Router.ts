@@ -1,18 +1,26 @@
 import type { Clock, Endpoint, EndpointRequest, EndpointResponse, HttpRequest } from '@tandem/core';
-import type { FastifyInstance, FastifyRequest, RouteHandlerMethod } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteHandlerMethod, RouteShorthandOptions } from 'fastify';
 import * as v from 'valibot';
 import type { Database, DatabaseTransaction } from '../db/Database';
 import type { MemberCredentials } from '../db/executeMemberQuery';
 import { runOwnerTransaction } from '../db/transactions';
 import { authenticateBackOffice, authenticateMember, readMemberCredentials, type Session } from './authentication';
 import { parseInput } from './parseInput';
+import { MAX_BACK_OFFICE_BODY_BYTES } from './requestLimits';
+import { sendFile, type DownloadableFile } from './sendFile';
+import { toRouteOptions } from './toRouteOptions';
 
 type EndpointWithAccess<Access extends Endpoint['access']> = Endpoint & { access: Access };
 
 /** `now` is read from the clock once per request. */
-type Handler<E extends Endpoint, Context> = (
+type Handler<E extends Endpoint, Context, Result = EndpointResponse<E>> = (
   request: EndpointRequest<E> & Context & { now: Date },
-) => Promise<EndpointResponse<E>>;
+) => Promise<Result>;
+
+interface BackOfficeContext {
+  /** Bypasses row-level security. */
+  transaction: DatabaseTransaction;
+}
 
 export interface MemberContext {
   session: Session;
@@ -35,11 +43,18 @@ export class Router {
   readonly endpoints: Endpoint[] = [];
 
   constructor(
-    /** For routes that carry raw bytes and therefore have no endpoint definition. */
+    /** For a route that needs its own body parser or response. Register it with `toRouteOptions`. */
     readonly app: FastifyInstance,
     private readonly database: Database,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    app.addHook('onRoute', ({ method, config }) => {
+      // Fastify adds a HEAD route, with the same config, for each GET route.
+      if (config?.endpoint?.method === method) {
+        this.endpoints.push(config.endpoint);
+      }
+    });
+  }
 
   addPublicRoute<E extends EndpointWithAccess<'public'>>(endpoint: E, handler: Handler<E, object>): void {
     this.addRoute(endpoint, (request, now) => handler({ ...parseRequest(endpoint, request), now }));
@@ -68,31 +83,68 @@ export class Router {
     });
   }
 
-  /** `transaction` bypasses row-level security. A write commits together with its audit entry. */
-  addBackOfficeRoute<E extends EndpointWithAccess<'backOffice'>>(
+  addMemberFileRoute<E extends EndpointWithAccess<'member'>>(
     endpoint: E,
-    handler: Handler<E, { transaction: DatabaseTransaction }>,
+    handler: Handler<E, { session: Session }, DownloadableFile>,
   ): void {
-    this.addRoute(endpoint, async (request, now) => {
-      const backOfficeKeyId = await authenticateBackOffice(this.database, request);
-      const parts = parseRequest(endpoint, request);
-      return runOwnerTransaction(this.database, async (transaction) => {
-        if (endpoint.method !== 'GET') {
-          const entry = { backOfficeKeyId, method: endpoint.method, path: request.url, occurredAt: now };
-          await transaction.insertInto('auditEntries').values(entry).execute();
-        }
-        return handler({ ...parts, transaction, now });
-      });
+    this.register(endpoint, async (request, reply) => {
+      const now = this.clock.now();
+      const session = await authenticateMember(this.database, request, now);
+      return sendFile(reply, await handler({ ...parseRequest(endpoint, request), session, now }));
     });
   }
 
-  private addRoute(endpoint: Endpoint, respond: (request: FastifyRequest, now: Date) => Promise<unknown>): void {
-    // Parsing the response removes every field that the endpoint does not declare.
-    this.register(endpoint, async (request) => v.parse(endpoint.response, await respond(request, this.clock.now())));
+  addBackOfficeRoute<E extends EndpointWithAccess<'backOffice'>>(
+    endpoint: E,
+    handler: Handler<E, BackOfficeContext>,
+  ): void {
+    this.addRoute(endpoint, (request) => this.runBackOfficeRequest(endpoint, request, handler), {
+      bodyLimit: MAX_BACK_OFFICE_BODY_BYTES,
+      // Refuses an anonymous request before its body is buffered.
+      onRequest: endpoint.body ? (request) => authenticateBackOffice(this.database, request) : [],
+    });
   }
 
-  private register(endpoint: Endpoint, handler: RouteHandlerMethod): void {
-    this.endpoints.push(endpoint);
-    this.app.route({ method: endpoint.method, url: endpoint.path, handler });
+  addBackOfficeFileRoute<E extends EndpointWithAccess<'backOffice'>>(
+    endpoint: E,
+    handler: Handler<E, BackOfficeContext, DownloadableFile>,
+  ): void {
+    this.register(endpoint, async (request, reply) =>
+      sendFile(reply, await this.runBackOfficeRequest(endpoint, request, handler)),
+    );
+  }
+
+  /** Authenticates, validates, then runs `handler` in one transaction with the request's audit entry. */
+  private async runBackOfficeRequest<E extends Endpoint, Result>(
+    endpoint: E,
+    request: FastifyRequest,
+    handler: Handler<E, BackOfficeContext, Result>,
+  ): Promise<Result> {
+    const now = this.clock.now();
+    const backOfficeKeyId = await authenticateBackOffice(this.database, request);
+    const parts = parseRequest(endpoint, request);
+    return runOwnerTransaction(this.database, async (transaction) => {
+      const { method, isAudited = method !== 'GET' } = endpoint;
+      if (isAudited) {
+        const entry = { backOfficeKeyId, method, path: request.url, requestId: request.id, occurredAt: now };
+        await transaction.insertInto('auditEntries').values(entry).execute();
+      }
+      return handler({ ...parts, transaction, now });
+    });
+  }
+
+  private addRoute(
+    endpoint: Endpoint,
+    respond: (request: FastifyRequest, now: Date) => Promise<unknown>,
+    options?: RouteShorthandOptions,
+  ): void {
+    // Parsing the response removes every field that the endpoint does not declare.
+    const handler: RouteHandlerMethod = async (request) =>
+      v.parse(endpoint.response, await respond(request, this.clock.now()));
+    this.register(endpoint, handler, options);
+  }
+
+  private register(endpoint: Endpoint, handler: RouteHandlerMethod, options?: RouteShorthandOptions): void {
+    this.app.route({ ...options, ...toRouteOptions(endpoint), handler });
   }
 }

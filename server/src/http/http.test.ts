@@ -1,17 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { saveInsuranceContractEndpoint, saveInsurancePlanEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import { buildInsuranceContractRequest, buildInsurancePlanRequest } from '../../dev/backOfficeRequests';
+import { generateDatabaseUrl } from '../../dev/databases';
 import { createTestMember } from '../../test/createTestMember';
 import { createTestServer } from '../../test/createTestServer';
+import { buildServer } from '../buildServer';
+import { connectDatabase } from '../db/Database';
 import { revokeBackOfficeKeys, saveBackOfficeKey } from '../security/backOfficeKeys';
+import { createDiskFileStore } from '../storage/FileStore';
 
 const server = await createTestServer();
 const { database } = server.dependencies;
 const member = await createTestMember(server);
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
-const routes = server.server.endpoints.map(({ method, path, access }) => ({ method, url: path, access }));
+const routes = server.server.endpoints.map(({ method, path: url, access }) => ({ method, url, access }));
 
 function listAuditEntries(contractNo: string) {
   return database.owner
@@ -99,5 +105,58 @@ describe('errors', () => {
     const response = await server.client.download('/unknown');
 
     expect(response.json()).toMatchObject({ code: 'not_found' });
+  });
+});
+
+describe('request ids', () => {
+  it("returns the caller's id", async () => {
+    const response = await server.client.inject({ url: '/unknown', headers: { 'x-request-id': 'proxy-0001' } });
+
+    expect(response.headers['x-request-id']).toBe('proxy-0001');
+  });
+
+  it('replaces an id with other characters than letters, digits and hyphens', async () => {
+    const response = await server.client.inject({ url: '/unknown', headers: { 'x-request-id': 'two words' } });
+
+    expect(response.headers['x-request-id']).toMatch(/^[\da-f-]{36}$/);
+  });
+});
+
+describe('GET /ready', () => {
+  it('answers 503 while the file volume is missing', async () => {
+    const fileStore = createDiskFileStore(path.join(tmpdir(), randomUUID()));
+    const { app } = buildServer({ ...server.dependencies, fileStore });
+
+    expect((await app.inject('/ready')).json()).toEqual({ code: 'not_ready', message: 'fileStore is unavailable' });
+  });
+
+  it('answers 503 while the database is missing', async () => {
+    const missingDatabase = connectDatabase(generateDatabaseUrl(), server.dependencies.logger);
+    const { app } = buildServer({ ...server.dependencies, database: missingDatabase });
+
+    expect((await app.inject('/ready')).json()).toEqual({ code: 'not_ready', message: 'database is unavailable' });
+  });
+});
+
+describe('the OpenAPI document', async () => {
+  const document: unknown = (await server.backOffice.download('/back-office/openapi.json')).json();
+
+  it("describes an endpoint's security and parameters", () => {
+    expect(document).toHaveProperty(
+      ['paths', '/back-office/claims/{claimId}/document-requests', 'post'],
+      expect.objectContaining({
+        security: [{ backOfficeKey: [] }],
+        parameters: [{ name: 'claimId', in: 'path', required: true, schema: { type: 'string', format: 'uuid' } }],
+      }),
+    );
+  });
+
+  it.each([
+    ['/files/members/{memberId}/receipts/{fileId}', 'put', ['requestBody'], 'image/jpeg'],
+    ['/back-office/files/members/{memberId}/receipts/{fileId}', 'get', ['responses', '200'], 'image/png'],
+    ['/statements/{planId}/{period}', 'get', ['responses', '200'], 'application/pdf'],
+    ['/payment-events', 'post', ['requestBody'], 'application/json'],
+  ])('gives the media type of %s', (url, method, part, mediaType) => {
+    expect(document).toHaveProperty(['paths', url, method, ...part, 'content', mediaType]);
   });
 });

@@ -1,7 +1,8 @@
+import type { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 
 export interface DownloadableFile {
-  content: Buffer;
+  content: Buffer | Readable;
   mime: string;
   /** ASCII, chosen by the server. */
   fileName?: string;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export interface FileStore {
@@ -8,6 +8,8 @@ export interface FileStore {
   read(key: string): Promise<Buffer>;
   /** Deleting a key that does not exist is not an error. */
   delete(key: string): Promise<void>;
+  /** Rejects when the volume is not mounted or is read-only. */
+  assertWritable(): Promise<void>;
 }
 
 export function createDiskFileStore(rootDirectory: string): FileStore {
@@ -39,5 +41,6 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
     },
     read: async (key) => readFile(resolveKey(key)),
     delete: async (key) => rm(resolveKey(key), { force: true }),
+    assertWritable: () => access(rootDirectory, constants.W_OK),
   };
 }

@@ -4,6 +4,7 @@ import { BENEFIT_CODES } from '../../insurance/benefits';
 import { claimSummarySchema, REJECTION_REASONS } from '../../insurance/claim';
 import { claimAmountSchema, claimParamsSchema, claimSchema } from '../claims';
 import type { Endpoint } from '../endpoint';
+import { downloadFileEndpoint } from '../files';
 
 /** Shown to the member as written, so it should be in their language. */
 const messageSchema = createTextSchema(500);
@@ -64,9 +65,17 @@ export const getBackOfficeClaimEndpoint = {
   method: 'GET',
   path: '/back-office/claims/:claimId',
   access: 'backOffice',
-  summary: 'Read a claim; GET /back-office/files/{key} serves its attachments',
+  summary: 'Read a claim with the keys of its attachments',
   params: claimParamsSchema,
   response: claimSchema,
+} satisfies Endpoint;
+
+export const downloadAttachmentEndpoint = {
+  ...downloadFileEndpoint,
+  path: `/back-office${downloadFileEndpoint.path}`,
+  access: 'backOffice',
+  summary: "Download a claim's attachment: its storageKey follows /back-office/files/",
+  isAudited: true,
 } satisfies Endpoint;
 
 export const startClaimReviewEndpoint = {

@@ -48,6 +48,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       back_office_key_id uuid NOT NULL REFERENCES back_office_keys,
       method text NOT NULL,
       path text NOT NULL,
+      request_id text NOT NULL,
       occurred_at timestamptz NOT NULL
     );
 

@@ -1,8 +1,7 @@
 import {
   addClaimDocumentsEndpoint,
-  buildClaimExplanationPath,
-  claimParamsSchema,
   claimRemainderEndpoint,
+  downloadClaimExplanationEndpoint,
   getClaimEndpoint,
   listClaimsEndpoint,
   submitClaimEndpoint,
@@ -10,10 +9,7 @@ import {
 } from '@tandem/core';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
-import { authenticateMember } from '../../http/authentication';
-import { parseInput } from '../../http/parseInput';
 import type { Router } from '../../http/Router';
-import { sendFile } from '../../http/sendFile';
 import { addClaimDocuments } from './addClaimDocuments';
 import { claimRemainder } from './claimRemainder';
 import { renderExplanation } from './explanation/renderExplanation';
@@ -22,7 +18,7 @@ import { listClaims } from './listClaims';
 import { submitClaim } from './submitClaim';
 import { withdrawClaim } from './withdrawClaim';
 
-export function addClaimRoutes(router: Router, { database, config, clock }: Dependencies): void {
+export function addClaimRoutes(router: Router, { database, config }: Dependencies): void {
   router.addMemberRoute(submitClaimEndpoint, ({ session, body, now }) =>
     runMemberTransaction(database, session.memberId, (transaction) => submitClaim(transaction, body, now)),
   );
@@ -49,13 +45,9 @@ export function addClaimRoutes(router: Router, { database, config, clock }: Depe
     ),
   );
 
-  router.app.get(buildClaimExplanationPath(':claimId'), async (request, reply) => {
-    const now = clock.now();
-    const { memberId } = await authenticateMember(database, request, now);
-    const { claimId } = parseInput(claimParamsSchema, request.params, 'params');
-    const file = await runMemberTransaction(database, memberId, (transaction) =>
-      renderExplanation(transaction, config, claimId, now),
-    );
-    return sendFile(reply, file);
-  });
+  router.addMemberFileRoute(downloadClaimExplanationEndpoint, ({ session, params, now }) =>
+    runMemberTransaction(database, session.memberId, (transaction) =>
+      renderExplanation(transaction, config, params.claimId, now),
+    ),
+  );
 }

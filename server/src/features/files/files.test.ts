@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { buildFilePath, buildReceiptKey, linkPlanEndpoint, MAX_ATTACHMENT_BYTES } from '@tandem/core';
+import {
+  buildFilePath,
+  buildReceiptKey,
+  linkPlanEndpoint,
+  MAX_ATTACHMENT_BYTES,
+  submitClaimEndpoint,
+} from '@tandem/core';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -8,7 +14,7 @@ import { uploadReceipt } from '../../../dev/uploadReceipt';
 import { createInsuredMember } from '../../../test/createInsuredMember';
 import { createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
-import { createTestImage, submitTestClaim, uploadTestReceipt } from '../../../test/testClaims';
+import { buildClaimRequest, createTestImage, submitTestClaim, uploadTestReceipt } from '../../../test/testClaims';
 import { runJob } from '../../jobs/Job';
 import { deleteUnattachedFilesJob } from './deleteUnattachedFilesJob';
 
@@ -174,5 +180,18 @@ describe('deleteUnattachedFilesJob', () => {
 
     expect((await member.client.download(buildFilePath(attachedKey))).statusCode).toBe(200);
     await expect(server.dependencies.fileStore.read(unattachedKey)).rejects.toThrow('ENOENT');
+  });
+
+  it('lets a draft that was offline for months upload its receipt again', async () => {
+    const receipt = await createTestImage().jpeg().toBuffer();
+    const request = await buildClaimRequest(member, { attachmentKeys: [await uploadReceipt(member, receipt)] });
+    server.clock.advance({ months: 4 });
+    await runJob(server.dependencies, deleteUnattachedFilesJob, {});
+    const refusal = await member.client.send(submitClaimEndpoint, request);
+
+    await Promise.all(request.body.attachmentKeys.map((storageKey) => member.client.upload(storageKey, receipt)));
+
+    expect(refusal.body).toMatchObject({ code: 'attachment_missing' });
+    expect(await member.client.call(submitClaimEndpoint, request)).toMatchObject({ status: 'Submitted' });
   });
 });

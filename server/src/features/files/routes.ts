@@ -1,14 +1,25 @@
-import { MAX_ATTACHMENT_BYTES, receiptKeySchema } from '@tandem/core';
+import {
+  buildReceiptKey,
+  downloadFileEndpoint,
+  MAX_ATTACHMENT_BYTES,
+  receiptKeySchema,
+  uploadFileEndpoint,
+} from '@tandem/core';
+import { downloadAttachmentEndpoint } from '@tandem/core/back-office';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import { runMemberTransaction, runOwnerTransaction } from '../../db/transactions';
+import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
-import { authenticateBackOffice, authenticateMember } from '../../http/authentication';
+import { authenticateMember } from '../../http/authentication';
 import type { Router } from '../../http/Router';
 import { sendFile } from '../../http/sendFile';
+import { toRouteOptions } from '../../http/toRouteOptions';
 import { readFile } from './readFile';
 import { uploadFile } from './uploadFile';
+
+/** Matches any key, so that a malformed one gets `file_key_invalid` instead of `not_found`. */
+const ANY_FILE_URL = '/files/*';
 
 /** Reads the key from the raw URL, because the decoded route parameter would accept an encoded slash. */
 function parseStorageKey(request: FastifyRequest): string {
@@ -19,7 +30,8 @@ function parseStorageKey(request: FastifyRequest): string {
   return storageKey;
 }
 
-export function addFileRoutes({ app }: Router, dependencies: Dependencies): void {
+export function addFileRoutes(router: Router, dependencies: Dependencies): void {
+  const { app } = router;
   const { database, fileStore, clock } = dependencies;
 
   // A plugin has its own body parsers and hooks.
@@ -29,28 +41,33 @@ export function addFileRoutes({ app }: Router, dependencies: Dependencies): void
     // Refuses an anonymous request before its body is buffered.
     uploadApp.addHook('onRequest', (request) => authenticateMember(database, request, clock.now()));
 
-    uploadApp.put('/files/*', { bodyLimit: MAX_ATTACHMENT_BYTES }, async (request) => {
-      const now = clock.now();
-      const { memberId } = await authenticateMember(database, request, now);
-      const originalContent = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-      return uploadFile(dependencies, { memberId, storageKey: parseStorageKey(request), originalContent }, now);
+    uploadApp.route({
+      ...toRouteOptions(uploadFileEndpoint),
+      url: ANY_FILE_URL,
+      bodyLimit: MAX_ATTACHMENT_BYTES,
+      async handler(request) {
+        const now = clock.now();
+        const { memberId } = await authenticateMember(database, request, now);
+        const originalContent = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+        return uploadFile(dependencies, { memberId, storageKey: parseStorageKey(request), originalContent }, now);
+      },
     });
     done();
   });
 
-  app.get('/files/*', async (request, reply) => {
-    const { memberId } = await authenticateMember(database, request, clock.now());
-    const file = await runMemberTransaction(database, memberId, (transaction) =>
-      readFile(transaction, fileStore, parseStorageKey(request)),
-    );
-    return sendFile(reply, file);
+  app.route({
+    ...toRouteOptions(downloadFileEndpoint),
+    url: ANY_FILE_URL,
+    async handler(request, reply) {
+      const { memberId } = await authenticateMember(database, request, clock.now());
+      const file = await runMemberTransaction(database, memberId, (transaction) =>
+        readFile(transaction, fileStore, parseStorageKey(request)),
+      );
+      return sendFile(reply, file);
+    },
   });
 
-  app.get('/back-office/files/*', async (request, reply) => {
-    await authenticateBackOffice(database, request);
-    const file = await runOwnerTransaction(database, (transaction) =>
-      readFile(transaction, fileStore, parseStorageKey(request)),
-    );
-    return sendFile(reply, file);
-  });
+  router.addBackOfficeFileRoute(downloadAttachmentEndpoint, ({ transaction, params }) =>
+    readFile(transaction, fileStore, buildReceiptKey(params.memberId, params.fileId)),
+  );
 }

@@ -3,6 +3,7 @@ import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import { hashSha256 } from '../../security/hashSha256';
+import { assertWithinUploadQuota } from './assertWithinUploadQuota';
 import { sanitizeUpload } from './sanitizeUpload';
 
 interface Upload {
@@ -13,7 +14,7 @@ interface Upload {
 
 /** A repeated upload of the same bytes returns the first result. */
 export async function uploadFile(
-  { database, fileStore }: Dependencies,
+  { database, fileStore, config }: Dependencies,
   { memberId, storageKey, originalContent }: Upload,
   now: Date,
 ): Promise<Attachment> {
@@ -30,6 +31,7 @@ export async function uploadFile(
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirstOrThrow();
     if (numInsertedOrUpdatedRows === 1n) {
+      await assertWithinUploadQuota(transaction, config.limits, memberId, now);
       // An upload whose transaction failed can leave content that no row describes.
       await fileStore.delete(storageKey);
       await fileStore.create(storageKey, content);

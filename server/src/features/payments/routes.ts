@@ -1,12 +1,22 @@
-import { cancelMandateEndpoint, createContributionEndpoint } from '@tandem/core';
+import { cancelMandateEndpoint, createContributionEndpoint, emptyResponseSchema, type Endpoint } from '@tandem/core';
 import { runMemberTransaction, runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
-import { PAYMENT_EVENT_PATH } from '../../payments/PaymentEvent';
+import { toRouteOptions } from '../../http/toRouteOptions';
+import { PAYMENT_EVENT_PATH, paymentEventSchema } from '../../payments/PaymentEvent';
 import { cancelMandate } from './cancelMandate';
 import { createContribution } from './createContribution';
 import { handlePaymentEvent } from './handlePaymentEvent';
 import { verifyPaymentEvent } from './verifyPaymentEvent';
+
+const receivePaymentEventEndpoint = {
+  method: 'POST',
+  path: PAYMENT_EVENT_PATH,
+  access: 'public',
+  summary: 'Receive a payment or mandate event, signed as a Standard Webhook',
+  body: paymentEventSchema,
+  response: emptyResponseSchema,
+} satisfies Endpoint;
 
 export function addPaymentRoutes(
   router: Router,
@@ -27,10 +37,13 @@ export function addPaymentRoutes(
     scope.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, body, onParsed) =>
       onParsed(null, body),
     );
-    scope.post(PAYMENT_EVENT_PATH, async (request) => {
-      const event = verifyPaymentEvent(request, config.paymentEventSecret);
-      await runOwnerTransaction(database, (transaction) => handlePaymentEvent(transaction, event, clock.now()));
-      return {};
+    scope.route({
+      ...toRouteOptions(receivePaymentEventEndpoint),
+      async handler(request) {
+        const event = verifyPaymentEvent(request, config.paymentEventSecret);
+        await runOwnerTransaction(database, (transaction) => handlePaymentEvent(transaction, event, clock.now()));
+        return {};
+      },
     });
     done();
   });
