@@ -9,6 +9,14 @@ import { SmtpInbox } from './SmtpInbox';
 
 export const DEV_CONFIG: Config = {
   insurer: { name: 'Tandem Life', phone: '1-800-555-0142' },
+  privacyEmail: 'privacy@example.com',
+  bankOriginator: {
+    id: '0000001234',
+    shortName: 'Tandem',
+    longName: 'Tandem Life',
+    dataCentre: '81510',
+    returnAccount: { institution: '815', transit: '00001', accountNumber: '1000001' },
+  },
   accessTokenLifetimeMinutes: 15,
   mandateNoticeDays: FAKE_NOTICE_DAYS,
   encryptionKeys: [{ id: 'development', secret: Buffer.alloc(32, 'development') }],

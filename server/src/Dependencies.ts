@@ -1,4 +1,4 @@
-import type { Clock } from '@tandem/core';
+import type { BankAccount, Clock } from '@tandem/core';
 import type { Logger } from 'pino';
 import type { Database, DatabaseTransaction } from './db/Database';
 import type { Mailer } from './email/Mailer';
@@ -16,8 +16,21 @@ export interface Limits {
   uploadBytesPerDay: number;
 }
 
+/** How the insurer's bank identifies it in a CPA Standard 005 file. */
+export interface BankOriginator {
+  id: string;
+  shortName: string;
+  longName: string;
+  dataCentre: string;
+  /** Receives the returned items. */
+  returnAccount: BankAccount;
+}
+
 export interface Config {
   insurer: { name: string; phone: string };
+  /** Receives account deletion requests from members who do not have the app. */
+  privacyEmail: string;
+  bankOriginator: BankOriginator;
   accessTokenLifetimeMinutes: number;
   mandateNoticeDays: number;
   encryptionKeys: EncryptionKeys;

@@ -2,13 +2,18 @@ import type { Endpoint } from '@tandem/core';
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from './Dependencies';
 import { sendEmailJob } from './email/sendEmailJob';
+import { addAccountBackOfficeRoutes } from './features/account/backOfficeRoutes';
 import { addAccountRoutes } from './features/account/routes';
+import { addAccountDeletionPageRoutes } from './features/accountDeletionPage/routes';
 import { addAddressRoutes } from './features/address/routes';
+import { addAuditBackOfficeRoutes } from './features/audit/backOfficeRoutes';
 import { deleteExpiredAuthRecordsJob } from './features/auth/deleteExpiredAuthRecordsJob';
 import { addAuthRoutes } from './features/auth/routes';
+import { addBankFileBackOfficeRoutes } from './features/bankFiles/backOfficeRoutes';
 import { addBiometricsRoutes } from './features/biometrics/routes';
 import { addClaimBackOfficeRoutes } from './features/claims/backOfficeRoutes';
 import { addClaimRoutes } from './features/claims/routes';
+import { addEnrolmentBackOfficeRoutes } from './features/enrolment/backOfficeRoutes';
 import { addEnrolmentRoutes } from './features/enrolment/routes';
 import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
 import { addDepositRoutes } from './features/deposits/routes';
@@ -26,6 +31,7 @@ import { addPasswordRoutes } from './features/passwords/routes';
 import { activateMandatesJob } from './features/payments/activateMandatesJob';
 import { addPaymentRoutes } from './features/payments/routes';
 import { addPerformanceRoutes } from './features/performance/routes';
+import { addPlanBackOfficeRoutes } from './features/plans/backOfficeRoutes';
 import { addProviderRoutes } from './features/providers/routes';
 import { addSavingsBackOfficeRoutes } from './features/savings/backOfficeRoutes';
 import { addSavingsRoutes } from './features/savings/routes';
@@ -67,6 +73,13 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addSavingsBackOfficeRoutes,
   addTransactionBackOfficeRoutes,
 
+  addAccountBackOfficeRoutes,
+  addAuditBackOfficeRoutes,
+  addBankFileBackOfficeRoutes,
+  addEnrolmentBackOfficeRoutes,
+  addPlanBackOfficeRoutes,
+
+  addAccountDeletionPageRoutes,
   addHealthRoutes,
   addOpenApiRoutes,
 ];

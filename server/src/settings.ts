@@ -1,6 +1,6 @@
 import { isIP, isIPv4 } from 'node:net';
 import path from 'node:path';
-import { emailSchema, nameSchema } from '@tandem/core';
+import { bankAccountSchema, createTextSchema, emailSchema, nameSchema } from '@tandem/core';
 import * as v from 'valibot';
 import type { Config } from './Dependencies';
 import { encryptionKeysSchema } from './security/fieldEncryption';
@@ -39,6 +39,13 @@ export const settingsSchema = v.object({
   ),
   INSURER_NAME: nameSchema,
   INSURER_PHONE: nameSchema,
+  PRIVACY_EMAIL: emailSchema,
+  BANK_ORIGINATOR_ID: v.pipe(v.string(), v.regex(/^[A-Z\d]{10}$/)),
+  BANK_ORIGINATOR_SHORT_NAME: createTextSchema(15),
+  BANK_DATA_CENTRE: v.pipe(v.string(), v.regex(/^\d{5}$/)),
+  BANK_RETURN_INSTITUTION: bankAccountSchema.entries.institution,
+  BANK_RETURN_TRANSIT: bankAccountSchema.entries.transit,
+  BANK_RETURN_ACCOUNT: bankAccountSchema.entries.accountNumber,
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(createIntegerSchema(0, 65_535), '3000'),
   LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error']), 'info'),
@@ -54,6 +61,18 @@ export const settingsSchema = v.object({
 export function buildConfig(settings: v.InferOutput<typeof settingsSchema>): Config {
   return {
     insurer: { name: settings.INSURER_NAME, phone: settings.INSURER_PHONE },
+    privacyEmail: settings.PRIVACY_EMAIL,
+    bankOriginator: {
+      id: settings.BANK_ORIGINATOR_ID,
+      shortName: settings.BANK_ORIGINATOR_SHORT_NAME,
+      longName: settings.INSURER_NAME,
+      dataCentre: settings.BANK_DATA_CENTRE,
+      returnAccount: {
+        institution: settings.BANK_RETURN_INSTITUTION,
+        transit: settings.BANK_RETURN_TRANSIT,
+        accountNumber: settings.BANK_RETURN_ACCOUNT,
+      },
+    },
     accessTokenLifetimeMinutes: settings.ACCESS_TOKEN_LIFETIME_MINUTES,
     mandateNoticeDays: settings.MANDATE_NOTICE_DAYS,
     encryptionKeys: settings.ENCRYPTION_KEYS,

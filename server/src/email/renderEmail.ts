@@ -1,6 +1,7 @@
 import { getLocale, type Language } from '@tandem/core';
 import type { Config } from '../Dependencies';
 import type { EmailContent } from './EmailContent';
+import { escapeHtml } from './escapeHtml';
 
 // Mail clients drop style sheets and web fonts, so styles are inline and fonts have fallbacks.
 const SANS_SERIF = "Figtree,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
@@ -25,8 +26,7 @@ function buildFooter({ name, phone }: Config['insurer'], language: Language): st
 }
 
 function renderElement(tag: string, style: string, text: string | undefined): string {
-  const escapedText = text?.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-  return escapedText === undefined ? '' : `<${tag} style="${style}">${escapedText}</${tag}>`;
+  return text === undefined ? '' : `<${tag} style="${style}">${escapeHtml(text)}</${tag}>`;
 }
 
 export function renderEmail(

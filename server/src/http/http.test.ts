@@ -155,6 +155,8 @@ describe('the OpenAPI document', async () => {
     ['/files/members/{memberId}/receipts/{fileId}', 'put', ['requestBody'], 'image/jpeg'],
     ['/back-office/files/members/{memberId}/receipts/{fileId}', 'get', ['responses', '200'], 'image/png'],
     ['/statements/{planId}/{period}', 'get', ['responses', '200'], 'application/pdf'],
+    ['/back-office/transactions.csv', 'get', ['responses', '200'], 'text/csv'],
+    ['/back-office/bank-files/{bankFileId}/content', 'get', ['responses', '200'], 'text/plain'],
     ['/payment-events', 'post', ['requestBody'], 'application/json'],
   ])('gives the media type of %s', (url, method, part, mediaType) => {
     expect(document).toHaveProperty(['paths', url, method, ...part, 'content', mediaType]);

@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { getLocale, type Language } from '@tandem/core';
 import PDFDocument from 'pdfkit';
@@ -7,6 +6,7 @@ import { drawBlock } from './drawBlock';
 import type { PdfBlock } from './PdfBlock';
 import { drawText } from './pdfText';
 import { COLORS, FONT_FILES, PAGE, TEXT_STYLES } from './pdfTheme';
+import { resolveFontPath } from './resolveFontPath';
 
 export interface PdfContent {
   title: string;
@@ -63,10 +63,8 @@ export function renderPdf(content: PdfContent): Promise<Buffer> {
     displayTitle: true,
     info: { Title: content.title, Author: content.insurer.name, CreationDate: content.createdAt },
   });
-  // The package's own name resolves from src/ and from the production build alike.
-  const require = createRequire(import.meta.url);
   for (const [fontName, fileName] of Object.entries(FONT_FILES)) {
-    document.registerFont(fontName, require.resolve(`@tandem/server/assets/fonts/${fileName}`));
+    document.registerFont(fontName, resolveFontPath(fileName));
   }
 
   drawBanner(document, content);

@@ -13,7 +13,7 @@ import { WithholdingCard } from './WithholdingCard';
 export function TransactionDetail({ transaction }: { transaction: Transaction }): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatLongDate } = useFormat();
-  const { kind, status, bankAccountLast4, shortfallCents, withholding, trades } = transaction;
+  const { kind, source, status, bankAccountLast4, shortfallCents, withholding, trades } = transaction;
   const isWithdrawal = kind === 'Withdrawal';
   useRefetchOnReturn(LEDGER_ENDPOINTS, status === 'Pending');
 
@@ -27,7 +27,12 @@ export function TransactionDetail({ transaction }: { transaction: Transaction })
           message={t(isWithdrawal ? 'transactions.withdrawalPending' : 'transactions.contributionPending')}
         />
       )}
-      {status === 'Failed' && !isWithdrawal && <Banner tone="error" message={t('transactions.contributionFailed')} />}
+      {status === 'Failed' && source === 'member' && (
+        <Banner tone="error" message={t('transactions.contributionFailed')} />
+      )}
+      {status === 'Failed' && source !== 'member' && (
+        <Banner tone="info" message={t('transactions.reversedByInsurer')} />
+      )}
       {shortfallCents > 0 && (
         <Banner tone="warning" message={t('transactions.shortfall', { amount: formatAmount(shortfallCents) })} />
       )}

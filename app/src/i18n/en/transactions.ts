@@ -24,6 +24,7 @@ export const transactions = {
   reversed: 'Reversed {{date}}',
   contributionPending: 'We’ll invest it as soon as your bank confirms the debit, usually within 3 business days.',
   contributionFailed: 'The debit didn’t go through, so this amount isn’t in your savings. Check with your bank.',
+  reversedByInsurer: 'This was recorded by mistake, so your insurer reversed it.',
   withdrawalPending: 'Your money is on its way. It usually arrives within 5 business days.',
   shortfall: 'You still owe {{amount}}, which had already left the account. Call your insurer to settle it.',
   federalTax: 'Federal tax withheld',

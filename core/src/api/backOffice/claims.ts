@@ -5,6 +5,7 @@ import { claimSummarySchema, REJECTION_REASONS } from '../../insurance/claim';
 import { claimAmountSchema, claimParamsSchema, claimSchema } from '../claims';
 import type { Endpoint } from '../endpoint';
 import { downloadFileEndpoint } from '../files';
+import { nextCursorSchema } from './pages';
 
 /** Shown to the member as written, so it should be in their language. */
 const messageSchema = createTextSchema(500);
@@ -57,7 +58,7 @@ export const listOpenClaimsEndpoint = {
   query: v.object({ cursor: v.optional(uuidSchema) }),
   response: v.object({
     claims: v.array(v.object({ ...claimSummarySchema.entries, contractNo: v.string(), certificateNo: v.string() })),
-    nextCursor: v.nullable(v.string()),
+    nextCursor: nextCursorSchema,
   }),
 } satisfies Endpoint;
 

@@ -5,3 +5,8 @@ export * from './plans';
 export * from './funds';
 export * from './savings';
 export * from './transactions';
+
+export * from './audit';
+export * from './bankFiles';
+export * from './members';
+export * from './payrollChanges';

@@ -69,6 +69,15 @@ export const saveInsuranceContractEndpoint = {
   response: emptyResponseSchema,
 } satisfies Endpoint;
 
+export const getInsuranceContractEndpoint = {
+  method: 'GET',
+  path: saveInsuranceContractEndpoint.path,
+  access: 'backOffice',
+  summary: "Read an insurance contract's options, features and benefits, in the form that PUT takes",
+  params: saveInsuranceContractEndpoint.params,
+  response: insuranceContractRecordSchema,
+} satisfies Endpoint;
+
 export const saveInsurancePlanEndpoint = {
   method: 'PUT',
   path: '/back-office/insurance-contracts/:contractNo/plans/:certificateNo',

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { centsSchema, nameSchema, uuidSchema } from '../../fields';
 import { savedBeneficiarySchema } from '../../savings/beneficiaries';
+import { personalInfoSchema } from '../../savings/enrolment';
 import { contributionRateSchema, matchFormulaSchema } from '../../savings/payroll';
 import { PERSONAL_ACCOUNT_TYPES, SAVINGS_ACCOUNT_TYPES } from '../../savings/savingsAccount';
 import { SAVINGS_FEATURES } from '../../savings/savingsPlan';
@@ -49,6 +50,15 @@ export const saveSavingsGroupEndpoint = {
   response: emptyResponseSchema,
 } satisfies Endpoint;
 
+export const getSavingsGroupEndpoint = {
+  method: 'GET',
+  path: saveSavingsGroupEndpoint.path,
+  access: 'backOffice',
+  summary: "Read a savings group's options, features and funds, in the form that PUT takes",
+  params: saveSavingsGroupEndpoint.params,
+  response: savingsGroupRecordSchema,
+} satisfies Endpoint;
+
 export const saveSavingsPlanEndpoint = {
   method: 'PUT',
   path: '/back-office/savings-groups/:groupNo/plans/:memberNo',
@@ -57,6 +67,16 @@ export const saveSavingsPlanEndpoint = {
   params: v.object({ groupNo: groupNoSchema, memberNo: memberNoSchema }),
   body: savingsPlanRecordSchema,
   response: v.object({ planId: v.string() }),
+} satisfies Endpoint;
+
+export const getPersonalInfoEndpoint = {
+  method: 'GET',
+  path: '/back-office/savings-plans/:planId/personal-info',
+  access: 'backOffice',
+  summary: 'Read what a member entered at enrolment, with the social insurance number that tax slips require',
+  params: v.object({ planId: uuidSchema }),
+  response: personalInfoSchema,
+  isAudited: true,
 } satisfies Endpoint;
 
 export const listBeneficiariesEndpoint = {

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
-import { createTextSchema, uuidSchema } from '../../fields';
+import { createTextSchema, dateSchema, uuidSchema } from '../../fields';
 import { SAVINGS_ACCOUNT_TYPES } from '../../savings/savingsAccount';
+import { transactionSummarySchema } from '../../savings/transaction';
 import { emptyResponseSchema, type Endpoint } from '../endpoint';
 import { groupNoSchema, memberNoSchema } from '../plans';
 import { batchResultSchema, createBatchSchema, fundIdSchema } from './funds';
+import { nextCursorSchema, serialIdSchema } from './pages';
 import { boundedCentsSchema } from './savings';
 
 const transactionRowSchema = v.object({
@@ -58,14 +60,13 @@ const shortfallSchema = v.object({
   shortfallCents: v.number(),
 });
 
-export type Shortfall = v.InferOutput<typeof shortfallSchema>;
-
 export const listShortfallsEndpoint = {
   method: 'GET',
   path: '/back-office/shortfalls',
   access: 'backOffice',
-  summary: 'List the returned debits that their accounts could not repay in full, oldest first',
-  response: v.object({ shortfalls: v.array(shortfallSchema) }),
+  summary: 'List one page of the returned or reversed transactions that their accounts could not repay, oldest first',
+  query: v.object({ cursor: v.optional(serialIdSchema) }),
+  response: v.object({ shortfalls: v.array(shortfallSchema), nextCursor: nextCursorSchema }),
 } satisfies Endpoint;
 
 export const resolveShortfallEndpoint = {
@@ -75,4 +76,62 @@ export const resolveShortfallEndpoint = {
   summary: 'Record that a shortfall was recovered or written off, which allows withdrawals again',
   params: v.object({ transactionId: uuidSchema }),
   response: emptyResponseSchema,
+} satisfies Endpoint;
+
+/** `from` and `to` are inclusive, and are compared with `occurredOn`. */
+const transactionFilterSchema = v.object({
+  planId: v.optional(uuidSchema),
+  from: v.optional(dateSchema),
+  to: v.optional(dateSchema),
+});
+
+/** The order of the fields is the order of the export's columns. */
+export const transactionRecordSchema = v.object({
+  transactionId: v.string(),
+  externalId: v.nullable(v.string()),
+  /** The date in the plan's province, which decides the tax year. */
+  occurredOn: v.string(),
+  planId: v.string(),
+  groupNo: v.string(),
+  memberNo: v.string(),
+  holderFirstName: v.string(),
+  holderLastName: v.string(),
+  ...v.pick(transactionSummarySchema, ['accountType', 'kind', 'source', 'status', 'amountCents']).entries,
+  federalTaxCents: v.number(),
+  provincialTaxCents: v.number(),
+  netCents: v.number(),
+  taxProvince: v.nullable(v.string()),
+  reversalReason: v.nullable(v.string()),
+});
+
+export type TransactionRecordFilter = v.InferOutput<typeof transactionFilterSchema>;
+
+export const listTransactionRecordsEndpoint = {
+  method: 'GET',
+  path: '/back-office/transactions',
+  access: 'backOffice',
+  summary: 'List one page of savings transactions with the tax withheld, oldest first',
+  query: v.object({ ...transactionFilterSchema.entries, cursor: v.optional(serialIdSchema) }),
+  response: v.object({ transactions: v.array(transactionRecordSchema), nextCursor: nextCursorSchema }),
+} satisfies Endpoint;
+
+export const exportTransactionsEndpoint = {
+  method: 'GET',
+  path: '/back-office/transactions.csv',
+  access: 'backOffice',
+  summary: 'Export every matching savings transaction with the tax withheld, oldest first',
+  query: transactionFilterSchema,
+  response: v.never(),
+  responseMediaTypes: ['text/csv'],
+  isAudited: true,
+} satisfies Endpoint;
+
+export const reverseTransactionEndpoint = {
+  method: 'POST',
+  path: '/back-office/transactions/:transactionId/reversal',
+  access: 'backOffice',
+  summary: 'Reverse a transaction that the back office recorded by mistake',
+  params: v.object({ transactionId: uuidSchema }),
+  body: v.object({ reason: createTextSchema(500) }),
+  response: v.object({ shortfallCents: v.number() }),
 } satisfies Endpoint;

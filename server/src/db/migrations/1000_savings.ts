@@ -69,9 +69,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
       plan_id uuid NOT NULL REFERENCES savings_plans,
       contribution_rate_pct numeric(4, 2) NOT NULL,
-      requested_at timestamptz NOT NULL
+      is_enrolment boolean NOT NULL,
+      requested_at timestamptz NOT NULL,
+      acknowledged_at timestamptz
     );
     CREATE INDEX ON contribution_rate_changes (plan_id);
+    CREATE INDEX ON contribution_rate_changes (id) WHERE acknowledged_at IS NULL;
 
     CREATE TABLE enrolments (
       plan_id uuid PRIMARY KEY REFERENCES savings_plans,

@@ -43,6 +43,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz NOT NULL
     );
     CREATE INDEX ON gateway_payments (gateway_mandate_id);
+    CREATE INDEX ON gateway_payments (created_at) WHERE status = 'Pending';
 
     ALTER TABLE mandates ENABLE ROW LEVEL SECURITY;
     ALTER TABLE gateway_mandates ENABLE ROW LEVEL SECURITY;

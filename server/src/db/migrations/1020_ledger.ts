@@ -8,7 +8,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     CREATE TABLE transactions (
       id uuid PRIMARY KEY,
-      sequence_no bigint GENERATED ALWAYS AS IDENTITY,
+      sequence_no bigint GENERATED ALWAYS AS IDENTITY UNIQUE,
       plan_id uuid NOT NULL,
       account_id uuid NOT NULL,
       kind transaction_kind NOT NULL,
@@ -19,6 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       -- A back-office row's id, and the fund that paid a distribution.
       external_id text UNIQUE,
       fund_id text REFERENCES funds,
+      reversal_reason text CHECK (reversal_reason IS NULL OR status = 'Failed'),
       -- A member's contribution.
       mandate_id uuid REFERENCES mandates,
       gateway_payment_id text,

@@ -11,6 +11,7 @@ import * as savings from './1000_savings';
 import * as mandates from './1010_mandates';
 import * as ledger from './1020_ledger';
 import * as addresses from './1030_addresses';
+import * as bankFiles from './1100_bank_files';
 
 /** Applied in the order of their names. The imports are static so that the production build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '1010_mandates': mandates,
   '1020_ledger': ledger,
   '1030_addresses': addresses,
+  '1100_bank_files': bankFiles,
 };

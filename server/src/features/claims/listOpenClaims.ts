@@ -2,9 +2,8 @@ import type { EndpointResponse } from '@tandem/core';
 import type { listOpenClaimsEndpoint } from '@tandem/core/back-office';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
+import { buildPage, PAGE_SIZE } from '../../db/pages';
 import { CLAIM_SUMMARY_SQL } from '../insurance/claimSummarySql';
-
-const PAGE_SIZE = 100;
 
 export async function listOpenClaims(
   transaction: DatabaseTransaction,
@@ -22,6 +21,9 @@ export async function listOpenClaims(
     .orderBy('id')
     .limit(PAGE_SIZE + 1)
     .execute();
-  const claims = rows.slice(0, PAGE_SIZE).map(({ summary, ...planNumbers }) => ({ ...summary, ...planNumbers }));
-  return { claims, nextCursor: rows.length > PAGE_SIZE ? (claims.at(-1)?.id ?? null) : null };
+  const page = buildPage(rows, ({ summary }) => summary.id);
+  return {
+    claims: page.rows.map(({ summary, ...planNumbers }) => ({ ...summary, ...planNumbers })),
+    nextCursor: page.nextCursor,
+  };
 }

@@ -3,10 +3,16 @@ import {
   confirmEnrolmentEndpoint,
   getAddressEndpoint,
   getEnrolmentEndpoint,
+  saveContributionRateEndpoint,
   saveEnrolmentStepEndpoint,
   type EnrolmentStepRequest,
   type PersonalInfo,
 } from '@tandem/core';
+import {
+  acknowledgePayrollChangeEndpoint,
+  getPersonalInfoEndpoint,
+  listPayrollChangesEndpoint,
+} from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import type { SavingsOverrides } from '../../../dev/createSavingsPlan';
 import { createSavingsMember, getHomeSavingsPlan, type SavingsMember } from '../../../test/createSavingsMember';
@@ -170,6 +176,58 @@ describe('POST /savings/plans/:planId/enrolment/confirm', () => {
     expect(await getHomeSavingsPlan(member)).toMatchObject({
       enrolled: true,
       allocation: [{ fundId: member.fundIds.balanced, pct: 100 }],
+    });
+  });
+});
+
+describe('the payroll queue', () => {
+  async function listChanges({ numbers: { groupNo } }: SavingsMember) {
+    return (await server.backOffice.call(listPayrollChangesEndpoint, { query: { groupNo } })).changes;
+  }
+
+  async function createMemberWithTwoChanges() {
+    const member = await createMemberAtConfirmation();
+    await confirmEnrolment(member);
+    const params = { planId: member.planId };
+    await member.client.call(saveContributionRateEndpoint, { params, body: { contributionRatePct: 6.5 } });
+    return member;
+  }
+
+  it('lists an enrolment, then a rate change', async () => {
+    expect(await listChanges(await createMemberWithTwoChanges())).toMatchObject([
+      { kind: 'enrolment', contributionRatePct: 5 },
+      { kind: 'rateChange', contributionRatePct: 6.5 },
+    ]);
+  });
+
+  it.each([
+    { index: 0, expectedKinds: ['rateChange'] },
+    { index: 1, expectedKinds: [] },
+  ])('keeps only the changes after an acknowledged change $index', async ({ index, expectedKinds }) => {
+    const member = await createMemberWithTwoChanges();
+    const changeId = (await listChanges(member))[index]?.id ?? '';
+
+    await server.backOffice.call(acknowledgePayrollChangeEndpoint, { params: { changeId } });
+
+    expect((await listChanges(member)).map(({ kind }) => kind)).toEqual(expectedKinds);
+  });
+});
+
+describe('GET /back-office/savings-plans/:planId/personal-info', () => {
+  it('returns the social insurance number of an enrolled plan', async () => {
+    const member = await createMemberAtConfirmation();
+    await confirmEnrolment(member);
+
+    const personalInfo = await server.backOffice.call(getPersonalInfoEndpoint, { params: { planId: member.planId } });
+
+    expect(personalInfo).toEqual({ ...PERSONAL_INFO, sin: '046454286' });
+  });
+
+  it('discloses nothing before the member confirms', async () => {
+    const { planId } = await createMemberAtConfirmation();
+
+    expect(await server.backOffice.send(getPersonalInfoEndpoint, { params: { planId } })).toMatchObject({
+      status: 404,
     });
   });
 });

@@ -1,5 +1,10 @@
-import { saveInsuranceContractEndpoint, saveInsurancePlanEndpoint } from '@tandem/core/back-office';
+import {
+  getInsuranceContractEndpoint,
+  saveInsuranceContractEndpoint,
+  saveInsurancePlanEndpoint,
+} from '@tandem/core/back-office';
 import type { Router } from '../../http/Router';
+import { getInsuranceContract } from './getInsuranceContract';
 import { saveInsuranceContract } from './saveInsuranceContract';
 import { saveInsurancePlan } from './saveInsurancePlan';
 
@@ -8,6 +13,10 @@ export function addInsuranceBackOfficeRoutes(router: Router): void {
     await saveInsuranceContract(transaction, params.contractNo, body);
     return {};
   });
+
+  router.addBackOfficeRoute(getInsuranceContractEndpoint, ({ transaction, params }) =>
+    getInsuranceContract(transaction, params.contractNo),
+  );
 
   router.addBackOfficeRoute(saveInsurancePlanEndpoint, ({ transaction, params, body }) =>
     saveInsurancePlan(transaction, params, body),

@@ -122,7 +122,7 @@ describe('a returned debit', () => {
   it('reports the shortfall to the back office', async () => {
     const { id } = await createShortfall();
 
-    const { shortfalls } = await server.backOffice.call(listShortfallsEndpoint, {});
+    const { shortfalls } = await server.backOffice.call(listShortfallsEndpoint, { query: {} });
 
     expect(shortfalls.at(-1)).toMatchObject({ transactionId: id, shortfallCents: 3000 });
   });

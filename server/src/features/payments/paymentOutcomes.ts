@@ -4,6 +4,7 @@ import { ApiError } from '../../http/ApiError';
 import { recordPaymentStatus } from '../../payments/gatewayRecords';
 import { getAllocation } from '../ledger/loadAllocations';
 import { postOrder, type Posting } from '../ledger/postOrders';
+import { reverseDeposit } from '../ledger/reverseDeposit';
 import { notifyPlanMember } from '../notifications/notifyMember';
 import { getPlanTermsForUpdate } from '../savings/getPlanTerms';
 
@@ -54,15 +55,7 @@ export async function failPayment(transaction: DatabaseTransaction, paymentId: s
   if (status === 'Failed') {
     return;
   }
-  let shortfallCents = 0;
-  if (status === 'Settled') {
-    const changeCents = await postOrder(transaction, {
-      ...posting,
-      isReversal: true,
-      order: { type: 'sell', amountCents },
-    });
-    shortfallCents = amountCents + changeCents;
-  }
+  const shortfallCents = status === 'Settled' ? await reverseDeposit(transaction, posting, amountCents) : 0;
   const { transactionId, planId } = posting;
   await transaction
     .updateTable('transactions')

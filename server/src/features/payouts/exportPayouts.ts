@@ -16,12 +16,13 @@ export interface ExportedPayout {
 
 /**
  * Marks as Exported every Pending payout whose plan has a deposit account, and copies that account to it. It is one
- * statement, so concurrent exports never share a payout.
+ * statement, so concurrent exports never share a payout. `payoutIds` limits it to those payouts.
  */
 export async function exportPayouts(
   transaction: DatabaseTransaction,
   encryptionKeys: EncryptionKeys,
   now: Date,
+  payoutIds?: string[],
 ): Promise<ExportedPayout[]> {
   const rows = await transaction
     .updateTable('payouts')
@@ -37,6 +38,7 @@ export async function exportPayouts(
     }))
     .whereRef('payouts.planId', '=', 'account.planId')
     .where('status', '=', 'Pending')
+    .$if(payoutIds !== undefined, (query) => query.where(sql<boolean>`payouts.id = ANY (${payoutIds}::uuid[])`))
     .returning(['payouts.id', 'payouts.planId', 'claimId', 'withdrawalId', 'amountCents'])
     .returning(['account.institution', 'account.transit', 'account.encryptedAccountNumber'])
     .returning(sql<string>`holder_first_name || ' ' || holder_last_name`.as('holderName'))

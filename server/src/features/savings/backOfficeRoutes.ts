@@ -1,4 +1,5 @@
 import {
+  getSavingsGroupEndpoint,
   listBeneficiariesEndpoint,
   recordBeneficiaryConsentEndpoint,
   saveContributionLimitEndpoint,
@@ -8,6 +9,7 @@ import {
 import type { Router } from '../../http/Router';
 import { listBeneficiaries, recordBeneficiaryConsent } from './beneficiaries';
 import { getPlanTerms } from './getPlanTerms';
+import { getSavingsGroup } from './getSavingsGroup';
 import { saveContributionLimit } from './saveContributionLimit';
 import { saveSavingsGroup } from './saveSavingsGroup';
 import { saveSavingsPlan } from './saveSavingsPlan';
@@ -17,6 +19,10 @@ export function addSavingsBackOfficeRoutes(router: Router): void {
     await saveSavingsGroup(transaction, params.groupNo, body);
     return {};
   });
+
+  router.addBackOfficeRoute(getSavingsGroupEndpoint, ({ transaction, params }) =>
+    getSavingsGroup(transaction, params.groupNo),
+  );
 
   router.addBackOfficeRoute(saveSavingsPlanEndpoint, ({ transaction, params, body, now }) =>
     saveSavingsPlan(transaction, params, body, now),

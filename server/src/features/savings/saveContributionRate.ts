@@ -15,6 +15,6 @@ export async function saveContributionRate(
   await transaction.updateTable('savingsPlans').set({ contributionRatePct }).where('planId', '=', plan.id).execute();
   await transaction
     .insertInto('contributionRateChanges')
-    .values({ planId: plan.id, contributionRatePct, requestedAt: now })
+    .values({ planId: plan.id, contributionRatePct, isEnrolment: !plan.enrolled, requestedAt: now })
     .execute();
 }

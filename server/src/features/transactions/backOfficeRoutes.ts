@@ -1,16 +1,23 @@
 import {
+  exportTransactionsEndpoint,
   listShortfallsEndpoint,
+  listTransactionRecordsEndpoint,
   recordDistributionsEndpoint,
   recordFeesEndpoint,
   recordPayrollContributionsEndpoint,
   resolveShortfallEndpoint,
+  reverseTransactionEndpoint,
 } from '@tandem/core/back-office';
+import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
+import { exportTransactions } from './exportTransactions';
+import { listTransactionRecords } from './listTransactionRecords';
 import { recordBatch } from './recordBatch';
 import type { BatchRow } from './resolveBatchRows';
+import { reverseTransaction } from './reverseTransaction';
 import { listShortfalls, resolveShortfall } from './shortfalls';
 
-export function addTransactionBackOfficeRoutes(router: Router): void {
+export function addTransactionBackOfficeRoutes(router: Router, { database }: Dependencies): void {
   router.addBackOfficeRoute(recordPayrollContributionsEndpoint, ({ transaction, body, now }) => {
     const rows = body.rows.map((row): BatchRow => ({ ...row, kind: 'Contribution', fundId: null }));
     return recordBatch(transaction, rows, now);
@@ -26,9 +33,22 @@ export function addTransactionBackOfficeRoutes(router: Router): void {
     return recordBatch(transaction, rows, now);
   });
 
-  router.addBackOfficeRoute(listShortfallsEndpoint, async ({ transaction }) => ({
-    shortfalls: await listShortfalls(transaction),
-  }));
+  router.addBackOfficeRoute(listTransactionRecordsEndpoint, async ({ transaction, query }) => {
+    const { rows, nextCursor } = await listTransactionRecords(transaction, query, query.cursor);
+    return { transactions: rows, nextCursor };
+  });
+
+  router.addBackOfficeFileRoute(exportTransactionsEndpoint, ({ query }) =>
+    Promise.resolve(exportTransactions(database, query)),
+  );
+
+  router.addBackOfficeRoute(reverseTransactionEndpoint, ({ transaction, params, body, now }) =>
+    reverseTransaction(transaction, params.transactionId, body.reason, now),
+  );
+
+  router.addBackOfficeRoute(listShortfallsEndpoint, ({ transaction, query }) =>
+    listShortfalls(transaction, query.cursor),
+  );
 
   router.addBackOfficeRoute(resolveShortfallEndpoint, async ({ transaction, params, now }) => {
     await resolveShortfall(transaction, params.transactionId, now);

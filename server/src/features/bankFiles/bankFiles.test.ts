@@ -1,0 +1,235 @@
+import { randomUUID } from 'node:crypto';
+import { buildHttpRequest, cancelMandateEndpoint, getClaimEndpoint, saveDepositAccountEndpoint } from '@tandem/core';
+import {
+  createBankFileEndpoint,
+  downloadBankFileEndpoint,
+  listBankFileItemsEndpoint,
+  listBankFilesEndpoint,
+  postBankFileResultEndpoint,
+  type BankFile,
+  type BankFileRequest,
+} from '@tandem/core/back-office';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { buildDepositAccountRequest } from '../../../dev/depositRequests';
+import { createInsuredMember } from '../../../test/createInsuredMember';
+import { getHomeSavingsPlan } from '../../../test/createSavingsMember';
+import { createTestServer } from '../../../test/createTestServer';
+import {
+  addDepositAccount,
+  contribute,
+  createContributingMember,
+  getMemberTransaction,
+  sendWithdrawal,
+} from '../../../test/savingsPayments';
+import { createDecidedClaim } from '../../../test/testClaims';
+import { buildReference } from './references';
+
+const server = (await createTestServer()).withProductionGateway();
+const { backOffice } = server;
+const contributor = await createContributingMember(server, { plan: { holderFirstName: 'Zoé' } });
+
+function sendBankFileRequest(options: Partial<BankFileRequest> = {}) {
+  return backOffice.send(createBankFileEndpoint, { body: { id: randomUUID(), ...options } });
+}
+
+function createBankFile(options: Partial<BankFileRequest> = {}) {
+  return backOffice.call(createBankFileEndpoint, { body: { id: randomUUID(), ...options } });
+}
+
+async function download({ id }: BankFile, { backOffice: client } = server) {
+  return (await client.download(buildHttpRequest(downloadBankFileEndpoint, { params: { bankFileId: id } }).path)).body;
+}
+
+async function listItems({ id }: BankFile) {
+  return (await backOffice.call(listBankFileItemsEndpoint, { params: { bankFileId: id }, query: {} })).items;
+}
+
+function postResult({ id }: BankFile, returnedReferences: string[] = []) {
+  return backOffice.send(postBankFileResultEndpoint, { params: { bankFileId: id }, body: { returnedReferences } });
+}
+
+/** Its payout is $72. */
+async function createPaidClaim() {
+  const member = await createInsuredMember(server);
+  await member.client.call(saveDepositAccountEndpoint, buildDepositAccountRequest(member));
+  const { id: claimId } = await createDecidedClaim(server, member);
+  return { member, claimId };
+}
+
+// Exports what the previous test left pending.
+beforeEach(() => sendBankFileRequest().then(() => undefined));
+
+describe('POST /back-office/bank-files', () => {
+  it('writes a trailer whose totals match the debits and payouts', async () => {
+    const saver = await createContributingMember(server, { balanceCents: 200_000 });
+    await addDepositAccount(saver);
+    await Promise.all([contribute(contributor, 2510), contribute(saver, 5000), sendWithdrawal(saver, 100_000)]);
+    await createPaidClaim();
+
+    const bankFile = await createBankFile();
+
+    expect(bankFile).toMatchObject({ debitCount: 2, debitCents: 7510, creditCount: 2, creditCents: 88_200 });
+    expect((await download(bankFile)).slice(-1440, -1396)).toBe('00000000007510000000020000000008820000000002');
+  });
+
+  it('puts each item in exactly one of five concurrent files', async () => {
+    await Promise.all([contribute(contributor, 2500), contribute(contributor, 2500), createPaidClaim()]);
+
+    const responses = await Promise.all(Array.from({ length: 5 }, () => sendBankFileRequest()));
+
+    expect(responses.sort((first, second) => first.status - second.status)).toMatchObject([
+      { body: { debitCount: 2, creditCount: 1 } },
+      ...Array.from({ length: 4 }, () => ({ body: { code: 'nothing_to_export' } })),
+    ]);
+  });
+
+  it('returns the first file for a repeated request, without the debits made since', async () => {
+    await contribute(contributor, 2500);
+    const bankFile = await createBankFile();
+    await contribute(contributor, 3000);
+
+    expect(await createBankFile({ id: bankFile.id })).toEqual(bankFile);
+  });
+
+  it('refuses the same id with another due date', async () => {
+    await contribute(contributor, 2500);
+    const { id } = await createBankFile();
+
+    expect((await sendBankFileRequest({ id, dueOn: '2026-06-16' })).body).toMatchObject({ code: 'id_conflict' });
+  });
+
+  it.each(['2026-06-14', '2026-06-30'])('refuses the due date %s', async (dueOn) => {
+    expect((await sendBankFileRequest({ dueOn })).body).toMatchObject({ fields: { dueOn: 'date_invalid' } });
+  });
+
+  it('follows file number 9999 with 1', async () => {
+    await contribute(contributor, 2500);
+    await createBankFile({ fileCreationNo: 9999 });
+    await contribute(contributor, 2500);
+    await createBankFile();
+
+    const { bankFiles } = await backOffice.call(listBankFilesEndpoint, { query: {} });
+
+    expect(bankFiles.slice(0, 2)).toMatchObject([{ fileCreationNo: 1 }, { fileCreationNo: 9999 }]);
+  });
+
+  it('leaves out the debit of a cancelled mandate', async () => {
+    const member = await createContributingMember(server);
+    await contribute(member, 2500);
+    await member.client.call(cancelMandateEndpoint, { params: { mandateId: member.mandateId } });
+
+    expect((await sendBankFileRequest()).body).toMatchObject({ code: 'nothing_to_export' });
+  });
+
+  it('leaves out the payout of a plan without a deposit account', async () => {
+    await createDecidedClaim(server, await createInsuredMember(server));
+
+    expect((await sendBankFileRequest()).body).toMatchObject({ code: 'nothing_to_export' });
+  });
+});
+
+describe('recording a file that a restore lost', () => {
+  it('exports only the listed references', async () => {
+    const { claimId } = await createPaidClaim();
+    await Promise.all([createPaidClaim(), contribute(contributor, 2500)]);
+
+    const bankFile = await createBankFile({ references: [buildReference('claim', claimId)] });
+
+    expect(await listItems(bankFile)).toMatchObject([{ claimId, amountCents: 7200, status: 'Exported' }]);
+  });
+
+  it('exports nothing when a reference matches no pending item', async () => {
+    const reference = buildReference('transaction', await contribute(contributor, 2500));
+
+    const response = await sendBankFileRequest({ references: [reference, 'A'.repeat(19)] });
+
+    expect(response.body).toMatchObject({ fields: { 'references.1': 'invalid' } });
+    expect(await createBankFile()).toMatchObject({ debitCount: 1 });
+  });
+});
+
+describe('GET /back-office/bank-files/:bankFileId/content', () => {
+  it('returns the same bytes after the date and the settings change', async () => {
+    await contribute(contributor, 2500);
+    const bankFile = await createBankFile();
+    const content = await download(bankFile);
+    server.clock.advance({ days: 40 });
+    const bankOriginator = { ...server.dependencies.config.bankOriginator, id: '9999999999' };
+
+    expect(await download(bankFile, server.restart({ bankOriginator }))).toBe(content);
+  });
+
+  it('is stored without a readable account number', async () => {
+    await contribute(contributor, 2500);
+    const bankFile = await createBankFile();
+
+    const rows = await server.dependencies.database.owner.selectFrom('bankFiles').selectAll().execute();
+
+    expect(await download(bankFile)).toContain('0734821');
+    expect(JSON.stringify(rows)).not.toContain('0734821');
+  });
+});
+
+describe('POST /back-office/bank-files/:bankFileId/result', () => {
+  it('fails the returned debit and settles the other', async () => {
+    const [returnedId, settledId] = [await contribute(contributor, 2500), await contribute(contributor, 3000)];
+
+    const response = await postResult(await createBankFile(), [buildReference('transaction', returnedId)]);
+
+    expect(response.body).toEqual({ settledCount: 1, failedCount: 1 });
+    expect(await getMemberTransaction(contributor, returnedId)).toMatchObject({ status: 'Failed' });
+    expect(await getMemberTransaction(contributor, settledId)).toMatchObject({ status: 'Settled' });
+  });
+
+  it("settles a claim's payout", async () => {
+    const { member, claimId } = await createPaidClaim();
+
+    await postResult(await createBankFile());
+
+    expect(await member.client.call(getClaimEndpoint, { params: { claimId } })).toMatchObject({
+      payout: { status: 'Settled' },
+    });
+  });
+
+  it('changes the balance once when it is posted twice concurrently', async () => {
+    const member = await createContributingMember(server);
+    await contribute(member, 5000);
+    const bankFile = await createBankFile();
+
+    await Promise.all([postResult(bankFile), postResult(bankFile)]);
+
+    expect(await getHomeSavingsPlan(member)).toMatchObject({ balanceCents: 5000 });
+  });
+
+  it('reverses a debit that a later result returns', async () => {
+    const member = await createContributingMember(server);
+    const reference = buildReference('transaction', await contribute(member, 5000));
+    const bankFile = await createBankFile();
+    await postResult(bankFile);
+
+    await postResult(bankFile, [reference]);
+
+    expect(await getHomeSavingsPlan(member)).toMatchObject({ balanceCents: 0 });
+  });
+
+  it('pays a payout again once, although its return is posted twice', async () => {
+    const { member, claimId } = await createPaidClaim();
+    const [bankFile, references] = [await createBankFile(), [buildReference('claim', claimId)]];
+    await postResult(bankFile, references);
+    await postResult(bankFile, references);
+
+    await member.client.call(saveDepositAccountEndpoint, buildDepositAccountRequest(member, { transit: '20031' }));
+
+    expect(await createBankFile()).toMatchObject({ creditCount: 1, creditCents: 7200 });
+  });
+
+  it('settles nothing when a returned reference is not in the file', async () => {
+    await contribute(contributor, 2500);
+    const bankFile = await createBankFile();
+
+    const response = await postResult(bankFile, ['A'.repeat(19)]);
+
+    expect(response.body).toMatchObject({ fields: { 'returnedReferences.0': 'invalid' } });
+    expect(await listItems(bankFile)).toMatchObject([{ status: 'Exported' }]);
+  });
+});

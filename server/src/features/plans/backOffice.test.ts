@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { getHomeEndpoint, submitClaimEndpoint } from '@tandem/core';
+import {
+  deleteMemberEndpoint,
+  endCoverageEndpoint,
+  findMemberEndpoint,
+  getInsuranceContractEndpoint,
+  getSavingsGroupEndpoint,
+  listAuditEntriesEndpoint,
+  listPlansEndpoint,
+  saveInsurancePlanEndpoint,
+  type PlanQuery,
+} from '@tandem/core/back-office';
+import { describe, expect, it } from 'vitest';
+import { buildInsurancePlanRequest } from '../../../dev/backOfficeRequests';
+import { createInsuredMember, createTestInsurancePlan } from '../../../test/createInsuredMember';
+import { createTestSavingsPlan } from '../../../test/createSavingsMember';
+import { createTestMember } from '../../../test/createTestMember';
+import { createTestServer } from '../../../test/createTestServer';
+import { buildClaimRequest, uploadTestReceipt } from '../../../test/testClaims';
+
+const server = await createTestServer();
+const { backOffice } = server;
+
+async function listPlans(query: PlanQuery) {
+  return (await backOffice.call(listPlansEndpoint, { query })).plans;
+}
+
+describe('GET /back-office/plans', () => {
+  it('finds an insurance plan by a certificate number in lower case', async () => {
+    const { planId, numbers, memberId } = await createInsuredMember(server);
+
+    const plans = await listPlans({ certificateNo: numbers.certificateNo.toLowerCase() });
+
+    expect(plans).toMatchObject([{ planId, numbers, memberId, holderLastName: 'Tremblay' }]);
+  });
+
+  it('finds a savings plan by its group and member numbers', async () => {
+    const { planId, numbers } = await createTestSavingsPlan(server);
+
+    const plans = await listPlans({ groupNo: numbers.groupNo, memberNo: numbers.memberNo });
+
+    expect(plans).toMatchObject([{ planId, numbers, memberId: null }]);
+  });
+
+  it("finds a plan by its holder's email", async () => {
+    const { planId } = await createTestInsurancePlan(server, { plan: { holderEmail: 'holder@example.com' } });
+
+    expect(await listPlans({ email: 'Holder@Example.com ' })).toMatchObject([{ planId }]);
+  });
+
+  it("finds a plan by its member's email", async () => {
+    const { planId, email } = await createInsuredMember(server);
+
+    expect(await listPlans({ email })).toMatchObject([{ planId, memberEmail: email }]);
+  });
+
+  it('returns 101 plans as a page of 100 and a last page of one', async () => {
+    const { contractNo } = (await createTestInsurancePlan(server)).numbers;
+    await Promise.all(
+      Array.from({ length: 100 }, () =>
+        backOffice.call(saveInsurancePlanEndpoint, buildInsurancePlanRequest(contractNo)),
+      ),
+    );
+
+    const first = await backOffice.call(listPlansEndpoint, { query: { contractNo } });
+    const last = await backOffice.call(listPlansEndpoint, { query: { contractNo, cursor: first.nextCursor ?? '' } });
+
+    expect([first.plans.length, last.plans.length, last.nextCursor]).toEqual([100, 1, null]);
+    expect(first.plans).not.toContainEqual(last.plans[0]);
+  });
+});
+
+describe('PUT /back-office/plans/:planId/end', () => {
+  it('makes a later expense unclaimable', async () => {
+    const member = await createInsuredMember(server);
+
+    await backOffice.call(endCoverageEndpoint, { params: { planId: member.planId }, body: { endsOn: '2026-06-14' } });
+
+    const response = await member.client.send(submitClaimEndpoint, await buildClaimRequest(member));
+    expect(response.body).toMatchObject({ code: 'patient_not_covered' });
+  });
+
+  it('refuses a date before the start', async () => {
+    const { planId } = await createTestInsurancePlan(server);
+
+    const response = await backOffice.send(endCoverageEndpoint, { params: { planId }, body: { endsOn: '2019-12-31' } });
+
+    expect(response.body).toMatchObject({ fields: { endsOn: 'date_invalid' } });
+  });
+});
+
+describe('reading options', () => {
+  it("returns a contract's features with their provinces", async () => {
+    const features = [{ feature: 'dental' as const, provinces: ['QC' as const] }];
+    const { numbers } = await createTestInsurancePlan(server, { contract: { features } });
+
+    expect(await backOffice.call(getInsuranceContractEndpoint, { params: numbers })).toMatchObject({ features });
+  });
+
+  it("returns a savings group's funds", async () => {
+    const { numbers, fundIds } = await createTestSavingsPlan(server);
+
+    expect(await backOffice.call(getSavingsGroupEndpoint, { params: numbers })).toMatchObject({
+      fundIds: [fundIds.balanced, fundIds.bond, fundIds.equity, fundIds.money],
+      defaultFundId: fundIds.balanced,
+    });
+  });
+});
+
+describe('a deletion request without the app', () => {
+  it('finds the login by its email', async () => {
+    const { email, memberId } = await createTestMember(server);
+
+    expect(await backOffice.call(findMemberEndpoint, { query: { email } })).toMatchObject({ member: { memberId } });
+  });
+
+  it('signs the member out once the back office deletes the login', async () => {
+    const { memberId, client } = await createTestMember(server);
+
+    await backOffice.call(deleteMemberEndpoint, { params: { memberId } });
+
+    expect(await client.send(getHomeEndpoint, {})).toMatchObject({ status: 401 });
+  });
+
+  it('returns 404 for an unknown login', async () => {
+    const response = await backOffice.send(deleteMemberEndpoint, { params: { memberId: randomUUID() } });
+
+    expect(response.status).toBe(404);
+  });
+
+  it.each(['Delete your Tandem account', 'Supprimer votre compte Tandem', 'mailto:privacy@example.com'])(
+    'is explained by a public page that contains "%s"',
+    async (text) => {
+      expect((await server.client.download('/account-deletion')).body).toContain(text);
+    },
+  );
+
+  it("shows the insurer's name as text", async () => {
+    const { client } = server.restart({ insurer: { name: '<b>x</b>', phone: '1-800-555-0142' } });
+
+    expect((await client.download('/account-deletion')).body).toContain('&#60;b&#62;x');
+  });
+});
+
+describe('GET /back-office/audit-entries', () => {
+  it("lists the download of a receipt with the key's name and the request's id", async () => {
+    const path = `/back-office/files/${await uploadTestReceipt(await createInsuredMember(server))}`;
+    await backOffice.inject({ url: path, headers: { 'x-request-id': 'review-0001' } });
+
+    const { entries } = await backOffice.call(listAuditEntriesEndpoint, { query: {} });
+
+    expect(entries[0]).toMatchObject({ keyName: 'development', method: 'GET', path, requestId: 'review-0001' });
+  });
+});
