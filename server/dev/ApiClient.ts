@@ -5,6 +5,7 @@ import {
   type EndpointInput,
   type EndpointResponse,
 } from '@tandem/core';
+import type { ImportEndpoint } from '@tandem/core/back-office';
 import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
 import * as v from 'valibot';
 
@@ -45,6 +46,17 @@ export class ApiClient {
   async upload(storageKey: string, content: Buffer, contentType = 'image/jpeg'): Promise<ApiResponse> {
     const headers = { 'content-type': contentType };
     const response = await this.inject({ method: 'PUT', url: buildFilePath(storageKey), headers, payload: content });
+    return { status: response.statusCode, body: response.json() };
+  }
+
+  async importCsv(
+    endpoint: ImportEndpoint,
+    content: string | Buffer,
+    query: Record<string, string> = {},
+    contentType = 'text/csv',
+  ): Promise<ApiResponse> {
+    const headers = { 'content-type': contentType };
+    const response = await this.inject({ method: 'POST', url: endpoint.path, query, headers, payload: content });
     return { status: response.statusCode, body: response.json() };
   }
 

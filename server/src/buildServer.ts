@@ -21,6 +21,7 @@ import { addFileRoutes } from './features/files/routes';
 import { addFundBackOfficeRoutes } from './features/funds/backOfficeRoutes';
 import { addHealthRoutes } from './features/health/routes';
 import { addHomeRoutes } from './features/home/routes';
+import { addImportBackOfficeRoutes } from './features/imports/backOfficeRoutes';
 import { addInsuranceBackOfficeRoutes } from './features/insurance/backOfficeRoutes';
 import { addLinkingBackOfficeRoutes } from './features/linking/backOfficeRoutes';
 import { addLinkingRoutes } from './features/linking/routes';
@@ -72,6 +73,7 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addFundBackOfficeRoutes,
   addSavingsBackOfficeRoutes,
   addTransactionBackOfficeRoutes,
+  addImportBackOfficeRoutes,
 
   addAccountBackOfficeRoutes,
   addAuditBackOfficeRoutes,

@@ -14,7 +14,7 @@ export interface Endpoint {
   params?: FieldsSchema;
   query?: FieldsSchema;
   body?: v.GenericSchema;
-  /** For a request that carries raw bytes instead of `body`. */
+  /** For a request that carries raw bytes instead of JSON. With `text/csv`, `body` receives the decoded text. */
   requestMediaTypes?: readonly string[];
   response: v.GenericSchema;
   /** For a response that is not JSON; `response` is then `v.never()`. */

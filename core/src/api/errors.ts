@@ -86,9 +86,14 @@ export function isMemberErrorCode(code: string): code is MemberErrorCode {
   return code in MEMBER_ERROR_STATUSES;
 }
 
+/** `line` counts a file's physical lines from 1. `column` is its header's text, or `null` for the whole row. */
+const lineErrorSchema = v.object({ line: v.number(), column: v.nullable(v.string()), message: v.string() });
+
 const errorDetailsSchema = v.object({
   /** A field error code for each invalid field, by dot path. */
   fields: v.optional(v.record(v.string(), v.string())),
+  /** The bad rows of an imported file. */
+  lines: v.optional(v.array(lineErrorSchema)),
   remainingCents: v.optional(v.number()),
   retryAfterSeconds: v.optional(v.number()),
   /** Where `link_code_required` sent its code. `maskedEmail` hides most of the address. */
@@ -98,5 +103,6 @@ const errorDetailsSchema = v.object({
 /** `code` is a plain string, so that an installed app can read the errors of a newer server. */
 export const errorResponseSchema = v.object({ code: v.string(), message: v.string(), ...errorDetailsSchema.entries });
 
+export type LineError = v.InferOutput<typeof lineErrorSchema>;
 export type ErrorDetails = v.InferOutput<typeof errorDetailsSchema>;
 export type ErrorResponse = v.InferOutput<typeof errorResponseSchema>;

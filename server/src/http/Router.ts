@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import type { Database, DatabaseTransaction } from '../db/Database';
 import type { MemberCredentials } from '../db/executeMemberQuery';
 import { runOwnerTransaction } from '../db/transactions';
+import { addCsvRoute } from './addCsvRoute';
 import { authenticateBackOffice, authenticateMember, readMemberCredentials, type Session } from './authentication';
 import { parseInput } from './parseInput';
 import { MAX_BACK_OFFICE_BODY_BYTES } from './requestLimits';
@@ -145,6 +146,11 @@ export class Router {
   }
 
   private register(endpoint: Endpoint, handler: RouteHandlerMethod, options?: RouteShorthandOptions): void {
-    this.app.route({ ...options, ...toRouteOptions(endpoint), handler });
+    const route = { ...options, ...toRouteOptions(endpoint), handler };
+    if (endpoint.requestMediaTypes?.includes('text/csv')) {
+      addCsvRoute(this.app, route);
+    } else {
+      this.app.route(route);
+    }
   }
 }

@@ -29,10 +29,12 @@ const insuranceContractRecordSchema = v.object({
   benefits: createUniqueListSchema(benefitSchema, 'code'),
 });
 
+/** Identifies a dependant within the plan, across updates. */
+export const dependantNoSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(99));
+
 const dependantRecordSchema = v.pipe(
   v.object({
-    /** Identifies the dependant within the plan, across updates. */
-    dependantNo: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(99)),
+    dependantNo: dependantNoSchema,
     firstName: nameSchema,
     lastName: nameSchema,
     birthDate: dateSchema,
@@ -46,6 +48,13 @@ const dependantRecordSchema = v.pipe(
   ),
 );
 
+export const insurancePlanNumbersSchema = v.object({
+  contractNo: contractNoSchema,
+  certificateNo: certificateNoSchema,
+});
+
+export const dependantRowSchema = v.intersect([insurancePlanNumbersSchema, dependantRecordSchema]);
+
 const hsaAllotmentSchema = v.object({ startsOn: dateSchema, allotmentCents: centsSchema });
 
 const insurancePlanRecordSchema = v.object({
@@ -56,6 +65,27 @@ const insurancePlanRecordSchema = v.object({
   hsaAllotments: v.optional(createUniqueListSchema(hsaAllotmentSchema, 'startsOn'), []),
 });
 
+/** A plan with at most one HSA allotment, which starts with the plan unless `hsaStartsOn` says otherwise. */
+export const insurancePlanRowSchema = v.pipe(
+  v.object({
+    ...insurancePlanNumbersSchema.entries,
+    ...planRecordSchema.entries,
+    hsaAllotmentCents: v.optional(centsSchema),
+    hsaStartsOn: v.optional(dateSchema),
+  }),
+  v.forward(
+    v.check((row) => row.hsaStartsOn === undefined || row.hsaAllotmentCents !== undefined, 'required'),
+    ['hsaAllotmentCents'],
+  ),
+  v.transform(({ hsaAllotmentCents: allotmentCents, hsaStartsOn, ...row }) => ({
+    ...row,
+    hsaAllotments: allotmentCents === undefined ? [] : [{ startsOn: hsaStartsOn ?? row.startsOn, allotmentCents }],
+  })),
+);
+
+export type InsurancePlanNumbers = v.InferOutput<typeof insurancePlanNumbersSchema>;
+export type InsurancePlanRow = v.InferOutput<typeof insurancePlanRowSchema>;
+export type DependantRow = v.InferOutput<typeof dependantRowSchema>;
 export type InsuranceContractRecord = v.InferOutput<typeof insuranceContractRecordSchema>;
 export type InsurancePlanRecord = v.InferOutput<typeof insurancePlanRecordSchema>;
 
@@ -83,7 +113,7 @@ export const saveInsurancePlanEndpoint = {
   path: '/back-office/insurance-contracts/:contractNo/plans/:certificateNo',
   access: 'backOffice',
   summary: 'Create or update an insurance plan with its dependants and HSA allotments',
-  params: v.object({ contractNo: contractNoSchema, certificateNo: certificateNoSchema }),
+  params: insurancePlanNumbersSchema,
   body: insurancePlanRecordSchema,
   /** `dependantIds` is ordered by `dependantNo`. */
   response: v.object({ planId: v.string(), dependantIds: v.array(v.string()) }),

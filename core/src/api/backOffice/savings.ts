@@ -37,8 +37,14 @@ const savingsPlanRecordSchema = v.object({
   enrolledRatePct: v.optional(v.nullable(contributionRateSchema), null),
 });
 
+export const savingsPlanRowSchema = v.object({
+  groupNo: groupNoSchema,
+  memberNo: memberNoSchema,
+  ...savingsPlanRecordSchema.entries,
+});
+
 export type SavingsGroupRecord = v.InferOutput<typeof savingsGroupRecordSchema>;
-export type SavingsPlanRecord = v.InferOutput<typeof savingsPlanRecordSchema>;
+export type SavingsPlanRow = v.InferOutput<typeof savingsPlanRowSchema>;
 
 export const saveSavingsGroupEndpoint = {
   method: 'PUT',

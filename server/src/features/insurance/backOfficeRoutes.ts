@@ -6,7 +6,7 @@ import {
 import type { Router } from '../../http/Router';
 import { getInsuranceContract } from './getInsuranceContract';
 import { saveInsuranceContract } from './saveInsuranceContract';
-import { saveInsurancePlan } from './saveInsurancePlan';
+import { saveInsurancePlan } from './saveInsurancePlans';
 
 export function addInsuranceBackOfficeRoutes(router: Router): void {
   router.addBackOfficeRoute(saveInsuranceContractEndpoint, async ({ transaction, params, body }) => {

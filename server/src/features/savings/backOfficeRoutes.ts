@@ -12,7 +12,7 @@ import { getPlanTerms } from './getPlanTerms';
 import { getSavingsGroup } from './getSavingsGroup';
 import { saveContributionLimit } from './saveContributionLimit';
 import { saveSavingsGroup } from './saveSavingsGroup';
-import { saveSavingsPlan } from './saveSavingsPlan';
+import { saveSavingsPlan } from './saveSavingsPlans';
 
 export function addSavingsBackOfficeRoutes(router: Router): void {
   router.addBackOfficeRoute(saveSavingsGroupEndpoint, async ({ transaction, params, body }) => {
@@ -25,7 +25,7 @@ export function addSavingsBackOfficeRoutes(router: Router): void {
   );
 
   router.addBackOfficeRoute(saveSavingsPlanEndpoint, ({ transaction, params, body, now }) =>
-    saveSavingsPlan(transaction, params, body, now),
+    saveSavingsPlan(transaction, { ...params, ...body }, now),
   );
 
   router.addBackOfficeRoute(listBeneficiariesEndpoint, async ({ transaction, params, now }) => {

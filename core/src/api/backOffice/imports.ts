@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import type { Endpoint } from '../endpoint';
+import { batchResultSchema } from './funds';
+
+export const MAX_IMPORT_BYTES = 32 * 1024 * 1024;
+export const MAX_IMPORT_ROW_COUNT = 200_000;
+
+const flagSchema = v.optional(v.picklist(['true', 'false']));
+
+/** Strict, so that a misspelled `dryRun` does not run the import. */
+const importQuerySchema = v.strictObject({
+  dryRun: flagSchema,
+  /** How to read a date such as 01/02/2026. */
+  dateOrder: v.optional(v.picklist(['dmy', 'mdy'])),
+  /** How to read a number such as 1,234. */
+  decimalSeparator: v.optional(v.picklist(['period', 'comma'])),
+  /** Confirms that numeric certificate or member numbers of different lengths have lost no leading zero. */
+  allowShortNumbers: flagSchema,
+});
+
+const importResultSchema = v.object({
+  isDryRun: v.boolean(),
+  ...batchResultSchema.entries,
+  /** Only from an import that replaces a whole table. */
+  removedCount: v.optional(v.number()),
+  ignoredColumns: v.array(v.string()),
+});
+
+export type ImportOptions = v.InferOutput<typeof importQuerySchema>;
+export type ImportResult = v.InferOutput<typeof importResultSchema>;
+
+const IMPORT_ENDPOINT_FIELDS = {
+  method: 'POST',
+  access: 'backOffice',
+  query: importQuerySchema,
+  body: v.string(),
+  requestMediaTypes: ['text/csv'],
+  response: importResultSchema,
+} satisfies Partial<Endpoint>;
+
+export type ImportEndpoint = typeof IMPORT_ENDPOINT_FIELDS & Pick<Endpoint, 'path' | 'summary'>;
+
+function createImportEndpoint(name: string, summary: string): ImportEndpoint {
+  return { ...IMPORT_ENDPOINT_FIELDS, path: `/back-office/imports/${name}`, summary };
+}
+
+export const importInsurancePlansEndpoint = createImportEndpoint(
+  'insurance-plans',
+  'Create or update insurance plans from a CSV file',
+);
+export const importDependantsEndpoint = createImportEndpoint(
+  'dependants',
+  'Create or update dependants from a CSV file',
+);
+export const importSavingsPlansEndpoint = createImportEndpoint(
+  'savings-plans',
+  'Create or update savings plans from a CSV file',
+);

@@ -1,0 +1,58 @@
+import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
+import type { LineError } from '@tandem/core';
+import { CsvError, parse } from 'csv-parse';
+import type { Header } from './findHeader';
+
+const SLICE_BYTES = 32 * 1024;
+
+/** Yields to the event loop between slices, so that other requests are served during a large import. */
+async function* sliceContent(content: Buffer): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < content.length; offset += SLICE_BYTES) {
+    yield content.subarray(offset, offset + SLICE_BYTES);
+    await setImmediate();
+  }
+}
+
+function countLineBreaks(cells: string[]): number {
+  return cells.join('').split('\n').length - 1;
+}
+
+/**
+ * Passes each record below `header` that is not blank to `onRecord`, with the line on which it starts. `text` has only
+ * `\n` line breaks. A misplaced quote ends the reading, because later records have no reliable boundaries, and is returned.
+ */
+export async function readRecords(
+  text: string,
+  header: Header,
+  onRecord: (cells: string[], line: number) => void,
+): Promise<LineError | undefined> {
+  const headerEndOffset = text.split('\n', header.line).join('\n').length + 1;
+  let nextLine = header.line + 1;
+  const parser = parse({
+    delimiter: header.delimiter,
+    record_delimiter: '\n',
+    relax_column_count: true,
+    // Trimming would consume a tab delimiter.
+    trim: header.delimiter !== '\t',
+    on_record: (record) => {
+      const cells = record.map((cell) => cell.trim());
+      if (cells.some(Boolean)) {
+        onRecord(cells, nextLine);
+      }
+      nextLine += 1 + countLineBreaks(record);
+      return null;
+    },
+  });
+  try {
+    await pipeline(sliceContent(Buffer.from(text.slice(headerEndOffset))), parser.resume());
+    return undefined;
+  } catch (error) {
+    if (!(error instanceof CsvError)) {
+      throw error;
+    }
+    const column = typeof error.index === 'number' ? header.cells[error.index] : undefined;
+    const message = `quote is misplaced or not closed (${error.code}); the lines below were not read`;
+    return { line: nextLine, column: column ?? null, message };
+  }
+}

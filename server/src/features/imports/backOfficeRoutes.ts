@@ -1,0 +1,17 @@
+import type { Router } from '../../http/Router';
+import type { CsvImport, ImportRow } from './CsvImport';
+import { dependantImport, insurancePlanImport } from './insuranceImports';
+import { runImport } from './runImport';
+import { savingsPlanImport } from './savingsImports';
+
+function addImportRoute<Row extends ImportRow>(router: Router, csvImport: CsvImport<Row>): void {
+  router.addBackOfficeRoute(csvImport.endpoint, ({ transaction, query, body, now }) =>
+    runImport(transaction, csvImport, { text: body, options: query, now }),
+  );
+}
+
+export function addImportBackOfficeRoutes(router: Router): void {
+  addImportRoute(router, insurancePlanImport);
+  addImportRoute(router, dependantImport);
+  addImportRoute(router, savingsPlanImport);
+}

@@ -1,0 +1,66 @@
+import { DEPENDANT_RELATIONS } from '@tandem/core';
+import {
+  dependantRowSchema,
+  importDependantsEndpoint,
+  importInsurancePlansEndpoint,
+  insurancePlanRowSchema,
+  type DependantRow,
+  type InsurancePlanRow,
+} from '@tandem/core/back-office';
+import type { Columns } from '../../csv/Column';
+import { parseCents, parseNumber } from '../../csv/numberCells';
+import { parseDate } from '../../csv/parseDate';
+import { createChoiceParser, parseIdentifier, parseText } from '../../csv/textCells';
+import { saveDependants } from '../insurance/saveDependants';
+import { saveInsurancePlans } from '../insurance/saveInsurancePlans';
+import type { CsvImport } from './CsvImport';
+import type { StoredNumber } from './leadingZeros';
+import { PERIOD_COLUMNS, PLAN_RECORD_COLUMNS } from './sharedColumns';
+
+const CONTRACT_NO: StoredNumber = { table: 'insuranceContracts', field: 'contractNo' };
+const CERTIFICATE_NO: StoredNumber = { table: 'insurancePlans', field: 'certificateNo', scopeField: 'contractNo' };
+
+const NUMBER_COLUMNS: Columns = {
+  contractNo: { name: 'contract_no', parse: parseIdentifier },
+  certificateNo: { name: 'certificate_no', parse: parseIdentifier },
+};
+
+export const insurancePlanImport: CsvImport<InsurancePlanRow> = {
+  endpoint: importInsurancePlansEndpoint,
+  columns: {
+    ...NUMBER_COLUMNS,
+    ...PLAN_RECORD_COLUMNS,
+    hsaAllotmentCents: { name: 'hsa_allotment', parse: parseCents, isOptional: true },
+    hsaStartsOn: { name: 'hsa_starts_on', parse: parseDate, isOptional: true },
+  },
+  rowSchema: insurancePlanRowSchema,
+  keyFields: ['contractNo', 'certificateNo'],
+  storedNumbers: [CONTRACT_NO, CERTIFICATE_NO],
+  createdNumber: CERTIFICATE_NO,
+  save: async (transaction, rows) => ({ recordedCount: await saveInsurancePlans(transaction, rows, 'merge') }),
+};
+
+export const dependantImport: CsvImport<DependantRow> = {
+  endpoint: importDependantsEndpoint,
+  columns: {
+    ...NUMBER_COLUMNS,
+    dependantNo: { name: 'dependant_no', parse: parseNumber },
+    firstName: { name: 'first_name', parse: parseText },
+    lastName: { name: 'last_name', parse: parseText },
+    birthDate: { name: 'birth_date', parse: parseDate },
+    relation: {
+      name: 'relation',
+      parse: createChoiceParser(DEPENDANT_RELATIONS, {
+        conjoint: 'spouse',
+        conjointe: 'spouse',
+        enfant: 'child',
+        autre: 'other',
+      }),
+    },
+    ...PERIOD_COLUMNS,
+  },
+  rowSchema: dependantRowSchema,
+  keyFields: ['contractNo', 'certificateNo', 'dependantNo'],
+  storedNumbers: [CONTRACT_NO, CERTIFICATE_NO],
+  save: async (transaction, rows) => ({ recordedCount: await saveDependants(transaction, rows) }),
+};
