@@ -38,6 +38,7 @@ import { MandateScreen } from './features/mandates/MandateScreen';
 import { NewMandateScreen } from './features/mandates/NewMandateScreen';
 import { WithdrawScreen } from './features/withdrawals/WithdrawScreen';
 import { StatementsScreen } from './features/statements/StatementsScreen';
+import { YearlySummariesScreen } from './features/statements/YearlySummariesScreen';
 import { TransactionDetailScreen } from './features/transactions/TransactionDetailScreen';
 import { TransactionsScreen } from './features/transactions/TransactionsScreen';
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -78,6 +79,7 @@ export function MemberNavigator({ isNewMember }: { isNewMember: boolean }): Reac
         {/* Savings */}
         <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
         <Stack.Screen name="Statements" component={StatementsScreen} />
+        <Stack.Screen name="YearlySummaries" component={YearlySummariesScreen} />
         <Stack.Screen name="Transactions" component={TransactionsScreen} />
         <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
         <Stack.Screen name="Contribute" component={ContributeScreen} options={MODAL} />

@@ -37,6 +37,7 @@ import { addProviderRoutes } from './features/providers/routes';
 import { addSavingsBackOfficeRoutes } from './features/savings/backOfficeRoutes';
 import { addSavingsRoutes } from './features/savings/routes';
 import { addStatementRoutes } from './features/statements/routes';
+import { addSummaryRoutes } from './features/summaries/routes';
 import { addTransactionBackOfficeRoutes } from './features/transactions/backOfficeRoutes';
 import { addTransactionRoutes } from './features/transactions/routes';
 import { addWithdrawalRoutes } from './features/withdrawals/routes';
@@ -68,6 +69,7 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addPerformanceRoutes,
   addSavingsRoutes,
   addStatementRoutes,
+  addSummaryRoutes,
   addTransactionRoutes,
   addWithdrawalRoutes,
   addFundBackOfficeRoutes,

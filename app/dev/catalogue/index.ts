@@ -20,3 +20,4 @@ export { savingsEntries } from './savings';
 export { securityEntries } from './security';
 export { settingsEntries } from './settings';
 export { withdrawalEntries } from './withdrawals';
+export { summaryEntries } from './summaries';

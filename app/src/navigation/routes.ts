@@ -73,6 +73,7 @@ export type StackParamList = {
   // Savings
   AccountDetail: { planId: string; accountId: string };
   Statements: { planId: string };
+  YearlySummaries: undefined;
   Transactions: { accountId?: string };
   TransactionDetail: { transactionId: string };
   /** `draftId` names the outbox entry to replace. */

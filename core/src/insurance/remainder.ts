@@ -7,7 +7,8 @@ import type { InsurancePlan } from './insurancePlan';
 // These rejections are about coverage. The others dispute the expense itself, which the member corrects and resubmits.
 const COVERAGE_REJECTION_REASONS: RejectionReason[] = ['notCovered', 'maximumReached'];
 
-function isRemainderEligible({ status, rejectionReason }: ClaimSummary): boolean {
+/** Whether a decision accepted the expense as real, whatever it paid. */
+export function isConfirmedExpense({ status, rejectionReason }: ClaimSummary): boolean {
   return status === 'Paid' || (rejectionReason !== null && COVERAGE_REJECTION_REASONS.includes(rejectionReason));
 }
 
@@ -30,7 +31,7 @@ export function findRemainderClaim(plan: InsurancePlan, claimId: string): ClaimS
 
 /** Returns the unpaid remainder of `claim` that can be claimed from the HSA on `today`, or 0. */
 export function calculateRemainderCents(plan: InsurancePlan, claim: ClaimSummary, today: IsoDate): number {
-  if (claim.type === 'hsa' || !isRemainderEligible(claim) || findRemainderClaim(plan, claim.id)) {
+  if (claim.type === 'hsa' || !isConfirmedExpense(claim) || findRemainderClaim(plan, claim.id)) {
     return 0;
   }
   return calculateHsaShareCents(plan, claim, claim.paidCents ?? 0, today);

@@ -55,13 +55,18 @@ export function findContributionLimitWarning(
 }
 
 /**
- * Returns the last day on which an RRSP contribution counts for the previous tax year, or `undefined` once it has
- * passed. It is the 60th day of the year, or the next Monday when that day falls on a weekend.
+ * Returns the last day of `year` on which an RRSP contribution counts for the year before: the 60th, or the next Monday
+ * when that day falls on a weekend.
  */
-export function findRrspDeadline(today: IsoDate): { taxYear: number; deadline: IsoDate } | undefined {
-  const { year } = DateTime.fromISO(today);
+export function getRrspDeadline(year: number): IsoDate {
   const sixtiethDay = shiftDate(`${year}-01-01`, { days: RRSP_CARRY_BACK_DAYS - 1 });
   const { weekday } = DateTime.fromISO(sixtiethDay);
-  const deadline = weekday > FRIDAY ? shiftDate(sixtiethDay, { days: NEXT_MONDAY - weekday }) : sixtiethDay;
+  return weekday > FRIDAY ? shiftDate(sixtiethDay, { days: NEXT_MONDAY - weekday }) : sixtiethDay;
+}
+
+/** Returns this year's deadline, or `undefined` once it has passed. */
+export function findRrspDeadline(today: IsoDate): { taxYear: number; deadline: IsoDate } | undefined {
+  const { year } = DateTime.fromISO(today);
+  const deadline = getRrspDeadline(year);
   return today <= deadline ? { taxYear: year - 1, deadline } : undefined;
 }

@@ -12,6 +12,7 @@ import { DirectDepositRow } from '../deposits/DirectDepositRow';
 import { HsaRow } from '../hsa/HsaRow';
 import { usePlanToday } from '../plans/queries';
 import { FindProviderRow } from '../providers/FindProviderRow';
+import { YearlySummariesLink } from '../statements/YearlySummariesLink';
 import { CoveragePeriodBanner } from './CoveragePeriodBanner';
 
 export function InsuranceOverview({ plan: serverPlan }: { plan: InsurancePlan }): ReactElement {
@@ -57,6 +58,7 @@ export function InsuranceOverview({ plan: serverPlan }: { plan: InsurancePlan })
         {plan.features.includes('hsa') && <HsaRow plan={plan} />}
         {plan.features.includes('providerSearch') && <FindProviderRow plan={plan} />}
         {plan.features.includes('directDeposit') && <DirectDepositRow plan={plan} />}
+        <YearlySummariesLink />
       </RowGroup>
     </>
   );

@@ -6,8 +6,9 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { QueryPlaceholder } from '../../query/QueryPlaceholder';
 import { StaleDataBanner } from '../../query/StaleDataBanner';
 import { useApiQuery } from '../../query/useApiQuery';
-import { EmptyState, ListScreen, SkeletonRows } from '../../ui';
+import { EmptyState, ListScreen, RowGroup, SkeletonRows } from '../../ui';
 import { StatementRow } from './StatementRow';
+import { YearlySummariesLink } from './YearlySummariesLink';
 
 export function StatementsScreen({ route }: StackScreenProps<'Statements'>): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +30,9 @@ export function StatementsScreen({ route }: StackScreenProps<'Statements'>): Rea
       onRefresh={query.refetch}
     >
       <StaleDataBanner query={query} />
+      <RowGroup>
+        <YearlySummariesLink />
+      </RowGroup>
     </ListScreen>
   );
 }

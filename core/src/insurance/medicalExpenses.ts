@@ -1,0 +1,68 @@
+import { isWithinPeriod, shiftDate, type IsoDate, type Period } from '../dates';
+import { sumCents } from '../money';
+import { findDuplicateClaim, type ClaimSummary } from './claim';
+import { isConfirmedExpense } from './remainder';
+
+export interface ExpenseTotals {
+  billedCents: number;
+  /** By this plan, another plan and the HSA. */
+  reimbursedCents: number;
+  outOfPocketCents: number;
+}
+
+export interface MedicalExpense extends ExpenseTotals {
+  patientId: string | null;
+  serviceDate: IsoDate;
+  providerName: string;
+}
+
+/** A remainder claim and a rejected claim that was submitted again both repeat another claim's expense. */
+function isDistinctExpense(claim: ClaimSummary, claims: ClaimSummary[]): boolean {
+  const isResubmitted =
+    claim.status === 'Rejected' &&
+    findDuplicateClaim(
+      claims.filter(({ originalClaimId }) => originalClaimId === null),
+      claim,
+    );
+  return claim.originalClaimId === null && isConfirmedExpense(claim) && !isResubmitted;
+}
+
+/** Returns each expense among the decided `claims` once. */
+export function listMedicalExpenses(claims: ClaimSummary[]): MedicalExpense[] {
+  return claims
+    .filter((claim) => isDistinctExpense(claim, claims))
+    .map(({ id, patientId, serviceDate, providerName, amountCents, otherPlanPaidCents }) => {
+      const relatedClaims = claims.filter((claim) => claim.id === id || claim.originalClaimId === id);
+      const reimbursedCents = otherPlanPaidCents + sumCents(relatedClaims.map(({ paidCents }) => paidCents ?? 0));
+      const outOfPocketCents = amountCents - reimbursedCents;
+      return { patientId, serviceDate, providerName, billedCents: amountCents, reimbursedCents, outOfPocketCents };
+    });
+}
+
+export function sumExpenses(expenses: ExpenseTotals[]): ExpenseTotals {
+  return {
+    billedCents: sumCents(expenses.map(({ billedCents }) => billedCents)),
+    reimbursedCents: sumCents(expenses.map(({ reimbursedCents }) => reimbursedCents)),
+    outOfPocketCents: sumCents(expenses.map(({ outOfPocketCents }) => outOfPocketCents)),
+  };
+}
+
+/**
+ * Returns the 12-month period ending in `year` with the highest out-of-pocket total, which the medical expense tax
+ * credit lets a member choose. Among equal periods, the calendar year comes first.
+ */
+export function findHighestExpensePeriod(expenses: MedicalExpense[], year: number): Period & ExpenseTotals {
+  function totalPeriod(endsOn: IsoDate): Period & ExpenseTotals {
+    const period = { startsOn: shiftDate(shiftDate(endsOn, { months: -12 }), { days: 1 }), endsOn };
+    return { ...period, ...sumExpenses(expenses.filter(({ serviceDate }) => isWithinPeriod(serviceDate, period))) };
+  }
+
+  // The total rises only on the date of an expense, so a maximum ends on one, or on the first day of the year.
+  const expenseDates = expenses.map(({ serviceDate }) => serviceDate).filter((date) => date.startsWith(`${year}-`));
+  return [`${year}-01-01`, ...expenseDates]
+    .map(totalPeriod)
+    .reduce(
+      (best, period) => (period.outOfPocketCents > best.outOfPocketCents ? period : best),
+      totalPeriod(`${year}-12-31`),
+    );
+}

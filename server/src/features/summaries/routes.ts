@@ -1,0 +1,19 @@
+import { downloadYearlySummaryEndpoint, listYearlySummariesEndpoint } from '@tandem/core';
+import { runMemberTransaction } from '../../db/transactions';
+import type { Dependencies } from '../../Dependencies';
+import type { Router } from '../../http/Router';
+import { listYearlySummaries, renderYearlySummary } from './yearlySummaries';
+
+export function addSummaryRoutes(router: Router, { database, config }: Dependencies): void {
+  router.addMemberRoute(listYearlySummariesEndpoint, async ({ session, now }) => ({
+    summaries: await runMemberTransaction(database, session.memberId, (transaction) =>
+      listYearlySummaries(transaction, now),
+    ),
+  }));
+
+  router.addMemberFileRoute(downloadYearlySummaryEndpoint, ({ session, params, now }) =>
+    runMemberTransaction(database, session.memberId, (transaction) =>
+      renderYearlySummary(transaction, config, params, now),
+    ),
+  );
+}
