@@ -1,5 +1,10 @@
 import { linkPlanEndpoint } from '@tandem/core';
-import { createInsurancePlan, type InsuranceOverrides } from '../dev/api/createPlans';
+import {
+  createInsurancePlan,
+  createSavingsPlan,
+  type InsuranceOverrides,
+  type SavingsOverrides,
+} from '../dev/api/createPlans';
 import { testApi } from './testApi';
 
 export const TEST_PASSWORD = 'plum-lantern-river-42';
@@ -17,6 +22,12 @@ export async function createTestMember() {
 
 export async function createInsuredMember(overrides?: InsuranceOverrides) {
   const [member, numbers] = await Promise.all([createTestMember(), createInsurancePlan(testApi, overrides)]);
+  const { planId } = await member.callApi(linkPlanEndpoint, { body: numbers });
+  return { ...member, planId, numbers };
+}
+
+export async function createSavingsMember(overrides?: SavingsOverrides) {
+  const [member, numbers] = await Promise.all([createTestMember(), createSavingsPlan(testApi, overrides)]);
   const { planId } = await member.callApi(linkPlanEndpoint, { body: numbers });
   return { ...member, planId, numbers };
 }

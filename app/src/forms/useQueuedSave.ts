@@ -17,7 +17,7 @@ interface QueuedSave {
   leaveSheet: ReactElement;
 }
 
-/** For a screen that replaces a whole resource through the outbox, so that a save supersedes the earlier ones. */
+/** For a screen that replaces a whole resource through the outbox, so that a save supersedes a refused one. */
 export function useQueuedSave(hasChanges: boolean): QueuedSave {
   const { t } = useTranslation();
   const device = useDevice();
@@ -27,18 +27,21 @@ export function useQueuedSave(hasChanges: boolean): QueuedSave {
   const { leaveSheet, allowLeaving } = useLeaveGuard(hasChanges);
   const [refusal, setRefusal] = useState<ErrorResponse>();
 
+  async function discardRefusedEntries(resourceKey: string): Promise<void> {
+    const { entries } = outbox.state.getState();
+    const refusedEntries = entries.filter((entry) => entry.resourceKey === resourceKey && entry.refusal !== null);
+    await Promise.all(refusedEntries.map(({ id }) => outbox.discard(id)));
+  }
+
   async function saveAndLeave<E extends Endpoint>(mutation: Omit<Mutation<E>, 'id'>): Promise<void> {
     setRefusal(undefined);
-    const supersededEntries = outbox.state
-      .getState()
-      .entries.filter(({ resourceKey }) => resourceKey === mutation.resourceKey);
     const entry = await outbox.enqueue({ ...mutation, id: device.createUuid() });
     if (entry?.refusal) {
       setRefusal(entry.refusal);
       await outbox.discard(entry.id);
       return;
     }
-    await Promise.all(supersededEntries.map(({ id }) => outbox.discard(id)));
+    await discardRefusedEntries(mutation.resourceKey);
     showToast(t(entry ? 'states.savedOnPhone' : 'states.saved'));
     // The member can leave during a slow first attempt.
     if (navigation.isFocused()) {

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../forms/useAsyncAction';
 import { useApiMutation } from '../../query/useApiMutation';
-import { Banner, Button, Text } from '../../ui';
+import { Banner, Button } from '../../ui';
 import { EnrolmentSummary } from './EnrolmentSummary';
 import { StepScreen, type StepControl } from './StepScreen';
 
@@ -36,6 +36,7 @@ export function ConfirmStep({ control, plan, enrolment, onEdit, onConfirmed }: C
   return (
     <StepScreen
       control={control}
+      message={t('enrolment.authorization', { groupName: plan.groupName })}
       error={confirmation.error}
       footer={<Button label={t('enrolment.confirm')} isLoading={confirmation.isPending} onPress={confirmation.run} />}
     >
@@ -47,7 +48,6 @@ export function ConfirmStep({ control, plan, enrolment, onEdit, onConfirmed }: C
         />
       )}
       <EnrolmentSummary plan={plan} enrolment={enrolment} onEdit={onEdit} />
-      <Text variant="secondary">{t('enrolment.authorization', { groupName: plan.groupName })}</Text>
     </StepScreen>
   );
 }

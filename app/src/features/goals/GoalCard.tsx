@@ -47,7 +47,9 @@ export function GoalCard({ plan, terms, item }: GoalCardProps): ReactElement {
           />
         </Row>
       )}
-      {isUpcoming && projection?.status === 'behind' && <GoalGapBanner plan={plan} terms={terms} goal={goal} />}
+      {isUpcoming && !entry && projection?.status === 'behind' && (
+        <GoalGapBanner plan={plan} terms={terms} goal={goal} />
+      )}
       {entry && <OutboxEntryNotice entry={entry} onEdit={isDeleting ? undefined : openEditor} />}
     </Card>
   );

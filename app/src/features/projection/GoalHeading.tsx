@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Row, SPACING, StatusBadge, Text, type StatusBadgeProps } from '../../ui';
+import { Column, Row, SPACING, StatusBadge, Text, useHasLargeText, type StatusBadgeProps } from '../../ui';
 
 interface GoalHeadingProps {
   name: string;
@@ -9,9 +9,11 @@ interface GoalHeadingProps {
 }
 
 export function GoalHeading({ name, caption, badge }: GoalHeadingProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Column gap="xxs">
-      <Row justify="space-between" isWrapping style={styles.line}>
+      <Row align="flex-start" justify="space-between" isWrapping={hasLargeText} style={styles.line}>
         <Text variant="bodyStrong" style={styles.name}>
           {name}
         </Text>

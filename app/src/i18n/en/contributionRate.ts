@@ -15,7 +15,7 @@ export const contributionRate = {
   yearlyGain: '{{amount}} more a year',
   wholeMatch: 'the whole match',
   useRate: 'Use {{rate}}',
-  matchClaimed: 'This rate gets you your employer’s whole match.',
+  matchClaimed: 'This gets you your employer’s whole match.',
   goalEffects_one: 'Your goal at this rate',
   goalEffects_other: 'Your goals at this rate',
   goalTarget: 'Target: {{amount}}',

@@ -18,7 +18,7 @@ export const goals = {
   fillOrder: 'Your balance fills your goals in order, starting with the nearest date.',
   reached: 'Your balance already covers this goal.',
   datePassed: 'This date has passed. Choose a new one to see an estimate.',
-  gap: '{{extra}} would put you on track.',
+  gap: '{{extra}} puts you on track.',
   extraPerPay: '{{amount}} more per pay',
   raiseRate: 'See it at {{rate}} of pay',
   outOfReach: 'Payroll contributions alone won’t get you there in time. Try a later date or a lower target.',

@@ -17,6 +17,6 @@ export const projection = {
   },
   expectedReturn: 'Your mix, after fund fees',
   method:
-    'The range takes {{margin}} off that yearly return, then adds it. We assume that your pay follows inflation, that your rate and your employer’s match stay the same, and that you spend each goal on its date. Amounts are before tax.',
+    'The range allows for a yearly return {{margin}} lower or higher. We assume that your pay follows inflation, that your rate and your employer’s match stay the same, and that you spend each goal on its date. Amounts are before tax.',
   source: 'Source: 2026 Projection Assumption Guidelines, FP Canada and the Institute of Financial Planning.',
 };

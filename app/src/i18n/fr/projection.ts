@@ -19,6 +19,6 @@ export const projection: typeof en.projection = {
   },
   expectedReturn: 'Votre répartition, après frais',
   method:
-    'La fourchette retranche puis ajoute {{margin}} à ce rendement annuel. Nous supposons que votre salaire suit l’inflation, que votre taux et la part de votre employeur ne changent pas, et que vous dépensez chaque objectif à sa date. Les montants sont avant impôt.',
+    'La fourchette prévoit un écart de {{margin}}, en plus ou en moins, sur ce rendement annuel. Nous supposons que votre salaire suit l’inflation, que votre taux et la part de votre employeur ne changent pas, et que vous dépensez chaque objectif à sa date. Les montants sont avant impôt.',
   source: 'Source : Normes d’hypothèses de projection 2026, Institut de planification financière et FP Canada.',
 };
