@@ -2,11 +2,15 @@ import type { Beneficiary } from '@tandem/core';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../ui';
+import { buildPhoneUrl } from '../../device/buildPhoneUrl';
+import { useDevice } from '../../device/DeviceContext';
+import { Banner, useToast } from '../../ui';
 import { useHomeQuery } from '../plans/queries';
 
 export function LockedBeneficiariesBanner({ beneficiaries }: { beneficiaries: Beneficiary[] }): ReactElement | null {
   const { t } = useTranslation();
+  const device = useDevice();
+  const showToast = useToast();
   const insurer = useHomeQuery().data?.insurer;
   if (beneficiaries.length === 0 || !insurer) {
     return null;
@@ -18,7 +22,11 @@ export function LockedBeneficiariesBanner({ beneficiaries }: { beneficiaries: Be
       tone="info"
       icon={Lock}
       lead={t('beneficiaries.locked', { names, count: beneficiaries.length })}
-      message={t('beneficiaries.lockedMessage', { insurer: insurer.name, phone: insurer.phone })}
+      message={t('beneficiaries.lockedMessage')}
+      action={{
+        label: t('beneficiaries.callInsurer', { name: insurer.name }),
+        onPress: () => device.openUrl(buildPhoneUrl(insurer.phone)).catch(() => showToast(insurer.phone)),
+      }}
     />
   );
 }

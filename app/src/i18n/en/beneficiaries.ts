@@ -32,6 +32,6 @@ export const beneficiaries = {
   confirm: 'Save as irrevocable',
   locked_one: '{{names}} is irrevocable.',
   locked_other: '{{names}} are irrevocable.',
-  lockedMessage:
-    'Changing their share or withdrawing money needs their written consent. Call {{insurer}} at {{phone}} for the form.',
+  lockedMessage: 'Changing their share or withdrawing money needs their written consent.',
+  callInsurer: 'Call {{name}} for the form',
 };

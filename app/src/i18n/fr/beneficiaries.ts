@@ -34,6 +34,6 @@ export const beneficiaries: typeof en.beneficiaries = {
   confirm: 'Confirmer la désignation',
   locked_one: '{{names}} est bénéficiaire irrévocable.',
   locked_other: '{{names}} sont bénéficiaires irrévocables.',
-  lockedMessage:
-    'Un consentement écrit est requis pour modifier cette désignation ou faire un retrait. Appelez {{insurer}} au {{phone}} pour obtenir le formulaire.',
+  lockedMessage: 'Un consentement écrit est requis pour modifier cette désignation ou faire un retrait.',
+  callInsurer: 'Appeler {{name}} pour obtenir le formulaire',
 };
