@@ -1,18 +1,17 @@
-import type { Endpoint, ErrorResponse } from '@tandem/core';
-import { useState, type ReactElement } from 'react';
+import type { Endpoint } from '@tandem/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../device/DeviceContext';
 import { useStackNavigation } from '../navigation/useStackNavigation';
 import type { Mutation } from '../outbox/createOutbox';
+import { enqueueFormMutation } from '../outbox/enqueueFormMutation';
 import { useSession } from '../session/SessionContext';
 import { useToast } from '../ui';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface QueuedSave {
-  /** Leaves the screen once the mutation is accepted or waiting. */
+  /** Leaves the screen once the mutation is accepted or waiting. Rejects when it is refused at once. */
   saveAndLeave: <E extends Endpoint>(mutation: Omit<Mutation<E>, 'id'>) => Promise<void>;
-  /** Why the server refused the latest save at once. The screen still holds the input, so the outbox does not. */
-  refusal: ErrorResponse | undefined;
   /** Render it in the screen. */
   leaveSheet: ReactElement;
 }
@@ -25,7 +24,6 @@ export function useQueuedSave(hasChanges: boolean): QueuedSave {
   const navigation = useStackNavigation();
   const showToast = useToast();
   const { leaveSheet, allowLeaving } = useLeaveGuard(hasChanges);
-  const [refusal, setRefusal] = useState<ErrorResponse>();
 
   async function discardRefusedEntries(resourceKey: string): Promise<void> {
     const { entries } = outbox.state.getState();
@@ -34,15 +32,9 @@ export function useQueuedSave(hasChanges: boolean): QueuedSave {
   }
 
   async function saveAndLeave<E extends Endpoint>(mutation: Omit<Mutation<E>, 'id'>): Promise<void> {
-    setRefusal(undefined);
-    const entry = await outbox.enqueue({ ...mutation, id: device.createUuid() });
-    if (entry?.refusal) {
-      setRefusal(entry.refusal);
-      await outbox.discard(entry.id);
-      return;
-    }
+    const outcome = await enqueueFormMutation(outbox, { ...mutation, id: device.createUuid() });
     await discardRefusedEntries(mutation.resourceKey);
-    showToast(t(entry ? 'states.savedOnPhone' : 'states.saved'));
+    showToast(t(outcome === 'waiting' ? 'states.savedOnPhone' : 'states.saved'));
     // The member can leave during a slow first attempt.
     if (navigation.isFocused()) {
       allowLeaving();
@@ -50,5 +42,5 @@ export function useQueuedSave(hasChanges: boolean): QueuedSave {
     }
   }
 
-  return { saveAndLeave, refusal, leaveSheet };
+  return { saveAndLeave, leaveSheet };
 }

@@ -10,5 +10,5 @@ export function getEntryBadge(t: TFunction, entry: OutboxEntry | undefined): Sta
   }
   return entry.refusal
     ? { tone: 'error', label: t('states.refusedBadge') }
-    : { tone: 'warning', icon: Clock, label: t('states.waitingBadge') };
+    : { tone: 'neutral', icon: Clock, label: t('states.waitingBadge') };
 }

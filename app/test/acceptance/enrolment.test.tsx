@@ -1,13 +1,12 @@
 import {
   getAddressEndpoint,
-  getEnrolmentEndpoint,
   getHomeEndpoint,
   saveBeneficiariesEndpoint,
   saveEnrolmentStepEndpoint,
   saveGoalEndpoint,
   type Beneficiary,
 } from '@tandem/core';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../../dev/device/createFakeDevice';
 import { createFakePhone } from '../../dev/device/fakePhone';
 import { createSavingsMember } from '../createTestMember';
@@ -39,8 +38,9 @@ async function openSavings(member: Member) {
   return phone;
 }
 
+// Requests made while the app is mounted run in `act`, because the app keeps rendering during them.
 async function getPlan(member: Member) {
-  return (await member.callApi(getHomeEndpoint, {})).savingsPlans[0];
+  return (await act(() => member.callApi(getHomeEndpoint, {}))).savingsPlans[0];
 }
 
 function saveGoal(member: Member, targetCents: number) {
@@ -172,9 +172,7 @@ describe('enrolment', () => {
 
     expect(await screen.findByText(/Enrolling needs a connection\. The steps/)).toBeOnTheScreen();
     expect(screen.getByText('Step 2 of 6')).toBeOnTheScreen();
-    expect(await member.callApi(getEnrolmentEndpoint, { params: { planId: member.planId } })).toMatchObject({
-      completedSteps: ['personalInfo'],
-    });
+    expect(await getPlan(member)).toMatchObject({ completedEnrolmentSteps: ['personalInfo'] });
   });
 });
 
@@ -213,10 +211,9 @@ describe('beneficiaries', () => {
     await addBeneficiary('Léo Tremblay', 'Child', '100');
     await pressButton('Save');
     await screen.findByText(/Saved on this phone/);
-    await member.callApi(saveBeneficiariesEndpoint, {
-      params: { planId: member.planId },
-      body: { beneficiaries: [NOOR] },
-    });
+    await act(() =>
+      member.callApi(saveBeneficiariesEndpoint, { params: { planId: member.planId }, body: { beneficiaries: [NOOR] } }),
+    );
 
     await changeDevice(() => phone.controls.setOnline(true));
     await pressButton('Not sent');
@@ -293,7 +290,7 @@ describe('goals', () => {
     await pressButton('Save');
 
     await screen.findByText('Changes saved');
-    expect(screen.getByText('On track')).toBeOnTheScreen();
+    expect(await screen.findByText('On track')).toBeOnTheScreen();
   });
 });
 
@@ -332,6 +329,6 @@ describe('address', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: '480 rue Fictive' })).toBeOnTheScreen();
-    expect(await member.callApi(getAddressEndpoint, {})).toEqual({ address: ADDRESS });
+    expect(await act(() => member.callApi(getAddressEndpoint, {}))).toEqual({ address: ADDRESS });
   });
 });

@@ -25,7 +25,7 @@ function AddressForm(): ReactElement {
   const form = useSchemaForm(addressFormSchema, {
     address: toAddressInput(queued?.body ?? addressQuery.data?.address, province),
   });
-  const { saveAndLeave, refusal, leaveSheet } = useQueuedSave(form.formState.isDirty);
+  const { saveAndLeave, leaveSheet } = useQueuedSave(form.formState.isDirty);
   const save = useFormSubmit(form, ({ address }) =>
     saveAndLeave({
       resourceKey: ADDRESS_RESOURCE_KEY,
@@ -37,7 +37,7 @@ function AddressForm(): ReactElement {
 
   const footer = (
     <>
-      <ErrorBanner error={refusal ?? save.error} />
+      <ErrorBanner error={save.error} />
       <Button label={t('common.save')} isLoading={save.isPending} onPress={save.run} />
     </>
   );

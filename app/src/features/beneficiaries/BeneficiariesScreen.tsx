@@ -36,7 +36,7 @@ function BeneficiariesForm({ plan }: { plan: SavingsPlan }): ReactElement {
   const newIrrevocableNames = changedBeneficiaries.filter(({ revocable }) => !revocable).map(({ name }) => name);
   const lockedBeneficiaries = plan.beneficiaries.filter(({ isLocked }) => isLocked);
 
-  const { saveAndLeave, refusal, leaveSheet } = useQueuedSave(
+  const { saveAndLeave, leaveSheet } = useQueuedSave(
     changedBeneficiaries.length > 0 || beneficiaries.length !== currentBeneficiaries.length,
   );
   const save = useAsyncAction(() => {
@@ -62,7 +62,7 @@ function BeneficiariesForm({ plan }: { plan: SavingsPlan }): ReactElement {
 
   const footer = (
     <>
-      <ErrorBanner error={refusal ?? save.error} />
+      <ErrorBanner error={save.error} />
       <Button label={t('common.save')} isLoading={save.isPending} onPress={submitList} />
     </>
   );

@@ -23,9 +23,7 @@ function RateForm({ plan, suggestedRatePct }: RateFormProps): ReactElement {
   const { ratePct: currentRatePct, entry } = useContributionRate(plan);
   const [editedRatePct, setEditedRatePct] = useState<number>();
   const ratePct = editedRatePct ?? suggestedRatePct ?? currentRatePct;
-  const { saveAndLeave, refusal, leaveSheet } = useQueuedSave(
-    editedRatePct !== undefined && ratePct !== currentRatePct,
-  );
+  const { saveAndLeave, leaveSheet } = useQueuedSave(editedRatePct !== undefined && ratePct !== currentRatePct);
   const save = useAsyncAction(() =>
     saveAndLeave({
       resourceKey: getRateResourceKey(plan.id),
@@ -37,7 +35,7 @@ function RateForm({ plan, suggestedRatePct }: RateFormProps): ReactElement {
 
   const footer = (
     <>
-      <ErrorBanner error={refusal ?? save.error} />
+      <ErrorBanner error={save.error} />
       <Text variant="secondary" align="center">
         {t('contributionRate.currentRate', { rate: formatPercent(plan.contributionRatePct) })}
       </Text>

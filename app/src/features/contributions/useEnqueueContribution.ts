@@ -1,26 +1,19 @@
-import { createContributionEndpoint, ERROR_STATUSES, type ContributionRequest } from '@tandem/core';
-import { ApiError } from '../../api/ApiError';
+import { createContributionEndpoint, type ContributionRequest } from '@tandem/core';
+import { enqueueFormMutation } from '../../outbox/enqueueFormMutation';
 import { useSession } from '../../session/SessionContext';
 import { LEDGER_ENDPOINTS } from '../transactions/ledgerEndpoints';
 
-/**
- * Returns a function that resolves once the contribution is sent or waiting. A refusal of the first attempt rejects and
- * leaves no entry, because the form still holds the input.
- */
+/** Returns a function that resolves once the contribution is sent or waiting, and rejects when it is refused at once. */
 export function useEnqueueContribution(): (request: ContributionRequest) => Promise<void> {
   const { outbox } = useSession();
 
   return async (request) => {
-    const entry = await outbox.enqueue({
+    await enqueueFormMutation(outbox, {
       id: request.id,
       resourceKey: `contributions/${request.id}`,
       endpoint: createContributionEndpoint,
       input: { body: request },
       invalidatedEndpoints: LEDGER_ENDPOINTS,
     });
-    if (entry?.refusal) {
-      await outbox.discard(entry.id);
-      throw new ApiError(ERROR_STATUSES.validation_failed, entry.refusal);
-    }
   };
 }

@@ -27,7 +27,7 @@ function EditGoalForm({ plan, title, savedGoalId }: EditGoalFormProps): ReactEle
   const [goalId] = useState(() => savedGoalId ?? device.createUuid());
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const form = useGoalForm(useGoals(plan).items.find(({ goal }) => goal.id === savedGoalId)?.goal, today);
-  const { saveAndLeave, refusal, leaveSheet } = useQueuedSave(form.formState.isDirty);
+  const { saveAndLeave, leaveSheet } = useQueuedSave(form.formState.isDirty);
 
   const params = { planId: plan.id, goalId };
   const resource = { resourceKey: getGoalResourceKey(plan.id, goalId), invalidatedEndpoints: [getHomeEndpoint] };
@@ -41,7 +41,7 @@ function EditGoalForm({ plan, title, savedGoalId }: EditGoalFormProps): ReactEle
 
   const footer = (
     <>
-      <ErrorBanner error={refusal ?? save.error ?? deletion.error} />
+      <ErrorBanner error={save.error ?? deletion.error} />
       <Button label={t('common.save')} isLoading={save.isPending} isDisabled={deletion.isPending} onPress={save.run} />
     </>
   );

@@ -1,11 +1,4 @@
-import {
-  allocationSchema,
-  getAccountPerformanceEndpoint,
-  getHomeEndpoint,
-  listTransactionsEndpoint,
-  saveAllocationEndpoint,
-  type SavingsPlan,
-} from '@tandem/core';
+import { allocationSchema, saveAllocationEndpoint, type SavingsPlan } from '@tandem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -18,6 +11,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { BottomSheet, Button, Screen, SectionHeader, Text } from '../../ui';
 import { PlanStatusNotice } from '../plans/PlanStatusNotice';
 import { SavingsPlanScreen } from '../plans/SavingsPlanScreen';
+import { LEDGER_ENDPOINTS } from '../transactions/ledgerEndpoints';
 import { AllocatedBar } from './AllocatedBar';
 import { createAllocationDraft, getAllocatedPct, getDraftAllocation, type AllocationDraft } from './allocationDraft';
 import { AllocationEditor } from './AllocationEditor';
@@ -35,7 +29,7 @@ function InvestmentsForm({ plan }: { plan: SavingsPlan }): ReactElement {
   const allocation = getDraftAllocation(draft, plan.funds);
   const hasBalance = plan.balanceCents > 0;
 
-  const { saveAndLeave, refusal, leaveSheet } = useQueuedSave(
+  const { saveAndLeave, leaveSheet } = useQueuedSave(
     plan.funds.some((fund) => getAllocatedPct(allocation, fund) !== getAllocatedPct(currentAllocation, fund)),
   );
   const save = useAsyncAction((transferId: string | null) => {
@@ -44,13 +38,13 @@ function InvestmentsForm({ plan }: { plan: SavingsPlan }): ReactElement {
       resourceKey: getAllocationResourceKey(plan.id),
       endpoint: saveAllocationEndpoint,
       input: { params: { planId: plan.id }, body: { allocation, transferId } },
-      invalidatedEndpoints: [getHomeEndpoint, getAccountPerformanceEndpoint, listTransactionsEndpoint],
+      invalidatedEndpoints: LEDGER_ENDPOINTS,
     });
   });
 
   const footer = (
     <>
-      <ErrorBanner error={refusal ?? save.error} />
+      <ErrorBanner error={save.error} />
       <AllocatedBar funds={plan.funds} draft={draft} />
       <Button
         label={t('common.save')}

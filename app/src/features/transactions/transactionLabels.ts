@@ -10,11 +10,11 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Clock from 'lucide-react-native/icons/clock';
 import Receipt from 'lucide-react-native/icons/receipt';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Format } from '../../i18n/useFormat';
+import { getEntryBadge } from '../../outbox/getEntryBadge';
 import type { IconComponent, StatusBadgeProps, Tone } from '../../ui';
 import type { ListedTransaction } from './useQueuedContributions';
 
@@ -38,12 +38,7 @@ export function getTransactionType({ kind, source }: TransactionSummary): Transa
 }
 
 export function getTransactionBadge(t: TFunction, { status, entry }: ListedTransaction): StatusBadgeProps {
-  if (!entry) {
-    return { label: t(`transactions.statuses.${status}`), tone: STATUS_TONES[status] };
-  }
-  return entry.refusal
-    ? { label: t('transactions.statuses.refused'), tone: 'error' }
-    : { label: t('transactions.statuses.waiting'), tone: 'neutral', icon: Clock };
+  return getEntryBadge(t, entry) ?? { label: t(`transactions.statuses.${status}`), tone: STATUS_TONES[status] };
 }
 
 /** The amount has no sign when the transaction leaves the balance unchanged. */

@@ -13,7 +13,7 @@ export const transactions = {
     Return: 'Distribution',
     Transfer: 'Transfer',
   },
-  statuses: { Pending: 'Pending', Settled: 'Settled', Failed: 'Failed', waiting: 'Waiting', refused: 'Not sent' },
+  statuses: { Pending: 'Pending', Settled: 'Settled', Failed: 'Failed' },
   date: 'Date',
   debitedFrom: 'From bank account',
   paidTo: 'To bank account',

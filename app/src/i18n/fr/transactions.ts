@@ -19,8 +19,6 @@ export const transactions: typeof en.transactions = {
     Pending: 'En attente',
     Settled: 'Réglée',
     Failed: 'Échouée',
-    waiting: 'À envoyer',
-    refused: 'Non envoyée',
   },
   date: 'Date',
   debitedFrom: 'Compte débité',
