@@ -106,6 +106,17 @@ export const enrolmentEntries: CatalogueEntry[] = [
       await app.press('enrolment.start');
     },
   },
+  {
+    name: 'enrolment-loading',
+    route: 'Enrolment',
+    start: 'newMember',
+    arrange: arrangeSavedSteps(0),
+    async steps({ app }) {
+      await app.press('tabs.savings');
+      await app.holdRequests('GET /savings/plans/*/enrolment');
+      await app.press('enrolment.start');
+    },
+  },
   { name: 'address', route: 'Address', start: 'demoMember', steps: ({ app }) => openAddress(app) },
   {
     name: 'address-loading',

@@ -36,6 +36,7 @@ export { RowGroup } from './content/RowGroup';
 export { SectionHeader } from './content/SectionHeader';
 export { SegmentedBar } from './content/SegmentedBar';
 export { Skeleton } from './content/Skeleton';
+export { SkeletonFields } from './content/SkeletonFields';
 export { SkeletonRows } from './content/SkeletonRows';
 export { StatusBadge, type StatusBadgeProps } from './content/StatusBadge';
 export { SuccessState } from './content/SuccessState';

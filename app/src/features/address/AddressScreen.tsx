@@ -10,7 +10,7 @@ import { useSchemaForm } from '../../forms/useSchemaForm';
 import { OutboxEntryNotice } from '../../outbox/OutboxEntryNotice';
 import { QueryScreen } from '../../query/QueryScreen';
 import { StaleDataBanner } from '../../query/StaleDataBanner';
-import { Button, Screen, Skeleton, Text } from '../../ui';
+import { Button, Screen, SkeletonFields, Text } from '../../ui';
 import { useHomeQuery } from '../plans/queries';
 import { AddressFields, toAddressInput } from './AddressFields';
 import { ADDRESS_RESOURCE_KEY, useAddressQuery, useQueuedAddress } from './queries';
@@ -60,10 +60,9 @@ function AddressForm(): ReactElement {
 
 export function AddressScreen(): ReactElement {
   const { t } = useTranslation();
-  const skeleton = Array.from({ length: 4 }, (_, index) => <Skeleton key={index} height={78} />);
 
   return (
-    <QueryScreen title={t('address.title')} query={useAddressQuery()} skeleton={skeleton}>
+    <QueryScreen title={t('address.title')} query={useAddressQuery()} skeleton={<SkeletonFields fieldCount={4} />}>
       {() => <AddressForm />}
     </QueryScreen>
   );

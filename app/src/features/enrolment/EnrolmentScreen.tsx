@@ -6,7 +6,7 @@ import { UnreachableError } from '../../api/ApiError';
 import type { StackScreenProps } from '../../navigation/routes';
 import { QueryPlaceholder } from '../../query/QueryPlaceholder';
 import { useApiQuery } from '../../query/useApiQuery';
-import { EmptyState, Screen, Skeleton } from '../../ui';
+import { EmptyState, Screen, SkeletonFields } from '../../ui';
 import { useAddressQuery } from '../address/queries';
 import { SavingsPlanScreen } from '../plans/SavingsPlanScreen';
 import { EnrolmentFlow } from './EnrolmentFlow';
@@ -27,7 +27,6 @@ function PlanEnrolment({ plan }: { plan: SavingsPlan }): ReactElement {
     return <EnrolmentFlow plan={plan} initialEnrolment={enrolmentQuery.data} onConfirmed={setConfirmedRatePct} />;
   }
 
-  const skeleton = Array.from({ length: 5 }, (_, index) => <Skeleton key={index} height={78} />);
   return (
     <Screen header="close" title={t('enrolment.title')}>
       {enrolmentQuery.error instanceof UnreachableError ? (
@@ -38,7 +37,7 @@ function PlanEnrolment({ plan }: { plan: SavingsPlan }): ReactElement {
           action={{ label: t('common.retry'), onPress: enrolmentQuery.refetch, isLoading: enrolmentQuery.isFetching }}
         />
       ) : (
-        <QueryPlaceholder query={enrolmentQuery} skeleton={skeleton} />
+        <QueryPlaceholder query={enrolmentQuery} skeleton={<SkeletonFields fieldCount={5} />} />
       )}
     </Screen>
   );

@@ -15,7 +15,7 @@ import { useFormat } from '../../i18n/useFormat';
 export type GoalForm = UseFormReturn<Record<keyof GoalFields, string>, unknown, GoalFields>;
 
 export function useGoalForm(savedGoal: GoalFields | undefined, today: IsoDate): GoalForm {
-  const { locale, formatAmountText } = useFormat();
+  const { locale, formatNumber } = useFormat();
   const schema = v.object({
     name: goalFieldsSchema.entries.name,
     targetCents: v.pipe(createAmountTextSchema(locale), goalTargetSchema),
@@ -27,7 +27,7 @@ export function useGoalForm(savedGoal: GoalFields | undefined, today: IsoDate): 
 
   return useSchemaForm(schema, {
     name: savedGoal?.name ?? '',
-    targetCents: savedGoal ? formatAmountText(savedGoal.targetCents) : '',
+    targetCents: savedGoal ? formatNumber(savedGoal.targetCents / 100) : '',
     targetDate: savedGoal?.targetDate ?? '',
   });
 }

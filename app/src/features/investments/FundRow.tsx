@@ -1,11 +1,13 @@
 import type { Fund } from '@tandem/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
-import { ColorSwatch, Column, Row, SPACING, Text, useHasLargeText, type ColorName } from '../../ui';
+import { ColorSwatch, Column, Row, SPACING, Text, type ColorName } from '../../ui';
 import { RiskMeter } from './RiskMeter';
+
+const MIN_TWO_COLUMN_WIDTH = 340;
 
 interface FundRowProps {
   fund: Fund;
@@ -18,8 +20,9 @@ export function FundRow({ fund, color, children }: FundRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatPercent, formatSignedPercent } = useFormat();
-  const hasLargeText = useHasLargeText();
-  const Layout = hasLargeText ? Column : Row;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const Layout = isStacked ? Column : Row;
   const fee = <Text variant="caption">{t('investments.fee', { fee: formatPercent(fund.feePct) })}</Text>;
   const formatReturn = (pct: number | null): string =>
     pct === null ? t('investments.noReturn') : formatSignedPercent(pct);
@@ -31,9 +34,9 @@ export function FundRow({ fund, color, children }: FundRowProps): ReactElement {
         <Text variant="bodyStrong" style={styles.name}>
           {fund.name[language]}
         </Text>
-        {!hasLargeText && fee}
+        {!isStacked && fee}
       </Row>
-      <Layout gap="sm" style={hasLargeText && styles.stacked}>
+      <Layout gap="sm" style={isStacked && styles.stacked}>
         <Column accessible gap="xxs" isFlexible>
           <RiskMeter risk={fund.risk} />
           <Text variant="secondary">
@@ -42,7 +45,7 @@ export function FundRow({ fund, color, children }: FundRowProps): ReactElement {
               fiveYears: formatReturn(fund.return5yPct),
             })}
           </Text>
-          {hasLargeText && fee}
+          {isStacked && fee}
         </Column>
         {children}
       </Layout>
@@ -53,5 +56,5 @@ export function FundRow({ fund, color, children }: FundRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   name: { flex: 1 },
-  stacked: { alignItems: 'flex-start', paddingBottom: SPACING.sm },
+  stacked: { alignItems: 'flex-start', gap: SPACING.md, paddingBottom: SPACING.sm },
 });
