@@ -251,7 +251,10 @@ describe('claims list', () => {
     const member = await createInsuredMember();
     const { insurancePlans } = await member.callApi(getHomeEndpoint, {});
     await decideClaim(testApi, await createClaim(testApi, member), { status: 'Paid' });
-    await createClaim(testApi, member, { providerName: 'Centre Élan', patientId: insurancePlans[0]?.dependants[0]?.id });
+    await createClaim(testApi, member, {
+      providerName: 'Centre Élan',
+      patientId: insurancePlans[0]?.dependants[0]?.id,
+    });
     await renderSignedInApp(member);
     await openClaimList();
     await screen.findByText('Centre Élan');

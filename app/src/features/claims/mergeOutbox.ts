@@ -31,12 +31,16 @@ export function buildClaimResourceKey(claimId: string): string {
   return `claims/${claimId}`;
 }
 
+export function isRefusedDraft({ isDraft = false, outboxEntry }: ListedClaim): boolean {
+  return isDraft && Boolean(outboxEntry?.refusal);
+}
+
 export function sortByServiceDate(claims: ListedClaim[]): ListedClaim[] {
   return [...claims].sort((first, second) => Date.parse(second.serviceDate) - Date.parse(first.serviceDate));
 }
 
 function replaceClaims(plan: InsurancePlan, listedClaims: ListedClaim[]): MergedPlan {
-  const claims = listedClaims.filter((claim) => !(claim.isDraft && claim.outboxEntry?.refusal));
+  const claims = listedClaims.filter((claim) => !isRefusedDraft(claim));
   return { ...plan, claims, listedClaims };
 }
 

@@ -3,7 +3,7 @@ export const claimDetail = {
   sending: 'Sending your claim',
   sendingMessage: 'It’s saved on this phone, so you can leave this screen.',
   submitted: 'We have your claim.',
-  submittedMessage: 'We’ll review it and email you the decision. Keep your receipts until then.',
+  submittedMessage: 'We’ll review it and email you the decision.',
   sources: {
     member: 'Submitted',
     card: 'Billed to your card',
@@ -22,7 +22,7 @@ export const claimDetail = {
   deductible: 'Your deductible',
   memberShare: 'Your {{percent}} share',
   aboveMaximum: 'Above your maximum',
-  otherPlan: 'Overlap with the {{amount}} from your other plan',
+  otherPlan: 'Reduced because your other plan paid {{amount}}',
   adjustment: 'Adjustment',
   notReimbursed: 'Not paid by the plan',
   planPaid: 'Plan paid',
@@ -55,6 +55,7 @@ export const claimDetail = {
   documentsHint: 'Add 1 to 5 photos or PDFs to continue.',
   sendDocuments: 'Send documents',
   documentsSent: 'Documents sent. We’ll continue our review.',
+  depositAccountMissing: 'Tell us where to deposit your {{amount}}.',
   callInsurer: 'Call {{name}}',
   rejections: {
     receiptUnreadable: {

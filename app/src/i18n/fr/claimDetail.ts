@@ -5,7 +5,7 @@ export const claimDetail: typeof en.claimDetail = {
   sending: 'Envoi de votre réclamation',
   sendingMessage: 'Elle est enregistrée sur ce téléphone. Vous pouvez quitter cet écran.',
   submitted: 'Nous avons reçu votre réclamation.',
-  submittedMessage: 'Nous allons la traiter et vous écrire dès qu’une décision sera prise. Gardez vos reçus d’ici là.',
+  submittedMessage: 'Vous recevrez notre décision par courriel.',
   sources: {
     member: 'Soumise',
     card: 'Portée à votre carte',
@@ -24,7 +24,7 @@ export const claimDetail: typeof en.claimDetail = {
   deductible: 'Votre franchise',
   memberShare: 'Votre part de {{percent}}',
   aboveMaximum: 'Au-delà de votre maximum',
-  otherPlan: 'Déjà couvert par l’autre régime (qui a payé {{amount}})',
+  otherPlan: 'Réduction, car l’autre régime a payé {{amount}}',
   adjustment: 'Rajustement',
   notReimbursed: 'Non payé par le régime',
   planPaid: 'Payé par le régime',
@@ -57,6 +57,7 @@ export const claimDetail: typeof en.claimDetail = {
   documentsHint: 'Ajoutez de 1 à 5 photos ou PDF pour continuer.',
   sendDocuments: 'Envoyer les documents',
   documentsSent: 'Documents envoyés. Nous poursuivons le traitement.',
+  depositAccountMissing: 'Dites-nous où déposer vos {{amount}}.',
   callInsurer: 'Appeler {{name}}',
   rejections: {
     receiptUnreadable: {

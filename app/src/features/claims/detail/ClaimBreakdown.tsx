@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 import { AmountRow, Card, SectionHeader, Text } from '../../../ui';
 import { estimateOpenClaim } from '../estimateClaim';
+import { isRefusedDraft } from '../mergeOutbox';
 import type { ClaimDetail } from './useClaimDetailQuery';
 
 interface BreakdownLine {
@@ -16,7 +17,7 @@ interface BreakdownLine {
 export function ClaimBreakdown({ plan, claim, record }: ClaimDetail): ReactElement | null {
   const { t } = useTranslation();
   const { formatAmount, formatShortAmount, formatSignedAmount, formatPercent } = useFormat();
-  const estimate = isOpenClaim(claim) ? estimateOpenClaim(plan, claim) : undefined;
+  const estimate = isOpenClaim(claim) && !isRefusedDraft(claim) ? estimateOpenClaim(plan, claim) : undefined;
   const paidCents = estimate?.paidCents ?? claim.paidCents;
   const isPaidInFullByHsa = claim.type === 'hsa' && paidCents === claim.amountCents;
   if (paidCents === null || isPaidInFullByHsa) {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../ui';
+import { DepositAccountRequest } from './DepositAccountRequest';
 import { DocumentRequestCard } from './DocumentRequestCard';
 import { DraftNotice } from './DraftNotice';
 import { RejectionCard } from './RejectionCard';
@@ -27,6 +28,7 @@ export function ClaimNotices({ detail, isJustSubmitted }: ClaimNoticesProps): Re
       )}
       {claim.outboxEntry && <WithdrawalNotice claim={claim} entry={claim.outboxEntry} />}
       {claim.hasOpenDocumentRequest && <DocumentRequestCard {...detail} />}
+      <DepositAccountRequest {...detail} />
       {claim.status === 'Rejected' && <RejectionCard {...detail} />}
     </>
   );

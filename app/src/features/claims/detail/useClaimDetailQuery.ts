@@ -16,6 +16,15 @@ export interface ClaimDetail {
   record: Claim | undefined;
 }
 
+/** Whether the claim or its deposit account changed between the fetches of `record` and of Home. */
+function hasDiverged(record: Claim, listedClaim: ListedClaim, { depositAccount }: MergedPlan): boolean {
+  const hasOtherAccount =
+    record.payout?.status === 'Pending' && record.payout.accountLast4 !== (depositAccount?.accountLast4 ?? null);
+  const hasOtherStatus =
+    record.status !== listedClaim.status || record.hasOpenDocumentRequest !== listedClaim.hasOpenDocumentRequest;
+  return hasOtherAccount || (hasOtherStatus && !listedClaim.outboxEntry);
+}
+
 /** Finds a claim in the outbox, in Home's response or on the server, and prefers the most recent copy. */
 export function useClaimDetailQuery(claimId: string): QueryState<ClaimDetail> {
   const { queryClient, outbox } = useSession();
@@ -30,12 +39,7 @@ export function useClaimDetailQuery(claimId: string): QueryState<ClaimDetail> {
   const claim = isRecordNewer ? record : (listedClaim ?? record);
   const plan = plans.find(({ id }) => id === claim?.planId);
 
-  // A difference between the two copies means that the back office has acted since one of them was fetched.
-  const isOutOfSync =
-    record !== undefined &&
-    listedClaim !== undefined &&
-    !listedClaim.outboxEntry &&
-    (record.status !== listedClaim.status || record.hasOpenDocumentRequest !== listedClaim.hasOpenDocumentRequest);
+  const isOutOfSync = plan && record && listedClaim && hasDiverged(record, listedClaim, plan);
   useEffect(() => {
     if (isOutOfSync) {
       CLAIM_QUERY_ENDPOINTS.forEach(

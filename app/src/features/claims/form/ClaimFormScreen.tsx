@@ -91,7 +91,7 @@ export function ClaimFormScreen({ plan, initialForm, onDiscard, onStartOver }: C
         <ClaimAmountField form={form} plan={plan} />
       </FieldRow>
       {!isKeyboardVisible && estimate}
-      <OtherPlanField form={form} />
+      <OtherPlanField form={form} plan={plan} />
       <ClaimFormGuard
         form={form}
         planId={plan.id}

@@ -1,10 +1,11 @@
-import { CLAIM_TYPE_BY_BENEFIT, findBenefit } from '@tandem/core';
+import { CLAIM_TYPE_BY_BENEFIT, findBenefit, type BenefitCode } from '@tandem/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow, PickerInput, SelectField, useField } from '../../../ui';
 import { BENEFIT_ICONS } from '../claimLabels';
+import { toSearchText } from '../toSearchText';
 import { listBenefitCodes } from './claimChoices';
 import type { ClaimFieldProps } from './claimFormSchema';
 import { ProviderSheet } from './ProviderSheet';
@@ -19,19 +20,28 @@ export function ProviderFields({ form, plan }: ClaimFieldProps): ReactElement {
   const benefitCodes = listBenefitCodes(plan, type);
   const hasBenefitChoice = benefitCodes.length > 1;
 
-  function closeSheet(): void {
+  function closeSheet(benefitCode: BenefitCode | null): void {
     setIsOpen(false);
     provider.onBlur();
-  }
-
-  function chooseProvider({ name, benefitCode }: ProviderSuggestion): void {
-    provider.onChange(name);
     const benefit = findBenefit(plan, benefitCode);
     if (benefit && type !== 'hsa') {
       form.setValue('type', CLAIM_TYPE_BY_BENEFIT[benefit.code]);
       form.setValue('benefitCode', benefit.code, { shouldValidate: true });
     }
-    closeSheet();
+  }
+
+  function chooseProvider({ name, benefitCode }: ProviderSuggestion): void {
+    provider.onChange(name);
+    closeSheet(benefitCode);
+  }
+
+  /** A typed name suggests its last benefit only while the member has chosen none. */
+  function keepTypedName(): void {
+    const [name, chosenCode] = form.getValues(['providerName', 'benefitCode']);
+    const lastClaim = plan.claims.find(
+      (claim) => claim.benefitCode !== null && toSearchText(claim.providerName) === toSearchText(name),
+    );
+    closeSheet(chosenCode ?? lastClaim?.benefitCode ?? null);
   }
 
   return (
@@ -65,7 +75,7 @@ export function ProviderFields({ form, plan }: ClaimFieldProps): ReactElement {
           initialName={provider.text}
           onChangeName={provider.onChange}
           onChoose={chooseProvider}
-          onClose={closeSheet}
+          onClose={keepTypedName}
         />
       )}
     </>

@@ -41,33 +41,30 @@ export interface ClaimFieldProps {
 
 export function createClaimFormSchema(locale: Locale): v.GenericSchema<ClaimFormValues, ValidClaimForm> {
   const amountTextSchema = createAmountTextSchema(locale);
-  return v.pipe(
-    v.object({
-      ...claimFormValuesSchema.entries,
-      receipts: v.pipe(v.array(receiptSchema), v.minLength(1, 'attachment_count_out_of_range')),
-      providerName: nameSchema,
-      serviceDate: dateSchema,
-      amount: v.pipe(amountTextSchema, claimAmountSchema),
-      otherPlanPaid: v.pipe(
-        v.string(),
-        v.transform((text) => text.trim() || '0'),
-        amountTextSchema,
-      ),
-    }),
-    v.forward(
-      v.partialCheck(
-        [['type'], ['benefitCode']],
-        ({ type, benefitCode }) => type === 'hsa' || benefitCode !== null,
-        'required',
-      ),
-      ['benefitCode'],
+  const entries = {
+    ...claimFormValuesSchema.entries,
+    receipts: v.pipe(v.array(receiptSchema), v.minLength(1, 'attachment_count_out_of_range')),
+    providerName: nameSchema,
+    serviceDate: dateSchema,
+    amount: v.pipe(amountTextSchema, claimAmountSchema),
+    otherPlanPaid: v.pipe(
+      v.string(),
+      v.transform((text) => text.trim() || '0'),
+      amountTextSchema,
     ),
+  };
+  const requiredBenefitSchema = v.pipe(
+    entries.benefitCode,
+    v.check((code) => code !== null, 'required'),
+  );
+
+  return v.pipe(
+    v.variant('type', [
+      v.object({ ...entries, type: v.literal('hsa') }),
+      v.object({ ...entries, benefitCode: requiredBenefitSchema }),
+    ]),
     v.forward(
-      v.partialCheck(
-        [['amount'], ['otherPlanPaid']],
-        ({ amount, otherPlanPaid }) => otherPlanPaid === 0 || otherPlanPaid < amount,
-        'other_plan_amount_too_large',
-      ),
+      v.check(({ amount, otherPlanPaid }) => otherPlanPaid < amount, 'other_plan_amount_too_large'),
       ['otherPlanPaid'],
     ),
   );

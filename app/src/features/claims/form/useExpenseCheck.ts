@@ -13,6 +13,7 @@ import type { ClaimFieldProps } from './claimFormSchema';
 
 interface ExpenseCheck {
   isAmountOutOfRange: boolean;
+  isOtherPlanAmountTooLarge: boolean;
   violation: ClaimViolation | undefined;
   /** Set once the form describes an expense that can be claimed. */
   expense: Expense | undefined;
@@ -43,6 +44,7 @@ export function useExpenseCheck({ form, plan }: ClaimFieldProps): ExpenseCheck {
 
   return {
     isAmountOutOfRange: amountCents !== null && !isAmountValid,
+    isOtherPlanAmountTooLarge: isAmountValid && otherPlanPaidCents >= amountCents,
     violation: isBenefitMissing ? undefined : violation,
     expense: !violation && otherPlanPaidCents < expense.amountCents ? expense : undefined,
   };

@@ -13,6 +13,7 @@ import { useSearchTerm } from '../../../query/useSearchTerm';
 import { EmptyState, ListScreen, Screen, SearchInput, Skeleton, SkeletonRows } from '../../../ui';
 import { useInsurancePlanQuery, usePlanToday } from '../../plans/queries';
 import { ClaimRow } from '../ClaimRow';
+import { isRefusedDraft } from '../mergeOutbox';
 import { useMergedPlan } from '../useMergedPlan';
 import { ClaimFilterChips } from './ClaimFilterChips';
 import { hasFilters, type ClaimFilters } from './claimFilters';
@@ -47,7 +48,7 @@ function ClaimList({ plan }: { plan: InsurancePlan }): ReactElement {
   const [searchText, setSearchText] = useState('');
   const filters = { ...chipFilters, search: useSearchTerm(searchText) };
   const { claims, query, isLoading, isLoadingMore, loadMore } = useClaimList(mergedPlan, filters);
-  const waitingCount = mergedPlan.listedClaims.filter((claim) => claim.isDraft && !claim.outboxEntry?.refusal).length;
+  const waitingCount = mergedPlan.listedClaims.filter((claim) => claim.isDraft && !isRefusedDraft(claim)).length;
   const hasNoClaims = claims.length === 0 && !isLoading && !hasFilters(filters) && searchText === '';
   const newClaimAction = canSubmitClaims(plan, usePlanToday(plan))
     ? { label: t('claims.newClaim'), onPress: () => navigation.navigate('NewClaim', { planId: plan.id }) }

@@ -1,8 +1,8 @@
 import { claimRequestSchema, type Attachment } from '@tandem/core';
 import * as v from 'valibot';
+import type { FileSystem } from '../../../device/Device';
 import type { OutboxEntry, OutboxUpload } from '../../../outbox/OutboxEntry';
 import type { Session } from '../../../session/createSession';
-import type { FileSystem } from '../../../device/Device';
 
 export const receiptSchema = v.object({
   storageKey: v.string(),

@@ -11,7 +11,14 @@ export function ReceiptSourceTile({ icon, label, onPress }: Action & { icon: Ico
   return (
     <Pressable aria-label={label} onPress={onPress} style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
       <Icon icon={icon} size={22} color="primary" />
-      <Text variant="captionStrong" color="primary" align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="captionStrong"
+        color="primary"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </Pressable>

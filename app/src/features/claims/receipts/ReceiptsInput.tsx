@@ -6,7 +6,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
 import { useSession } from '../../../session/SessionContext';
@@ -21,8 +21,8 @@ const SOURCES = [
   { source: 'gallery', icon: ImageIcon },
   { source: 'pdf', icon: FileText },
 ] as const;
-const COLUMN_COUNT = 4;
-const CELL_PADDING = 5;
+const MIN_COLUMN_COUNT = 4;
+const CELL_PADDING = 4;
 
 interface ReceiptsInputProps {
   receipts: Receipt[];
@@ -32,13 +32,23 @@ interface ReceiptsInputProps {
   errorText?: string;
 }
 
+function buildColumnStyle(columnCount: number): ViewStyle {
+  return { width: `${Math.floor(10_000 / columnCount) / 100}%` };
+}
+
 export function ReceiptsInput({ receipts, onChange, hint, errorText }: ReceiptsInputProps): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const session = useSession();
   const navigation = useStackNavigation();
   const { pickReceipts, isPicking, isCameraDenied, problem } = useReceiptPicker(receipts, onChange);
-  const sources = SOURCES.filter(({ source }) => source !== 'camera' || !isCameraDenied);
+  const allowedSources = SOURCES.filter(({ source }) => source !== 'camera' || !isCameraDenied);
+  const sources = receipts.length < MAX_ATTACHMENT_COUNT ? allowedSources : [];
+  // The sources move to a row of their own when they no longer fit beside the thumbnails.
+  const isOneRow = receipts.length + sources.length <= MAX_ATTACHMENT_COUNT;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, receipts.length + (isOneRow ? sources.length : 0));
+  const thumbnailStyle = buildColumnStyle(columnCount);
+  const sourceStyle = isOneRow ? styles.flexible : buildColumnStyle(sources.length);
   const settingsAction = { label: t('common.openSettings'), onPress: () => device.openSettings() };
 
   function removeReceipt(receipt: Receipt): Promise<void> {
@@ -51,7 +61,7 @@ export function ReceiptsInput({ receipts, onChange, hint, errorText }: ReceiptsI
       <FieldFrame hint={receipts.length === 0 ? hint : undefined} errorText={errorText}>
         <View style={styles.grid}>
           {receipts.map((receipt, index) => (
-            <View key={receipt.storageKey} style={styles.cell}>
+            <View key={receipt.storageKey} style={[styles.cell, thumbnailStyle]}>
               <ReceiptThumbnail
                 receipt={receipt}
                 height={TILE_HEIGHT}
@@ -62,7 +72,7 @@ export function ReceiptsInput({ receipts, onChange, hint, errorText }: ReceiptsI
                 <IconButton
                   icon={X}
                   variant="surface"
-                  size={26}
+                  size={24}
                   label={t('receipts.remove', { number: index + 1 })}
                   isDisabled={isPicking}
                   onPress={() => removeReceipt(receipt)}
@@ -70,16 +80,15 @@ export function ReceiptsInput({ receipts, onChange, hint, errorText }: ReceiptsI
               </View>
             </View>
           ))}
-          {receipts.length < MAX_ATTACHMENT_COUNT &&
-            sources.map(({ source, icon }) => (
-              <View key={source} style={[styles.cell, styles.growing]}>
-                <ReceiptSourceTile
-                  icon={icon}
-                  label={t(`receipts.sources.${source}`)}
-                  onPress={() => pickReceipts(source)}
-                />
-              </View>
-            ))}
+          {sources.map(({ source, icon }) => (
+            <View key={source} style={[styles.cell, sourceStyle]}>
+              <ReceiptSourceTile
+                icon={icon}
+                label={t(`receipts.sources.${source}`)}
+                onPress={() => pickReceipts(source)}
+              />
+            </View>
+          ))}
         </View>
       </FieldFrame>
       {isCameraDenied && (
@@ -98,7 +107,7 @@ export function ReceiptsInput({ receipts, onChange, hint, errorText }: ReceiptsI
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: `${100 / COLUMN_COUNT}%`, padding: CELL_PADDING },
-  growing: { flexGrow: 1 },
+  cell: { padding: CELL_PADDING },
+  flexible: { flex: 1 },
   removeButton: { position: 'absolute', top: CELL_PADDING + SPACING.xs, right: CELL_PADDING + SPACING.xs },
 });

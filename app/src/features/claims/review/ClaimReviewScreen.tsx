@@ -2,12 +2,12 @@ import type { InsurancePlan } from '@tandem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../api/ErrorBanner';
+import { useFormat } from '../../../i18n/useFormat';
 import type { StackParamList, StackScreenProps } from '../../../navigation/routes';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
 import { QueryPlaceholder } from '../../../query/QueryPlaceholder';
 import { useSession } from '../../../session/SessionContext';
 import { Button, Column, ListRow, RowGroup, Screen, SkeletonRows, Text } from '../../../ui';
-import { useFormat } from '../../../i18n/useFormat';
 import { useInsurancePlanQuery, usePlanToday } from '../../plans/queries';
 import { getPatientName, getServiceIcon, getServiceName } from '../claimLabels';
 import { estimateWithRemainder } from '../estimateClaim';
@@ -15,6 +15,7 @@ import { getClaimFormStorage, updateStoredClaimForm } from '../form/storedClaimF
 import { omitClaim } from '../mergeOutbox';
 import { ReceiptsRow } from '../receipts/ReceiptsRow';
 import { useMergedPlan } from '../useMergedPlan';
+import { DepositAccountRow } from './DepositAccountRow';
 import { ReviewEstimate } from './ReviewEstimate';
 import { ReviewWarnings } from './ReviewWarnings';
 import { useSubmitClaim } from './useSubmitClaim';
@@ -82,6 +83,7 @@ function ClaimReview({
           onPress={() => navigation.goBack()}
         />
         <ReceiptsRow receipts={receipts} actionLabel={t('common.view')} />
+        {plan.features.includes('directDeposit') && <DepositAccountRow plan={plan} />}
       </RowGroup>
       <Column isFlexible justify="flex-end">
         <Text variant="caption" align="center">
