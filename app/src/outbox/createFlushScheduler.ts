@@ -2,7 +2,7 @@ const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 export interface FlushScheduler {
-  /** Resolves after a pass that started no earlier than this call. */
+  /** Resolves after a pass that started no earlier than this call. Restarts the backoff. */
   flush(): Promise<void>;
   stop(): void;
 }
@@ -18,7 +18,7 @@ export function createFlushScheduler(runPass: () => Promise<boolean>): FlushSche
   function scheduleRetry(): void {
     if (!isStopped) {
       retryTimeout = setTimeout(
-        () => void flush(),
+        () => void queuePass(),
         Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
       );
       failureCount += 1;
@@ -35,14 +35,17 @@ export function createFlushScheduler(runPass: () => Promise<boolean>): FlushSche
     }
   }
 
-  function flush(): Promise<void> {
+  function queuePass(): Promise<void> {
     queuedPass ??= currentPass.then(startPass);
     currentPass = queuedPass;
     return queuedPass;
   }
 
   return {
-    flush,
+    flush() {
+      failureCount = 0;
+      return queuePass();
+    },
     stop() {
       isStopped = true;
       clearTimeout(retryTimeout);

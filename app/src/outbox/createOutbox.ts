@@ -98,6 +98,8 @@ export function createOutbox({ storage, files, api, refreshQueries }: OutboxDepe
       }
       uploader.resetUploads(entry);
       entryStore.saveEntry({ ...currentEntry, refusal: error.response });
+      // A refusal means that the cache is out of date. A failed refresh is reported by the screens that show it.
+      await Promise.allSettled([refreshQueries(entry.invalidatedQueryKeys)]);
       return true;
     }
   }

@@ -212,11 +212,7 @@ describe('Claim Detail', () => {
 
     await openClaim((claimId) => decideClaim(testApi, claimId, { status: 'Paid', adjustment }));
 
-    expect(screen.getAllByText(/^−\$/).map((amount) => amount.children.join(''))).toEqual([
-      '−$5.00',
-      '−$18.00',
-      '−$12.00',
-    ]);
+    expect(screen.getAllByText(/^−\$/).flatMap(({ children }) => children)).toEqual(['−$5.00', '−$18.00', '−$12.00']);
     expect(screen.getByText('How we got to $60.00')).toBeOnTheScreen();
     expect(screen.getByText('Our note: Parking is not covered.')).toBeOnTheScreen();
   });
@@ -231,6 +227,12 @@ describe('Claim Detail', () => {
       { type: 'hsa', amountCents: 2300, originalClaimId: claimId },
       { id: claimId },
     ]);
+  });
+
+  it('asks for a deposit account when a paid claim has none', async () => {
+    await openClaim(payClaim);
+
+    expect(screen.getByText('Tell us where to deposit your $72.00.')).toBeOnTheScreen();
   });
 
   it('shares the explanation of benefits as a PDF', async () => {

@@ -19,10 +19,14 @@ export interface BenefitUsage {
   maximumRemainingCents: number | null;
 }
 
+/** Returns the earliest service date that can be claimed on `today`. */
+export function getEarliestServiceDate(today: IsoDate): IsoDate {
+  return shiftDate(today, { months: -CLAIM_DEADLINE_MONTHS });
+}
+
 /** Returns the earliest service date that can affect a claim submitted on `today`. */
 export function getClaimHistoryStart(benefitYearStartsOn: IsoDate, today: IsoDate): IsoDate {
-  const earliestServiceDate = shiftDate(today, { months: -CLAIM_DEADLINE_MONTHS });
-  return getRecurringPeriod(benefitYearStartsOn, LONGEST_PERIOD_MONTHS, earliestServiceDate).startsOn;
+  return getRecurringPeriod(benefitYearStartsOn, LONGEST_PERIOD_MONTHS, getEarliestServiceDate(today)).startsOn;
 }
 
 export function findBenefit(plan: InsurancePlan, benefitCode: Expense['benefitCode']): Benefit | undefined {

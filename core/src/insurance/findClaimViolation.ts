@@ -2,7 +2,7 @@ import type { MemberErrorCode } from '../api/errors';
 import { isWithinPeriod, shiftDate, type IsoDate } from '../dates';
 import { CLAIM_TYPE_BY_BENEFIT } from './benefits';
 import type { Expense } from './claim';
-import { CLAIM_DEADLINE_MONTHS, findBenefit } from './coverage';
+import { findBenefit, getEarliestServiceDate } from './coverage';
 import { findHsaYear } from './hsa';
 import type { InsurancePlan } from './insurancePlan';
 
@@ -17,7 +17,7 @@ function findServiceDateViolation(plan: InsurancePlan, expense: Expense, today: 
   if (serviceDate > today) {
     return { code: 'service_date_in_future', message: `serviceDate (${serviceDate}) is after today (${today})` };
   }
-  const earliestDate = shiftDate(today, { months: -CLAIM_DEADLINE_MONTHS });
+  const earliestDate = getEarliestServiceDate(today);
   if (serviceDate < earliestDate) {
     return { code: 'service_date_too_old', message: `serviceDate (${serviceDate}) is before ${earliestDate}` };
   }

@@ -55,7 +55,7 @@ export function getPatientName(plan: InsurancePlan, patientId: string | null): s
 export function getStatusBadge(t: TFunction, claim: ListedClaim): StatusBadgeProps {
   if (claim.isDraft) {
     return claim.outboxEntry?.refusal
-      ? { label: t('claims.statuses.refused'), tone: 'error' }
+      ? { label: t('states.refusedBadge'), tone: 'error' }
       : { label: t('claims.statuses.Draft'), tone: 'warning' };
   }
   if (claim.hasOpenDocumentRequest) {

@@ -45,7 +45,6 @@ export const claims = {
     Paid: 'Paid',
     Rejected: 'Rejected',
     Withdrawn: 'Withdrawn',
-    refused: 'Not sent',
     documentsRequested: 'Action needed',
   },
 };

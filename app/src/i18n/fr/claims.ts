@@ -46,7 +46,6 @@ export const claims: typeof en.claims = {
     Paid: 'Payée',
     Rejected: 'Refusée',
     Withdrawn: 'Annulée',
-    refused: 'Non envoyée',
     documentsRequested: 'À compléter',
   },
 };

@@ -27,7 +27,7 @@ export function ClaimNotices({ detail, isJustSubmitted }: ClaimNoticesProps): Re
         <Banner tone="success" lead={t('claimDetail.submitted')} message={t('claimDetail.submittedMessage')} />
       )}
       {claim.outboxEntry && <WithdrawalNotice claim={claim} entry={claim.outboxEntry} />}
-      {claim.hasOpenDocumentRequest && <DocumentRequestCard {...detail} />}
+      <DocumentRequestCard {...detail} />
       <DepositAccountRequest {...detail} />
       {claim.status === 'Rejected' && <RejectionCard {...detail} />}
     </>

@@ -1,4 +1,4 @@
-import { claimRequestSchema, type InsurancePlan } from '@tandem/core';
+import { claimRequestSchema, getEarliestServiceDate, type InsurancePlan } from '@tandem/core';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { useSession } from '../../../session/SessionContext';
 import { Banner, DateField, FieldRow, Screen, useIsKeyboardVisible } from '../../../ui';
 import { usePlanToday } from '../../plans/queries';
 import { ClaimAmountField } from './ClaimAmountField';
-import { getEarliestServiceDate } from './claimChoices';
 import { ClaimFormGuard } from './ClaimFormGuard';
 import { createClaimFormSchema, type ValidClaimForm } from './claimFormSchema';
 import { ClaimTypeFields } from './ClaimTypeFields';

@@ -1,5 +1,4 @@
 import {
-  CLAIM_DEADLINE_MONTHS,
   CLAIM_TYPE_BY_BENEFIT,
   CLAIM_TYPES,
   shiftDate,
@@ -24,10 +23,6 @@ export function listClaimTypes(plan: InsurancePlan): ClaimType[] {
 export function findOnlyBenefitCode(plan: InsurancePlan, type: ClaimType): BenefitCode | null {
   const [firstCode, secondCode] = listBenefitCodes(plan, type);
   return firstCode && !secondCode ? firstCode : null;
-}
-
-export function getEarliestServiceDate(today: IsoDate): IsoDate {
-  return shiftDate(today, { months: -CLAIM_DEADLINE_MONTHS });
 }
 
 /** Returns the dependants whose coverage has started and whose run-out has not ended. */

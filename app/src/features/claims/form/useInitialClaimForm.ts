@@ -1,5 +1,5 @@
 import { claimRequestSchema, type InsurancePlan } from '@tandem/core';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import * as v from 'valibot';
 import { useDevice } from '../../../device/DeviceContext';
 import { useFormat } from '../../../i18n/useFormat';
@@ -70,7 +70,8 @@ export function useInitialClaimForm(plan: InsurancePlan, params: StackParamList[
       storage.set(form);
     }
   });
-  useEffect(() => replaceStoredForm(state.initialForm), [state]);
+  // A layout effect runs before the form stores its first values, which would overwrite an obsolete form's receipts.
+  useLayoutEffect(() => replaceStoredForm(state.initialForm), [state]);
 
   return {
     ...state,
