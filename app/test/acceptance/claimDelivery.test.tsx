@@ -100,6 +100,7 @@ describe('drafts', () => {
     await pressButton('Back');
     listUploadPaths(phone).slice(1).forEach(phone.controls.deleteFile);
     await queueClaim({ provider: 'Dentaire Laurier' });
+    await openClaimList();
 
     await changeDevice(() => phone.controls.setOnline(true));
 
