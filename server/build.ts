@@ -1,5 +1,8 @@
+import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import packageJson from './package.json';
+
+await rm('dist', { recursive: true, force: true });
 
 // @tandem/core is TypeScript source, so it is inlined. The server's other dependencies load from node_modules.
 await build({

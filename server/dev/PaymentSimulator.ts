@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
-import { Webhook } from 'standardwebhooks';
 import { ApiError } from '../src/http/ApiError';
 import { PAYMENT_EVENT_PATH, type PaymentEvent } from '../src/payments/PaymentEvent';
 import type { ApiResponse } from './ApiClient';
 import type { DevDependencies } from './createLocalDependencies';
+import { signPaymentEvent } from './signPaymentEvent';
 
 const STATUS_BY_OUTCOME = { activated: 'Active', cancelled: 'Cancelled', failed: 'Failed' } as const;
 
@@ -43,15 +42,8 @@ export class PaymentSimulator {
     event: PaymentEvent,
     { signedAt = new Date(), secret = this.dependencies.config.paymentEventSecret } = {},
   ): Promise<ApiResponse> {
-    const eventId = randomUUID();
-    const payload = JSON.stringify(event);
-    const headers = {
-      'content-type': 'application/json',
-      'webhook-id': eventId,
-      'webhook-timestamp': String(Math.floor(signedAt.getTime() / 1000)),
-      'webhook-signature': new Webhook(secret).sign(eventId, signedAt, payload),
-    };
-    const response = await this.app.inject({ method: 'POST', url: PAYMENT_EVENT_PATH, headers, payload });
+    const request = signPaymentEvent(event, secret, signedAt);
+    const response = await this.app.inject({ method: 'POST', url: PAYMENT_EVENT_PATH, ...request });
     return { status: response.statusCode, body: response.json() };
   }
 }

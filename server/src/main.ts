@@ -6,6 +6,7 @@ import type { Dependencies } from './Dependencies';
 import { createSmtpMailer } from './email/Mailer';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logging/createLogger';
+import { describeError } from './logging/describeError';
 import { createDatabasePaymentGateway } from './payments/createDatabasePaymentGateway';
 import { buildConfig, readSettingsOrExit, settingsSchema } from './settings';
 import { createDiskFileStore } from './storage/FileStore';
@@ -46,7 +47,7 @@ async function stopServer(worker: Runner): Promise<void> {
 }
 
 function exitWithError(error: unknown): never {
-  logger.fatal({ err: error }, error instanceof Error ? error.message : 'server failed');
+  console.error(describeError(error));
   process.exit(1);
 }
 

@@ -1,19 +1,9 @@
 import type { Logger } from 'pino';
 import * as v from 'valibot';
 import { createLogger } from '../logging/createLogger';
+import { describeError } from '../logging/describeError';
 import { readSettingsOrExit, settingsSchema } from '../settings';
 import { connectDatabase, type Database } from './Database';
-
-/** Lists the messages of `error` and its causes. A connection to a host with several addresses fails once for each. */
-function describeError(error: unknown): string {
-  if (error instanceof AggregateError) {
-    return error.errors.map(describeError).join(', ');
-  }
-  if (error instanceof Error) {
-    return error.cause === undefined ? error.message : `${error.message}: ${describeError(error.cause)}`;
-  }
-  return String(error);
-}
 
 /** Runs a command-line program against `DATABASE_URL`. A failure prints one line and sets the exit code to 1. */
 export async function runDatabaseCommand(
