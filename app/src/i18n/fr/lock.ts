@@ -4,7 +4,7 @@ export const lock: typeof en.lock = {
   greeting: 'Bon retour, {{firstName}}',
   reasons: {
     launch: 'Déverrouillez Tandem pour voir vos régimes.',
-    timeout: 'Tandem s’est verrouillé après 5 minutes d’absence.',
+    timeout: 'Tandem s’est verrouillé après 5\u00a0minutes d’absence.',
   },
   unlock: 'Déverrouiller',
   unlockWith: {
