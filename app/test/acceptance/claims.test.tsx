@@ -9,6 +9,8 @@ import { renderSignedInApp, restartSignedInApp } from '../renderApp';
 import { testApi } from '../testApi';
 
 const SUBMITTED_MESSAGE = /We have your claim\./;
+/** The caption of the claim's row on Home, where an action item can also name the provider. */
+const CLAIM_ROW_NAME = /^Physiotherapy · /;
 
 async function renderInsuredApp() {
   const member = await createInsuredMember();
@@ -21,7 +23,7 @@ async function openClaim(actOnClaim?: (claimId: string) => Promise<void>) {
   const claimId = await createClaim(testApi, member);
   await actOnClaim?.(claimId);
   const phone = await renderSignedInApp(member);
-  await pressButton(/^Clinique Rivière/);
+  await pressButton(CLAIM_ROW_NAME);
   await screen.findByText('1 receipt');
   return { member, phone, claimId };
 }
@@ -88,7 +90,7 @@ describe('New Claim', () => {
     await payClaim(await createClaim(testApi, member));
     await renderSignedInApp(member);
 
-    for (const name of [/^Clinique Rivière/, 'Claim another visit', 'Camera', 'Review claim', 'Submit claim']) {
+    for (const name of [CLAIM_ROW_NAME, 'Claim another visit', 'Camera', 'Review claim', 'Submit claim']) {
       await pressButton(name);
     }
 
