@@ -31,7 +31,13 @@ export function findRemainderClaim(plan: InsurancePlan, claimId: string): ClaimS
 
 /** Returns the unpaid remainder of `claim` that can be claimed from the HSA on `today`, or 0. */
 export function calculateRemainderCents(plan: InsurancePlan, claim: ClaimSummary, today: IsoDate): number {
-  if (claim.type === 'hsa' || !isConfirmedExpense(claim) || findRemainderClaim(plan, claim.id)) {
+  // The previous system may have paid an imported claim's remainder from the HSA already.
+  if (
+    claim.type === 'hsa' ||
+    claim.source === 'import' ||
+    !isConfirmedExpense(claim) ||
+    findRemainderClaim(plan, claim.id)
+  ) {
     return 0;
   }
   return calculateHsaShareCents(plan, claim, claim.paidCents ?? 0, today);

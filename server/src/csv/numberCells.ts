@@ -65,3 +65,8 @@ export function parsePercent(text: string, format: CellFormat): number | CellPro
   const isAmbiguous = typeof pct === 'number' && pct > 0 && pct < 1 && !text.endsWith('%');
   return isAmbiguous ? new CellProblem('is ambiguous: it can be a fraction or a percent; write it with a % sign') : pct;
 }
+
+/** No coordinate reaches 1,000, so a comma can only be its decimal separator. */
+export function parseDegrees(text: string): number | CellProblem {
+  return parseNumber(text.replace(',', '.'), {});
+}

@@ -4,6 +4,7 @@ import { BENEFIT_CODES } from '../../insurance/benefits';
 import { claimSummarySchema, REJECTION_REASONS } from '../../insurance/claim';
 import { claimAmountSchema, claimParamsSchema, claimSchema } from '../claims';
 import type { Endpoint } from '../endpoint';
+import { dependantNoSchema, insurancePlanNumbersSchema } from './insurance';
 import { downloadFileEndpoint } from '../files';
 import { nextCursorSchema } from './pages';
 
@@ -46,6 +47,25 @@ const cardClaimSchema = v.pipe(
   ),
 );
 
+export const PAID_CLAIM_BENEFITS = [...BENEFIT_CODES, 'hsa'] as const;
+
+/** A claim that the insurer's previous system paid. */
+export const paidClaimRowSchema = v.object({
+  externalId: createTextSchema(100),
+  ...insurancePlanNumbersSchema.entries,
+  /** `null` for the plan's holder. */
+  dependantNo: v.optional(v.nullable(dependantNoSchema), null),
+  benefit: v.picklist(PAID_CLAIM_BENEFITS),
+  serviceDate: dateSchema,
+  providerName: nameSchema,
+  amountCents: claimAmountSchema,
+  otherPlanPaidCents: v.optional(centsSchema, 0),
+  deductibleCents: v.optional(centsSchema, 0),
+  paidCents: centsSchema,
+  paidOn: dateSchema,
+});
+
+export type PaidClaimRow = v.InferOutput<typeof paidClaimRowSchema>;
 export type ClaimAdjustment = v.InferOutput<typeof adjustmentSchema>;
 export type ClaimDecision = v.InferOutput<typeof claimDecisionSchema>;
 export type CardClaim = v.InferOutput<typeof cardClaimSchema>;

@@ -56,3 +56,24 @@ export const importSavingsPlansEndpoint = createImportEndpoint(
   'savings-plans',
   'Create or update savings plans from a CSV file',
 );
+export const importOpeningHoldingsEndpoint = createImportEndpoint(
+  'opening-holdings',
+  'Transfer in the fund units that the previous system held, from a CSV file',
+);
+export const importPaidClaimsEndpoint = createImportEndpoint(
+  'paid-claims',
+  'Record the claims that the previous system paid, from a CSV file',
+);
+export const importPayrollContributionsEndpoint = createImportEndpoint(
+  'payroll-contributions',
+  'Invest payroll deductions and employer contributions from a CSV file',
+);
+export const importFundPricesEndpoint = createImportEndpoint('fund-prices', 'Append unit prices from a CSV file');
+export const importProvidersEndpoint = createImportEndpoint(
+  'providers',
+  'Replace the provider directory with a CSV file',
+);
+export const importPostalAreasEndpoint = createImportEndpoint(
+  'postal-areas',
+  'Replace the postal areas with a CSV file',
+);

@@ -1,4 +1,5 @@
 export * from './claims';
+export * from './directory';
 export * from './imports';
 export * from './insurance';
 export * from './plans';

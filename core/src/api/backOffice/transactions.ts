@@ -9,7 +9,7 @@ import { nextCursorSchema, serialIdSchema } from './pages';
 import { boundedCentsSchema } from './savings';
 
 const transactionRowSchema = v.object({
-  /** Unique across payroll contributions, fees and distributions. */
+  /** Unique across payroll contributions, fees, distributions and opening holdings. */
   externalId: createTextSchema(100),
   groupNo: groupNoSchema,
   memberNo: memberNoSchema,
@@ -18,11 +18,19 @@ const transactionRowSchema = v.object({
   amountCents: boundedCentsSchema,
 });
 
-export const payrollRowSchema = v.object({
-  ...transactionRowSchema.entries,
-  source: v.picklist(['payroll', 'employer']),
+export const PAYROLL_SOURCES = ['payroll', 'employer'] as const;
+
+export const payrollRowSchema = v.object({ ...transactionRowSchema.entries, source: v.picklist(PAYROLL_SOURCES) });
+
+export const openingHoldingRowSchema = v.object({
+  ...v.omit(transactionRowSchema, ['amountCents']).entries,
+  accountType: v.picklist(SAVINGS_ACCOUNT_TYPES),
+  fundId: fundIdSchema,
+  units: v.pipe(v.string(), v.regex(/^\d{1,9}(\.\d{1,6})?$/, 'amount_invalid')),
 });
 
+export type PayrollRow = v.InferOutput<typeof payrollRowSchema>;
+export type OpeningHoldingRow = v.InferOutput<typeof openingHoldingRowSchema>;
 export type TransactionRow = v.InferOutput<typeof transactionRowSchema>;
 
 export const recordPayrollContributionsEndpoint = {

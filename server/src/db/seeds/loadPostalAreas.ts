@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { postalAreaCodeSchema, type PostalArea, type Province } from '@tandem/core';
+import { coordinatesSchema } from '@tandem/core/back-office';
 import * as v from 'valibot';
 import { normalizeLocality } from './normalizeLocality';
 
@@ -21,13 +22,12 @@ const PROVINCE_BY_NAME: Record<string, Province> = {
 
 const packageSchema = v.object({ codes: v.record(v.string(), v.unknown()) });
 
-/** The coordinate limits are Canada's. */
 const rowSchema = v.object({
   zip: postalAreaCodeSchema,
   city: v.string(),
   state: v.string(),
-  latitude: v.pipe(v.number(), v.minValue(41), v.maxValue(84)),
-  longitude: v.pipe(v.number(), v.minValue(-142), v.maxValue(-52)),
+  latitude: coordinatesSchema.entries.lat,
+  longitude: coordinatesSchema.entries.lng,
 });
 
 function parsePostalArea(row: unknown): PostalArea | undefined {

@@ -1,8 +1,10 @@
 import { getToday, type IsoDate } from '@tandem/core';
 import type { BatchResult, FundPriceRow } from '@tandem/core/back-office';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
+import { mapChunks } from '../../db/mapChunks';
 import { acquireAdvisoryLock } from '../../db/transactions';
+import { upsertRows } from '../../db/upsertRows';
 import { assertNoRowErrors, flagDuplicates, type RowError } from '../../http/rowErrors';
 
 interface CheckedRow extends FundPriceRow {
@@ -12,20 +14,14 @@ interface CheckedRow extends FundPriceRow {
   isSamePrice: boolean | null;
 }
 
-function buildRowsSql(rows: FundPriceRow[]): RawBuilder<unknown> {
-  return sql`
-    ROWS FROM (json_to_recordset(${JSON.stringify(rows)}) AS ("fundId" text, "pricedOn" date, "unitPrice" numeric))
-    WITH ORDINALITY AS input (fund_id, priced_on, unit_price, row_no)
-  `;
-}
-
 async function checkRows(transaction: DatabaseTransaction, rows: FundPriceRow[]): Promise<CheckedRow[]> {
   const result = await sql<CheckedRow>`
     SELECT input.fund_id, input.priced_on, input.unit_price,
       funds.id IS NOT NULL AS is_fund_known,
       (SELECT max(priced_on) FROM fund_prices WHERE fund_id = input.fund_id) AS latest_priced_on,
       recorded.unit_price = input.unit_price AS is_same_price
-    FROM ${buildRowsSql(rows)}
+    FROM ROWS FROM (json_to_recordset(${JSON.stringify(rows)}) AS ("fundId" text, "pricedOn" date, "unitPrice" numeric))
+      WITH ORDINALITY AS input (fund_id, priced_on, unit_price, row_no)
     LEFT JOIN funds ON funds.id = input.fund_id
     LEFT JOIN fund_prices recorded ON recorded.fund_id = input.fund_id AND recorded.priced_on = input.priced_on
     ORDER BY row_no
@@ -61,16 +57,17 @@ export async function recordFundPrices(
   now: Date,
 ): Promise<BatchResult> {
   await acquireAdvisoryLock(transaction, 'fundPrices');
-  const checkedRows = await checkRows(transaction, rows);
+  const checkedRows = await mapChunks(rows, (chunk) => checkRows(transaction, chunk));
   const duplicateFlags = flagDuplicates(rows.map(({ fundId, pricedOn }) => `${fundId}/${pricedOn}`));
   // The date changes last in British Columbia, so no recorded price is in the future of any plan.
   const today = getToday('BC', now);
   assertNoRowErrors(checkedRows.map((row, index) => findRowError(row, duplicateFlags[index] === true, today)));
 
   const newRows = checkedRows.filter(({ isSamePrice }) => isSamePrice === null);
-  await sql`
-    INSERT INTO fund_prices (fund_id, priced_on, unit_price)
-    SELECT fund_id, priced_on, unit_price FROM ${buildRowsSql(newRows)}
-  `.execute(transaction);
+  await upsertRows(
+    transaction,
+    { table: 'fundPrices', keyColumns: ['fundId', 'pricedOn'], valueColumns: ['unitPrice'] },
+    newRows,
+  );
   return { recordedCount: newRows.length, repeatedCount: rows.length - newRows.length };
 }

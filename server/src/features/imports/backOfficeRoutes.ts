@@ -1,8 +1,9 @@
 import type { Router } from '../../http/Router';
 import type { CsvImport, ImportRow } from './CsvImport';
-import { dependantImport, insurancePlanImport } from './insuranceImports';
+import { postalAreaImport, providerImport } from './directoryImports';
+import { dependantImport, insurancePlanImport, paidClaimImport } from './insuranceImports';
 import { runImport } from './runImport';
-import { savingsPlanImport } from './savingsImports';
+import { fundPriceImport, openingHoldingImport, payrollImport, savingsPlanImport } from './savingsImports';
 
 function addImportRoute<Row extends ImportRow>(router: Router, csvImport: CsvImport<Row>): void {
   router.addBackOfficeRoute(csvImport.endpoint, ({ transaction, query, body, now }) =>
@@ -13,5 +14,11 @@ function addImportRoute<Row extends ImportRow>(router: Router, csvImport: CsvImp
 export function addImportBackOfficeRoutes(router: Router): void {
   addImportRoute(router, insurancePlanImport);
   addImportRoute(router, dependantImport);
+  addImportRoute(router, paidClaimImport);
   addImportRoute(router, savingsPlanImport);
+  addImportRoute(router, openingHoldingImport);
+  addImportRoute(router, payrollImport);
+  addImportRoute(router, fundPriceImport);
+  addImportRoute(router, providerImport);
+  addImportRoute(router, postalAreaImport);
 }

@@ -3,19 +3,24 @@ import {
   dependantRowSchema,
   importDependantsEndpoint,
   importInsurancePlansEndpoint,
+  importPaidClaimsEndpoint,
   insurancePlanRowSchema,
+  PAID_CLAIM_BENEFITS,
+  paidClaimRowSchema,
   type DependantRow,
   type InsurancePlanRow,
+  type PaidClaimRow,
 } from '@tandem/core/back-office';
 import type { Columns } from '../../csv/Column';
 import { parseCents, parseNumber } from '../../csv/numberCells';
 import { parseDate } from '../../csv/parseDate';
 import { createChoiceParser, parseIdentifier, parseText } from '../../csv/textCells';
+import { recordPaidClaims } from '../claims/recordPaidClaims';
 import { saveDependants } from '../insurance/saveDependants';
 import { saveInsurancePlans } from '../insurance/saveInsurancePlans';
 import type { CsvImport } from './CsvImport';
 import type { StoredNumber } from './leadingZeros';
-import { PERIOD_COLUMNS, PLAN_RECORD_COLUMNS } from './sharedColumns';
+import { EXTERNAL_ID_COLUMN, PERIOD_COLUMNS, PLAN_RECORD_COLUMNS } from './sharedColumns';
 
 const CONTRACT_NO: StoredNumber = { table: 'insuranceContracts', field: 'contractNo' };
 const CERTIFICATE_NO: StoredNumber = { table: 'insurancePlans', field: 'certificateNo', scopeField: 'contractNo' };
@@ -63,4 +68,25 @@ export const dependantImport: CsvImport<DependantRow> = {
   keyFields: ['contractNo', 'certificateNo', 'dependantNo'],
   storedNumbers: [CONTRACT_NO, CERTIFICATE_NO],
   save: async (transaction, rows) => ({ recordedCount: await saveDependants(transaction, rows) }),
+};
+
+export const paidClaimImport: CsvImport<PaidClaimRow> = {
+  endpoint: importPaidClaimsEndpoint,
+  columns: {
+    externalId: EXTERNAL_ID_COLUMN,
+    ...NUMBER_COLUMNS,
+    dependantNo: { name: 'dependant_no', parse: parseNumber, isOptional: true },
+    benefit: { name: 'benefit', parse: createChoiceParser(PAID_CLAIM_BENEFITS) },
+    serviceDate: { name: 'service_date', parse: parseDate },
+    providerName: { name: 'provider_name', parse: parseText },
+    amountCents: { name: 'amount', parse: parseCents },
+    otherPlanPaidCents: { name: 'other_plan_paid', parse: parseCents, isOptional: true },
+    deductibleCents: { name: 'deductible', parse: parseCents, isOptional: true },
+    paidCents: { name: 'paid', parse: parseCents },
+    paidOn: { name: 'paid_on', parse: parseDate },
+  },
+  rowSchema: paidClaimRowSchema,
+  keyFields: ['externalId'],
+  storedNumbers: [CONTRACT_NO, CERTIFICATE_NO, { table: 'claims', field: 'externalId' }],
+  save: async (transaction, rows, now) => ({ recordedCount: await recordPaidClaims(transaction, rows, now) }),
 };

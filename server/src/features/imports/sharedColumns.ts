@@ -1,7 +1,7 @@
 import { PROVINCES } from '@tandem/core';
 import type { Column, Columns } from '../../csv/Column';
 import { parseDate } from '../../csv/parseDate';
-import { createChoiceParser, parseText } from '../../csv/textCells';
+import { createChoiceParser, parseIdentifier, parseText } from '../../csv/textCells';
 
 export const PROVINCE_COLUMN: Column = { name: 'province', parse: createChoiceParser(PROVINCES) };
 
@@ -17,3 +17,5 @@ export const PLAN_RECORD_COLUMNS: Columns = {
   province: PROVINCE_COLUMN,
   ...PERIOD_COLUMNS,
 };
+
+export const EXTERNAL_ID_COLUMN: Column = { name: 'external_id', parse: parseIdentifier };

@@ -37,6 +37,9 @@ async function loadHoldings(transaction: DatabaseTransaction, accountIds: string
 }
 
 function listOrderFundIds(order: Order): string[] {
+  if (order.type === 'transferIn') {
+    return [order.fundId];
+  }
   return order.type === 'sell' ? [] : order.allocation.map(({ fundId }) => fundId);
 }
 

@@ -14,7 +14,9 @@ export type Order =
   | { type: 'buy'; amountCents: number; allocation: Allocation }
   /** Sells pro rata, up to the whole balance. */
   | { type: 'sell'; amountCents: number }
-  | { type: 'rebalance'; allocation: Allocation };
+  | { type: 'rebalance'; allocation: Allocation }
+  /** Adds exactly `units`, which are worth `amountCents`. */
+  | { type: 'transferIn'; fundId: string; units: Units; amountCents: number };
 
 export function sumTradeCents(trades: Trade[]): number {
   return sumCents(trades.map(({ amountCents }) => amountCents));
@@ -53,6 +55,8 @@ function calculateChangeCentsByFund(order: Order, positions: Position[]): Map<st
       return splitSale(order.amountCents, positions);
     case 'rebalance':
       return splitRebalance(order.allocation, positions);
+    case 'transferIn':
+      return new Map([[order.fundId, order.amountCents]]);
   }
 }
 
@@ -62,8 +66,10 @@ export function buildTrades(order: Order, positions: Position[]): Trade[] {
   return positions.flatMap((position) => {
     const { fundId, unitPrice } = position;
     const amountCents = changeCentsByFund.get(fundId) ?? 0;
-    return amountCents === 0
-      ? []
-      : [{ fundId, unitPrice, amountCents, units: calculateTradeUnits(position, amountCents) }];
+    if (amountCents === 0) {
+      return [];
+    }
+    const units = order.type === 'transferIn' ? order.units : calculateTradeUnits(position, amountCents);
+    return [{ fundId, unitPrice, amountCents, units }];
   });
 }

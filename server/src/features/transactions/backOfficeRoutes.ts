@@ -12,16 +12,15 @@ import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
 import { exportTransactions } from './exportTransactions';
 import { listTransactionRecords } from './listTransactionRecords';
-import { recordBatch } from './recordBatch';
+import { recordBatch, recordPayrollContributions } from './recordBatch';
 import type { BatchRow } from './resolveBatchRows';
 import { reverseTransaction } from './reverseTransaction';
 import { listShortfalls, resolveShortfall } from './shortfalls';
 
 export function addTransactionBackOfficeRoutes(router: Router, { database }: Dependencies): void {
-  router.addBackOfficeRoute(recordPayrollContributionsEndpoint, ({ transaction, body, now }) => {
-    const rows = body.rows.map((row): BatchRow => ({ ...row, kind: 'Contribution', fundId: null }));
-    return recordBatch(transaction, rows, now);
-  });
+  router.addBackOfficeRoute(recordPayrollContributionsEndpoint, ({ transaction, body, now }) =>
+    recordPayrollContributions(transaction, body.rows, now),
+  );
 
   router.addBackOfficeRoute(recordFeesEndpoint, ({ transaction, body, now }) => {
     const rows = body.rows.map((row): BatchRow => ({ ...row, kind: 'Fee', source: null, fundId: null }));

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { BatchResult } from '@tandem/core/back-office';
+import type { BatchResult, OpeningHoldingRow, PayrollRow } from '@tandem/core/back-office';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
+import { mapChunks } from '../../db/mapChunks';
 import { ApiError } from '../../http/ApiError';
 import { assertNoRowErrors, type RowError } from '../../http/rowErrors';
 import { loadAllocations, type AllocationLookup } from '../ledger/loadAllocations';
@@ -9,12 +10,13 @@ import { postTrades, priceOrders, type Posting } from '../ledger/postOrders';
 import { sumTradeCents, type Order } from '../ledger/trades';
 import { resolveBatchRows, type BatchRow, type ResolvedRow } from './resolveBatchRows';
 
-/** Bounds the memory that one statement's parameters take. */
-const CHUNK_ROW_COUNT = 2000;
-
 type NewRow = ResolvedRow & { transactionId: string };
 
-function buildOrder({ kind, planId, fundId, amountCents }: ResolvedRow, getAllocation: AllocationLookup): Order {
+function buildOrder(row: ResolvedRow, getAllocation: AllocationLookup): Order {
+  const { kind, planId, fundId, amountCents } = row;
+  if (kind === 'Transfer') {
+    return { type: 'transferIn', fundId, units: row.units, amountCents };
+  }
   if (kind === 'Fee') {
     return { type: 'sell', amountCents };
   }
@@ -37,7 +39,7 @@ async function insertTransactions(transaction: DatabaseTransaction, rows: NewRow
 
 /** Returns the cents that each row moved, which is less than its amount for a fee above the balance. */
 async function recordChunk(transaction: DatabaseTransaction, chunk: ResolvedRow[], now: Date): Promise<number[]> {
-  const rows = chunk.map((row): NewRow => ({ ...row, transactionId: randomUUID() }));
+  const rows = chunk.map((row): NewRow => ({ transactionId: randomUUID(), ...row }));
   const getAllocation = await loadAllocations(
     transaction,
     rows.map(({ planId }) => planId),
@@ -61,11 +63,33 @@ function findAmountError({ amountCents }: ResolvedRow, movedCents = amountCents)
 export async function recordBatch(transaction: DatabaseTransaction, rows: BatchRow[], now: Date): Promise<BatchResult> {
   const resolvedRows = await resolveBatchRows(transaction, rows, now);
   const newRows = resolvedRows.filter(({ isRepeated }) => !isRepeated);
-  const movedCents: number[] = [];
-  for (let startIndex = 0; startIndex < newRows.length; startIndex += CHUNK_ROW_COUNT) {
-    movedCents.push(...(await recordChunk(transaction, newRows.slice(startIndex, startIndex + CHUNK_ROW_COUNT), now)));
-  }
+  const movedCents = await mapChunks(newRows, (chunk) => recordChunk(transaction, chunk, now));
   const movedCentsByRow = new Map(newRows.map((row, index) => [row, movedCents[index]]));
   assertNoRowErrors(resolvedRows.map((row) => findAmountError(row, movedCentsByRow.get(row))));
   return { recordedCount: newRows.length, repeatedCount: rows.length - newRows.length };
+}
+
+export function recordPayrollContributions(
+  transaction: DatabaseTransaction,
+  rows: PayrollRow[],
+  now: Date,
+): Promise<BatchResult> {
+  return recordBatch(
+    transaction,
+    rows.map((row): BatchRow => ({ kind: 'Contribution', fundId: null, ...row })),
+    now,
+  );
+}
+
+/** A Transfer counts neither as a contribution nor as growth. */
+export function recordOpeningHoldings(
+  transaction: DatabaseTransaction,
+  rows: OpeningHoldingRow[],
+  now: Date,
+): Promise<BatchResult> {
+  return recordBatch(
+    transaction,
+    rows.map((row): BatchRow => ({ kind: 'Transfer', source: null, ...row })),
+    now,
+  );
 }

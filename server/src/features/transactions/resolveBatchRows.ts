@@ -1,63 +1,78 @@
 import { getToday, type IsoDate, type Province, type TransactionSource } from '@tandem/core';
-import type { TransactionRow } from '@tandem/core/back-office';
-import { sql, type RawBuilder } from 'kysely';
+import { boundedCentsSchema, type OpeningHoldingRow, type TransactionRow } from '@tandem/core/back-office';
+import { sql } from 'kysely';
+import * as v from 'valibot';
 import type { DatabaseTransaction } from '../../db/Database';
-import { assertNoRowErrors, flagDuplicates, type RowError } from '../../http/rowErrors';
+import { mapChunks } from '../../db/mapChunks';
+import { flagDuplicates, getValidRows, type RowError } from '../../http/rowErrors';
+import { calculateValueCents } from '../ledger/units';
 
-/** A back-office row that moves money. */
-export interface BatchRow extends TransactionRow {
-  kind: 'Contribution' | 'Fee' | 'Return';
-  source: TransactionSource | null;
-  /** The fund that paid a distribution. */
-  fundId: string | null;
-}
+/** A back-office row that moves money. `fundId` is the fund that paid a distribution or receives a transfer. */
+export type BatchRow =
+  | (TransactionRow & {
+      kind: 'Contribution' | 'Fee' | 'Return';
+      source: TransactionSource | null;
+      fundId: string | null;
+    })
+  | (OpeningHoldingRow & { kind: 'Transfer'; source: null });
 
-export interface ResolvedRow extends BatchRow {
+export type ResolvedRow = BatchRow & {
   planId: string;
   accountId: string;
+  /** For a Transfer, the value of its units at the latest price. */
+  amountCents: number;
   /** Today in the plan's province. */
   postedOn: IsoDate;
   isRepeated: boolean;
-}
+};
 
 interface Match {
+  isGroupKnown: boolean;
   planId: string | null;
   province: Province | null;
   endsOn: IsoDate | null;
   accountId: string | null;
   isFundOffered: boolean;
+  /** The latest price of the row's fund, or 0 without one. */
+  unitPrice: string;
   /** `null` when `externalId` is new. */
   isSameContent: boolean | null;
 }
 
-function buildRowsSql(rows: BatchRow[]): RawBuilder<unknown> {
-  return sql`
-    ROWS FROM (json_to_recordset(${JSON.stringify(rows)}) AS (
-      "externalId" text, "groupNo" text, "memberNo" text, "accountType" savings_account_type,
-      kind transaction_kind, source transaction_source, "amountCents" integer, "fundId" text
-    ))
-    WITH ORDINALITY AS input (external_id, group_no, member_no, account_type, kind, source, amount_cents, fund_id, row_no)
-  `;
-}
-
 /** Locks in the order of the ids, so that two batches cannot deadlock. */
-async function lockPlans(transaction: DatabaseTransaction, rowsSql: RawBuilder<unknown>): Promise<void> {
+async function lockPlans(transaction: DatabaseTransaction, rows: BatchRow[]): Promise<void> {
   await sql`
-    SELECT FROM plans WHERE id IN (SELECT plan_id FROM ${rowsSql} JOIN savings_plans USING (group_no, member_no))
-    ORDER BY id FOR NO KEY UPDATE
+    SELECT count(*) FROM (
+      SELECT FROM plans WHERE id IN (
+        SELECT plan_id
+        FROM unnest(${rows.map(({ groupNo }) => groupNo)}::text[], ${rows.map(({ memberNo }) => memberNo)}::text[])
+          AS input (group_no, member_no)
+        JOIN savings_plans USING (group_no, member_no)
+      )
+      ORDER BY id FOR NO KEY UPDATE
+    ) locked
   `.execute(transaction);
 }
 
-async function listMatches(transaction: DatabaseTransaction, rowsSql: RawBuilder<unknown>): Promise<Match[]> {
-  const { rows } = await sql<Match>`
-    SELECT plans.id AS plan_id, plans.province, plans.ends_on, accounts.id AS account_id,
+async function listMatches(transaction: DatabaseTransaction, rows: BatchRow[]): Promise<Match[]> {
+  const result = await sql<Match>`
+    SELECT payroll_account_type IS NOT NULL AS is_group_known,
+      plans.id AS plan_id, plans.province, plans.ends_on, accounts.id AS account_id,
       input.fund_id IS NULL OR offered.fund_id IS NOT NULL AS is_fund_offered,
+      coalesce((SELECT unit_price FROM fund_prices WHERE fund_id = input.fund_id ORDER BY priced_on DESC LIMIT 1), 0) AS unit_price,
       (
-        SELECT (account_id, kind, source, amount_cents, fund_id)
-          IS NOT DISTINCT FROM (accounts.id, input.kind, input.source, input.amount_cents, input.fund_id)
+        SELECT (account_id, kind, source, fund_id) IS NOT DISTINCT FROM (accounts.id, input.kind, input.source, input.fund_id)
+          AND CASE
+            WHEN input.units IS NULL THEN amount_cents = input.amount_cents
+            ELSE input.units IN (SELECT units FROM ledger_entries WHERE transaction_id = transactions.id)
+          END
         FROM transactions WHERE external_id = input.external_id
       ) AS is_same_content
-    FROM ${rowsSql}
+    FROM ROWS FROM (json_to_recordset(${JSON.stringify(rows)}) AS (
+      "externalId" text, "groupNo" text, "memberNo" text, "accountType" savings_account_type,
+      kind transaction_kind, source transaction_source, "amountCents" integer, "fundId" text, units numeric
+    )) WITH ORDINALITY
+      AS input (external_id, group_no, member_no, account_type, kind, source, amount_cents, fund_id, units, row_no)
     LEFT JOIN savings_plans USING (group_no, member_no)
     LEFT JOIN savings_groups USING (group_no)
     LEFT JOIN savings_group_funds offered USING (group_no, fund_id)
@@ -66,7 +81,7 @@ async function listMatches(transaction: DatabaseTransaction, rowsSql: RawBuilder
       ON accounts.plan_id = plans.id AND accounts.type = coalesce(input.account_type, payroll_account_type)
     ORDER BY row_no
   `.execute(transaction);
-  return rows;
+  return result.rows;
 }
 
 function resolveRow(
@@ -74,10 +89,13 @@ function resolveRow(
   match: Match | undefined,
   getDate: (province: Province) => IsoDate,
 ): ResolvedRow | RowError {
-  if (!match?.planId || !match.province) {
+  if (!match?.isGroupKnown) {
+    return { field: 'groupNo', code: 'invalid', message: `savings group ${row.groupNo} does not exist` };
+  }
+  if (!match.planId || !match.province) {
     return { field: 'memberNo', code: 'invalid', message: `group ${row.groupNo} has no plan ${row.memberNo}` };
   }
-  const { planId, accountId, endsOn, isSameContent } = match;
+  const { planId, accountId, endsOn, unitPrice, isSameContent } = match;
   if (isSameContent === false) {
     return { field: 'externalId', code: 'conflict', message: `${row.externalId} was recorded with other content` };
   }
@@ -85,11 +103,12 @@ function resolveRow(
     return { field: 'accountType', code: 'invalid', message: `plan has no ${row.accountType ?? 'payroll'} account` };
   }
   const resolvedRow = {
-    ...row,
     planId,
     accountId,
+    amountCents: row.kind === 'Transfer' ? calculateValueCents({ units: row.units, unitPrice }) : row.amountCents,
     postedOn: getDate(match.province),
     isRepeated: isSameContent === true,
+    ...row,
   };
   if (resolvedRow.isRepeated) {
     return resolvedRow;
@@ -97,14 +116,14 @@ function resolveRow(
   if (!match.isFundOffered) {
     return { field: 'fundId', code: 'invalid', message: `group ${row.groupNo} does not offer ${String(row.fundId)}` };
   }
+  if (row.kind === 'Transfer' && !v.is(boundedCentsSchema, resolvedRow.amountCents)) {
+    const message = `units (${row.units}) at unitPrice (${unitPrice}) are not worth $0.01 to $10,000,000`;
+    return { field: 'units', code: 'amount_invalid', message };
+  }
   if (row.kind === 'Contribution' && endsOn !== null && endsOn < resolvedRow.postedOn) {
     return { field: 'memberNo', code: 'invalid', message: `plan ended on ${endsOn}` };
   }
   return resolvedRow;
-}
-
-function isRowError(result: ResolvedRow | RowError): result is RowError {
-  return 'field' in result;
 }
 
 /** Locks the plans of `rows` and finds each row's account, or refuses the batch with the error of every bad row. */
@@ -113,9 +132,8 @@ export async function resolveBatchRows(
   rows: BatchRow[],
   now: Date,
 ): Promise<ResolvedRow[]> {
-  const rowsSql = buildRowsSql(rows);
-  await lockPlans(transaction, rowsSql);
-  const matches = await listMatches(transaction, rowsSql);
+  await lockPlans(transaction, rows);
+  const matches = await mapChunks(rows, (chunk) => listMatches(transaction, chunk));
   const duplicateFlags = flagDuplicates(rows.map(({ externalId }) => externalId));
   // A time zone conversion per row would dominate a large batch.
   const todayByProvince: Partial<Record<Province, IsoDate>> = {};
@@ -126,6 +144,5 @@ export async function resolveBatchRows(
       ? { field: 'externalId', code: 'invalid', message: `an earlier row has the externalId ${row.externalId}` }
       : resolveRow(row, matches[index], getDate),
   );
-  assertNoRowErrors(results.map((result) => (isRowError(result) ? result : undefined)));
-  return results.flatMap((result) => (isRowError(result) ? [] : [result]));
+  return getValidRows(results);
 }
