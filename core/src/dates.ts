@@ -24,8 +24,10 @@ function toIsoDate(dateTime: DateTime): IsoDate {
   return date;
 }
 
+/** Avoids luxon, whose parser would take a third of the time of reading an imported file. */
 export function isValidDate(date: string): boolean {
-  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(date) && parseDate(date).isValid;
+  // Date moves a day that its month lacks, such as February 30, into the next month.
+  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(date) && new Date(date).getUTCDate() === Number(date.slice(8));
 }
 
 /** Limits the UTC offset to the range that PostgreSQL accepts. */

@@ -5,10 +5,10 @@ import { findScientificNotation } from './textCells';
 type DecimalSeparator = NonNullable<CellFormat['decimalSeparator']>;
 
 // Each pattern captures the sign, the integer digits with their group separators, and the fraction.
-// Neither English nor French Canada groups digits with periods.
+// Neither English nor French Canada groups digits with periods, so a period groups only before a decimal comma.
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   period: /^(-?)(\d*|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.(\d+))?$/,
-  comma: /^(-?)(\d*|[1-9]\d{0,2}(?: \d{3})+)(?:,(\d+))?$/,
+  comma: /^(-?)(\d*|[1-9]\d{0,2}(?: \d{3})+|[1-9]\d{0,2}(?:\.\d{3})+(?=,))(?:,(\d+))?$/,
 };
 
 const CURRENCY_SIGN = /^(?:(?:CA?)?\$|CAD)\s*|\s*(?:\$(?:\s*CAD?)?|CAD)$/gi;

@@ -1,5 +1,4 @@
 import type { LineError } from '@tandem/core';
-import { MAX_IMPORT_ROW_COUNT } from '@tandem/core/back-office';
 import { ApiError } from '../http/ApiError';
 import type { CellFormat } from './Column';
 import { findHeader, type Header } from './findHeader';
@@ -46,7 +45,6 @@ export async function readCsv<Row>(
   const rowLines: number[] = [];
   const errors: LineError[] = [];
   const lineByKey = new Map<string, number>();
-  let recordCount = 0;
 
   function addRow(row: Row, line: number): void {
     const key = JSON.stringify(definition.keyFields.map((field) => row[field]));
@@ -66,10 +64,6 @@ export async function readCsv<Row>(
   }
 
   function addRecord(cells: string[], line: number): void {
-    recordCount += 1;
-    if (recordCount > MAX_IMPORT_ROW_COUNT) {
-      throw new ApiError('payload_too_large', `file has more than ${MAX_IMPORT_ROW_COUNT} rows`);
-    }
     const strayCellMessage = findStrayCellMessage(cells, header);
     if (strayCellMessage !== undefined) {
       errors.push({ line, column: null, message: strayCellMessage });
@@ -91,7 +85,7 @@ export async function readCsv<Row>(
   const quoteError = await readRecords(text, header, addRecord);
   if (quoteError) {
     errors.push(quoteError);
-  } else if (recordCount === 0) {
+  } else if (rows.length === 0 && errors.length === 0) {
     throw new ApiError('validation_failed', `file has no row below its header (line ${header.line})`);
   }
   return {

@@ -1,7 +1,9 @@
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import type { LineError } from '@tandem/core';
+import { MAX_IMPORT_ROW_COUNT } from '@tandem/core/back-office';
 import { CsvError, parse } from 'csv-parse';
+import { ApiError } from '../http/ApiError';
 import type { Header } from './findHeader';
 
 const SLICE_BYTES = 32 * 1024;
@@ -14,8 +16,23 @@ async function* sliceContent(content: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
+/** Counts the lines that have more than delimiters, before any time is spent on parsing them. */
+function assertWithinRowLimit(rowsText: string): void {
+  const filledLine = /[^\s,;|"][^\n]*/g;
+  for (let rowCount = 1; filledLine.test(rowsText); rowCount += 1) {
+    if (rowCount > MAX_IMPORT_ROW_COUNT) {
+      throw new ApiError('payload_too_large', `file has more than ${MAX_IMPORT_ROW_COUNT} rows`);
+    }
+  }
+}
+
 function countLineBreaks(cells: string[]): number {
-  return cells.join('').split('\n').length - 1;
+  return (
+    cells
+      .filter((cell) => cell.includes('\n'))
+      .join('')
+      .split('\n').length - 1
+  );
 }
 
 /**
@@ -28,6 +45,8 @@ export async function readRecords(
   onRecord: (cells: string[], line: number) => void,
 ): Promise<LineError | undefined> {
   const headerEndOffset = text.split('\n', header.line).join('\n').length + 1;
+  const rowsText = text.slice(headerEndOffset);
+  assertWithinRowLimit(rowsText);
   let nextLine = header.line + 1;
   const parser = parse({
     delimiter: header.delimiter,
@@ -45,7 +64,7 @@ export async function readRecords(
     },
   });
   try {
-    await pipeline(sliceContent(Buffer.from(text.slice(headerEndOffset))), parser.resume());
+    await pipeline(sliceContent(Buffer.from(rowsText)), parser.resume());
     return undefined;
   } catch (error) {
     if (!(error instanceof CsvError)) {

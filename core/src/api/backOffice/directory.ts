@@ -32,7 +32,7 @@ export const providerRowSchema = v.object({
 
 export const postalAreaRowSchema = v.object({
   code: postalAreaCodeSchema,
-  locality: nameSchema,
+  locality: createTextSchema(200),
   province: provinceSchema,
   ...coordinatesSchema.entries,
 });
