@@ -13,6 +13,11 @@ async function openTransactions(context: EntryContext): Promise<void> {
   await context.app.press('common.seeAll');
 }
 
+async function openStatements({ app }: EntryContext): Promise<void> {
+  await app.press('tabs.savings');
+  await app.press('statements.title');
+}
+
 export const accountEntries: CatalogueEntry[] = [
   { name: 'account', route: 'AccountDetail', start: 'demoMember', isFullest: true, steps: openAccount },
   {
@@ -64,14 +69,30 @@ export const accountEntries: CatalogueEntry[] = [
       await context.app.press('transactions.types.payroll');
     },
   },
+  { name: 'statements', route: 'Statements', start: 'demoMember', isFullest: true, steps: openStatements },
   {
-    name: 'statements',
+    name: 'statements-empty',
+    route: 'Statements',
+    start: 'newMember',
+    arrange: linkSavingsPlan,
+    steps: openStatements,
+  },
+  {
+    name: 'statements-failed',
     route: 'Statements',
     start: 'demoMember',
-    isFullest: true,
-    steps: async ({ app }) => {
-      await app.press('tabs.savings');
-      await app.press('statements.title');
+    steps: async (context) => {
+      await context.app.failRequests('GET /statements');
+      await openStatements(context);
+    },
+  },
+  {
+    name: 'statements-viewer',
+    route: 'PdfViewer',
+    start: 'demoMember',
+    steps: async (context) => {
+      await openStatements(context);
+      await context.app.pressLabel(context.app.t('statements.closingBalance', { amount: '' }).trim());
     },
   },
 ];

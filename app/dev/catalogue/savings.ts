@@ -11,6 +11,26 @@ export const savingsEntries: CatalogueEntry[] = [
   },
   { name: 'savings-empty', route: 'Savings', start: 'newMember', steps: ({ app }) => app.press('tabs.savings') },
   {
+    name: 'savings-no-balance',
+    route: 'Savings',
+    start: 'newMember',
+    arrange: (context) => linkSavingsPlan(context, { plan: { withdrawalsAllowed: false } }),
+    steps: ({ app }) => app.press('tabs.savings'),
+  },
+  {
+    name: 'savings-ended',
+    route: 'Savings',
+    start: 'newMember',
+    arrange: (context) => linkSavingsPlan(context, { balanceCents: 1_284_050, plan: { endsOn: '2026-09-30' } }),
+    steps: ({ app }) => app.press('tabs.savings'),
+  },
+  {
+    name: 'savings-invitation-on-home',
+    route: 'Home',
+    start: 'newMember',
+    arrange: (context) => linkSavingsPlan(context, { plan: { enrolledRatePct: null } }),
+  },
+  {
     name: 'savings-not-enrolled',
     route: 'Savings',
     start: 'newMember',

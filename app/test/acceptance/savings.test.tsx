@@ -1,4 +1,10 @@
-import { formatAmount, getHomeEndpoint, listStatementsEndpoint, listTransactionsEndpoint } from '@tandem/core';
+import {
+  cancelMandateEndpoint,
+  formatAmount,
+  getHomeEndpoint,
+  listStatementsEndpoint,
+  listTransactionsEndpoint,
+} from '@tandem/core';
 import { DEMO_MEMBER } from '@tandem/server/dev/demo/demoAccounts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
@@ -94,6 +100,15 @@ describe('contributions', () => {
 
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
     expect(await listTransactions('Contribution')).toMatchObject([{ amountCents: 5000 }]);
+  });
+
+  it('leads to the mandate flow when the server refuses because the mandate was cancelled', async () => {
+    const { member, mandateId } = await openSavings({ mandateStatus: 'Active' });
+    await member.callApi(cancelMandateEndpoint, { params: { mandateId } });
+
+    await contribute50();
+
+    expect(await screen.findByText('Connect your bank account')).toBeOnTheScreen();
   });
 
   it('disables Contribute below the minimum', async () => {

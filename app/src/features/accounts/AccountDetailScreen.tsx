@@ -60,7 +60,11 @@ export function AccountDetailScreen({ route, navigation }: StackScreenProps<'Acc
         range={range}
         onRangeChange={setRange}
       />
-      <LatestTransactions list={transactionList} onSeeAll={() => navigation.navigate('Transactions', { accountId })} />
+      <LatestTransactions
+        list={transactionList}
+        fallbackTransactions={plan.recentTransactions.filter((transaction) => transaction.accountId === accountId)}
+        onSeeAll={() => navigation.navigate('Transactions', { accountId })}
+      />
     </Screen>
   );
 }

@@ -35,14 +35,14 @@ export function BalanceChart({ points, height, onCursorIndexChange }: BalanceCha
           <LineChart.Path
             color={colors[NET_DEPOSITS_STROKE.color]}
             width={NET_DEPOSITS_STROKE.width}
-            pathProps={{ strokeDasharray: NET_DEPOSITS_STROKE.dashes, isTransitionEnabled: false }}
+            pathProps={{ strokeDasharray: NET_DEPOSITS_STROKE.dashes }}
           />
         </LineChart>
         <LineChart id="balance" {...size}>
           <LineChart.Path
             color={colors[BALANCE_STROKE.color]}
             width={BALANCE_STROKE.width}
-            pathProps={{ strokeLinejoin: 'round', isTransitionEnabled: false }}
+            pathProps={{ strokeLinejoin: 'round' }}
           >
             <LineChart.Gradient />
           </LineChart.Path>

@@ -1,13 +1,15 @@
 import type { AccountPerformance } from '@tandem/core';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ErrorBanner } from '../../api/ErrorBanner';
+import { useErrorMessage } from '../../api/useErrorMessage';
 import { useFormat } from '../../i18n/useFormat';
 import type { QueryState } from '../../query/QueryState';
-import { Card, Column, FullBleed, IconTile, Skeleton, Text } from '../../ui';
+import { FullBleed, Skeleton } from '../../ui';
 import { ChartLegend } from './ChartLegend';
+import { ChartNotice } from './ChartNotice';
 
 const LINE_HEIGHT = 190;
 /** The line and its legend. Every state has this height, so that the range control does not move. */
@@ -25,13 +27,18 @@ interface ChartAreaProps {
 export function ChartArea({ query, cursorPoint, onCursorIndexChange }: ChartAreaProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatLongDate } = useFormat();
+  const getErrorMessage = useErrorMessage();
   const skeleton = <Skeleton height={AREA_HEIGHT} />;
 
   if (!query.data) {
     return query.error ? (
-      <Column justify="center" style={styles.area}>
-        <ErrorBanner error={query.error} action={{ label: t('common.retry'), onPress: query.refetch }} />
-      </Column>
+      <ChartNotice
+        icon={CloudOff}
+        title={t('accounts.chartFailed')}
+        message={getErrorMessage(query.error)}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
+        minHeight={AREA_HEIGHT}
+      />
     ) : (
       skeleton
     );
@@ -42,15 +49,12 @@ export function ChartArea({ query, cursorPoint, onCursorIndexChange }: ChartArea
   const lastPoint = laterPoints.at(-1);
   if (!firstPoint || !lastPoint) {
     return (
-      <Card gap="sm" padding="xl" style={[styles.area, styles.empty]}>
-        <IconTile icon={ChartLine} tone="savings" size={52} />
-        <Text variant="sectionTitle" align="center">
-          {t('accounts.noChart')}
-        </Text>
-        <Text variant="secondary" align="center">
-          {t('accounts.noChartMessage')}
-        </Text>
-      </Card>
+      <ChartNotice
+        icon={ChartLine}
+        title={t('accounts.noChart')}
+        message={t('accounts.noChartMessage')}
+        minHeight={AREA_HEIGHT}
+      />
     );
   }
 
@@ -75,5 +79,4 @@ export function ChartArea({ query, cursorPoint, onCursorIndexChange }: ChartArea
 
 const styles = StyleSheet.create({
   area: { minHeight: AREA_HEIGHT },
-  empty: { alignItems: 'center', justifyContent: 'center' },
 });

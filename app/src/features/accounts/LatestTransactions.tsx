@@ -1,6 +1,6 @@
+import type { TransactionSummary } from '@tandem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../api/ErrorBanner';
 import { Card, RowGroup, SectionHeader, SkeletonRows, Text } from '../../ui';
 import { TransactionRow } from '../transactions/TransactionRow';
 import type { TransactionList } from '../transactions/useTransactionList';
@@ -9,31 +9,35 @@ const ROW_COUNT = 5;
 
 interface LatestTransactionsProps {
   list: TransactionList;
+  /** From Home's response. Shown when `list` failed and has no cached page. */
+  fallbackTransactions: TransactionSummary[];
   onSeeAll: () => void;
 }
 
-export function LatestTransactions({ list: { query, transactions }, onSeeAll }: LatestTransactionsProps): ReactElement {
+export function LatestTransactions({ list, fallbackTransactions, onSeeAll }: LatestTransactionsProps): ReactElement {
   const { t } = useTranslation();
-  const seeAllAction = { label: t('common.seeAll'), onPress: onSeeAll };
+  const { isPending, isLoadingError } = list.query;
+  const missingTransactions = fallbackTransactions.filter(
+    ({ id }) => !list.transactions.some((listed) => listed.id === id),
+  );
+  const transactions = isLoadingError ? [...list.transactions, ...missingTransactions] : list.transactions;
+  const hasMore = isLoadingError || transactions.length > ROW_COUNT;
 
   return (
     <>
       <SectionHeader
         title={t('transactions.title')}
-        action={transactions.length > ROW_COUNT ? seeAllAction : undefined}
+        action={hasMore ? { label: t('common.seeAll'), onPress: onSeeAll } : undefined}
       />
       <RowGroup>
         {transactions.slice(0, ROW_COUNT).map((transaction) => (
           <TransactionRow key={transaction.id} transaction={transaction} hasAccountType={false} />
         ))}
       </RowGroup>
-      {query.isPending && <SkeletonRows />}
-      {query.isLoadingError && (
-        <ErrorBanner error={query.error} action={{ label: t('common.retry'), onPress: query.refetch }} />
-      )}
-      {query.data && transactions.length === 0 && (
+      {isPending && <SkeletonRows />}
+      {!isPending && transactions.length === 0 && (
         <Card>
-          <Text variant="secondary">{t('transactions.emptyMessage')}</Text>
+          <Text variant="secondary">{t(isLoadingError ? 'transactions.loadFailed' : 'transactions.emptyMessage')}</Text>
         </Card>
       )}
     </>

@@ -80,6 +80,7 @@ export function WithdrawalForm({ plan, accounts, initialAccount, withdrawal }: W
         label={t('contributions.amount')}
         hint={t('withdrawals.available', { amount: available })}
         errorText={errorText}
+        autoFocus={plan.depositAccount !== null}
       />
       <RowGroup>
         <AccountPickerRow

@@ -6,6 +6,7 @@ export const accounts = {
   netDeposits: 'Net deposits',
   chartSummary:
     'Chart. Your balance went from {{startBalance}} on {{startDate}} to {{endBalance}} on {{endDate}}. Your net deposits are {{netDeposits}}.',
+  chartFailed: 'The chart didn’t load',
   noChart: 'Nothing to chart yet',
   noChartMessage: 'Your growth will show up here a few days after your first contribution.',
   openingBalance: 'Starting balance',

@@ -4,6 +4,7 @@ export const transactions = {
   view: 'View the transaction',
   emptyTitle: 'No transactions yet',
   emptyMessage: 'Contributions, withdrawals and fees will show up here.',
+  loadFailed: 'Your transactions didn’t load. Pull down to try again.',
   types: {
     member: 'Contribution',
     payroll: 'Payroll contribution',

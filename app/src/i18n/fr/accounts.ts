@@ -8,6 +8,7 @@ export const accounts: typeof en.accounts = {
   netDeposits: 'Dépôts nets',
   chartSummary:
     'Graphique. Votre solde est passé de {{startBalance}} le {{startDate}} à {{endBalance}} le {{endDate}}. Vos dépôts nets sont de {{netDeposits}}.',
+  chartFailed: 'Graphique non disponible',
   noChart: 'Pas encore de graphique',
   noChartMessage: 'Votre croissance s’affichera ici quelques jours après votre première cotisation.',
   openingBalance: 'Solde de départ',

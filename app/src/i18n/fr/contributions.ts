@@ -5,7 +5,7 @@ export const contributions: typeof en.contributions = {
   minimum: 'Minimum de {{amount}}',
   quickAmounts: 'Montants suggérés',
   toAccount: 'Vers le {{account}}',
-  fromBankAccount: 'De {{bankAccount}}',
+  fromBankAccount: 'Du compte {{bankAccount}}',
   yearContributions: '{{amount}} cotisés cette année',
   submit: 'Cotiser {{amount}}',
   limitWarning:

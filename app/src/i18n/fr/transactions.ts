@@ -6,6 +6,7 @@ export const transactions: typeof en.transactions = {
   view: 'Voir l’opération',
   emptyTitle: 'Aucune opération',
   emptyMessage: 'Vos cotisations, vos retraits et vos frais s’afficheront ici.',
+  loadFailed: 'Vos opérations n’ont pas été chargées. Tirez vers le bas pour réessayer.',
   types: {
     member: 'Cotisation',
     payroll: 'Cotisation salariale',
