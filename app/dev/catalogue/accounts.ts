@@ -93,6 +93,7 @@ export const accountEntries: CatalogueEntry[] = [
     steps: async (context) => {
       await openStatements(context);
       await context.app.pressLabel(context.app.t('statements.closingBalance', { amount: '' }).trim());
+      await context.app.page.getByAltText('Page 1').waitFor();
     },
   },
 ];

@@ -35,7 +35,7 @@ export const contributionEntries: CatalogueEntry[] = [
     route: 'Contribute',
     start: 'demoMember',
     isFullest: true,
-    steps: (context) => enterAmount(context, '250'),
+    steps: (context) => enterAmount(context, '500'),
   },
   {
     name: 'contribute-too-small',

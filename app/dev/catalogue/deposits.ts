@@ -1,6 +1,8 @@
 import { decideClaim } from '../api/createClaim';
 import type { CatalogueEntry, EntryContext } from './CatalogueEntry';
 import { linkPlanWithClaim } from './claimSteps';
+import { confirmWithPassword } from './confirmWithPassword';
+import { fillBankAccount } from './fillBankAccount';
 import { linkInsurancePlan } from './linkPlans';
 
 const EDIT = { route: 'EditDepositAccount', start: 'demoMember' } as const;
@@ -17,12 +19,6 @@ async function openDirectDeposit({ app }: EntryContext): Promise<void> {
 async function openForm(context: EntryContext): Promise<void> {
   await openDirectDeposit(context);
   await context.app.press('deposits.change');
-}
-
-async function fillBankAccount({ app }: EntryContext, institution: string): Promise<void> {
-  await app.fill('deposits.fields.transit', '20030');
-  await app.fill('deposits.fields.institution', institution);
-  await app.fill('deposits.fields.accountNumber', '0734821');
 }
 
 export const depositEntries: CatalogueEntry[] = [
@@ -47,13 +43,12 @@ export const depositEntries: CatalogueEntry[] = [
     start: 'newMember',
     arrange: linkPlanWithPaidClaim,
     async steps(context) {
-      const { app, member } = context;
+      const { app } = context;
       await openDirectDeposit(context);
       await app.press('deposits.add');
       await fillBankAccount(context, '003');
       await app.press('deposits.save');
-      await app.fill('auth.password', member.password);
-      await app.press('reauthentication.confirm');
+      await confirmWithPassword(context);
       await app.waitForText('deposits.saved');
     },
   },

@@ -1,6 +1,7 @@
 import { arrangeSavings } from '../api/arrangeSavings';
 import type { CatalogueEntry, EntryContext } from './CatalogueEntry';
 import { confirmWithPassword } from './confirmWithPassword';
+import { fillBankAccount } from './fillBankAccount';
 import { linkSavingsPlan } from './linkPlans';
 
 const WITHOUT_MANDATE = { start: 'newMember', arrange: linkSavingsPlan } as const;
@@ -13,16 +14,14 @@ function openContribute({ app }: EntryContext): Promise<void> {
   return app.press('home.contribute');
 }
 
-async function fillBankAccount({ app }: EntryContext): Promise<void> {
-  await app.press('home.contribute');
-  await app.press('mandates.setUp');
-  await app.fill('deposits.fields.transit', '20030');
-  await app.fill('deposits.fields.institution', '815');
-  await app.fill('deposits.fields.accountNumber', '0734821');
+async function enterBankAccount(context: EntryContext): Promise<void> {
+  await openContribute(context);
+  await context.app.press('mandates.setUp');
+  await fillBankAccount(context);
 }
 
 async function openAgreement(context: EntryContext): Promise<void> {
-  await fillBankAccount(context);
+  await enterBankAccount(context);
   await context.app.press('common.continue');
 }
 
@@ -41,7 +40,7 @@ export const mandateEntries: CatalogueEntry[] = [
     arrange: ({ api, member }) => arrangeSavings(api, member, { mandateStatus: 'Failed' }),
     steps: openContribute,
   },
-  { name: 'mandate-bank-account', route: 'NewMandate', ...WITHOUT_MANDATE, steps: fillBankAccount },
+  { name: 'mandate-bank-account', route: 'NewMandate', ...WITHOUT_MANDATE, steps: enterBankAccount },
   { name: 'mandate-agreement', route: 'NewMandate', ...WITHOUT_MANDATE, isFullest: true, steps: openAgreement },
   {
     name: 'mandate-created',

@@ -21,7 +21,7 @@ export const savingsEntries: CatalogueEntry[] = [
     name: 'savings-ended',
     route: 'Savings',
     start: 'newMember',
-    arrange: (context) => linkSavingsPlan(context, { balanceCents: 1_284_050, plan: { endsOn: '2026-09-30' } }),
+    arrange: (context) => linkSavingsPlan(context, { plan: { endsOn: '2026-09-30' } }),
     steps: ({ app }) => app.press('tabs.savings'),
   },
   {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { Chip, Row } from '../../ui';
 
-const QUICK_AMOUNTS_CENTS = [5000, 10_000, 25_000, 50_000];
+const QUICK_AMOUNTS_CENTS = [5000, 10_000, 50_000];
 
 interface QuickAmountsProps {
   amountCents: number | undefined;

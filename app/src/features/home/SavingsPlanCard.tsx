@@ -56,7 +56,7 @@ function Balance({ plan }: { plan: SavingsPlan }): ReactElement {
   const { formatAmount, formatSignedAmount } = useFormat();
 
   return (
-    <Row justify="space-between" gap="sm" isWrapping style={styles.balance}>
+    <Row isWrapping style={styles.balance}>
       <Column gap="none" style={styles.amounts}>
         <Text variant="displaySmall" numberOfLines={1} adjustsFontSizeToFit>
           {formatAmount(plan.balanceCents)}

@@ -1,7 +1,9 @@
 import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
 import { useTheme } from '../../ui';
 
+/** The minimum. The line stretches to the space that is left in its row. */
 const WIDTH = 100;
 const HEIGHT = 52;
 const STROKE_WIDTH = 2;
@@ -23,25 +25,32 @@ export function Sparkline({ values }: { values: number[] }): ReactElement {
     .join(' ');
 
   return (
-    <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.savings} stopOpacity={0.24} />
-          <Stop offset="1" stopColor={colors.savings} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Polygon
-        points={`${STROKE_WIDTH},${HEIGHT} ${points} ${WIDTH - STROKE_WIDTH},${HEIGHT}`}
-        fill={`url(#${gradientId})`}
-      />
-      <Polyline
-        points={points}
-        fill="none"
-        stroke={colors.savings}
-        strokeWidth={STROKE_WIDTH}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <View aria-hidden style={styles.sparkline}>
+      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.savings} stopOpacity={0.24} />
+            <Stop offset="1" stopColor={colors.savings} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Polygon
+          points={`${STROKE_WIDTH},${HEIGHT} ${points} ${WIDTH - STROKE_WIDTH},${HEIGHT}`}
+          fill={`url(#${gradientId})`}
+        />
+        <Polyline
+          points={points}
+          fill="none"
+          stroke={colors.savings}
+          strokeWidth={STROKE_WIDTH}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          vectorEffect="non-scaling-stroke"
+        />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  sparkline: { width: WIDTH, flexGrow: 1 },
+});

@@ -3,10 +3,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../api/ErrorBanner';
 import { useFormat } from '../../i18n/useFormat';
 import { QueryPlaceholder } from '../../query/QueryPlaceholder';
 import { StaleDataBanner } from '../../query/StaleDataBanner';
+import { usePagingProps } from '../../query/usePagingProps';
 import { usePagedApiQuery } from '../../query/usePagedApiQuery';
 import { EmptyState, ListScreen, SkeletonRows } from '../../ui';
 import { NotificationRow } from './NotificationRow';
@@ -27,6 +27,7 @@ export function NotificationsScreen(): ReactElement {
     label: t('notifications.markAllRead'),
     onPress: () => markRead({ notificationId: latest.id, includesEarlier: true }),
   };
+  const pagingProps = usePagingProps(query);
   const placeholder = query.data ? (
     <EmptyState icon={Bell} title={t('notifications.emptyTitle')} message={t('notifications.emptyMessage')} />
   ) : (
@@ -42,14 +43,7 @@ export function NotificationsScreen(): ReactElement {
       getSectionTitle={({ createdAt }) => formatMonthTitle(createdAt)}
       renderItem={(notification) => <NotificationRow notification={notification} />}
       placeholder={placeholder}
-      onRefresh={query.refetch}
-      onEndReached={query.hasNextPage && !query.isFetchNextPageError ? query.fetchNextPage : undefined}
-      isLoadingMore={query.isFetchingNextPage}
-      listFooter={
-        query.isFetchNextPageError && (
-          <ErrorBanner error={query.error} action={{ label: t('common.retry'), onPress: query.fetchNextPage }} />
-        )
-      }
+      {...pagingProps}
     >
       <StaleDataBanner query={query} />
     </ListScreen>

@@ -1,11 +1,11 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../api/ErrorBanner';
 import { useFormat } from '../../i18n/useFormat';
 import type { StackScreenProps } from '../../navigation/routes';
 import { QueryPlaceholder } from '../../query/QueryPlaceholder';
 import { StaleDataBanner } from '../../query/StaleDataBanner';
+import { usePagingProps } from '../../query/usePagingProps';
 import { EmptyState, ListScreen, SkeletonRows } from '../../ui';
 import { TransactionRow } from './TransactionRow';
 import { useTransactionList } from './useTransactionList';
@@ -14,6 +14,7 @@ export function TransactionsScreen({ route }: StackScreenProps<'Transactions'>):
   const { t } = useTranslation();
   const { formatMonthTitle } = useFormat();
   const { query, transactions } = useTransactionList(route.params);
+  const pagingProps = usePagingProps(query);
   const placeholder = query.data ? (
     <EmptyState icon={ArrowLeftRight} title={t('transactions.emptyTitle')} message={t('transactions.emptyMessage')} />
   ) : (
@@ -30,14 +31,7 @@ export function TransactionsScreen({ route }: StackScreenProps<'Transactions'>):
         <TransactionRow transaction={transaction} hasAccountType={route.params.accountId === undefined} />
       )}
       placeholder={placeholder}
-      onRefresh={query.refetch}
-      onEndReached={query.hasNextPage && !query.isFetchNextPageError ? query.fetchNextPage : undefined}
-      isLoadingMore={query.isFetchingNextPage}
-      listFooter={
-        query.isFetchNextPageError && (
-          <ErrorBanner error={query.error} action={{ label: t('common.retry'), onPress: query.fetchNextPage }} />
-        )
-      }
+      {...pagingProps}
     >
       <StaleDataBanner query={query} />
     </ListScreen>
