@@ -35,6 +35,7 @@ export function renderDeletionPage(config: Config): string {
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1">
+<link rel="icon" href="data:,">
 <title>${texts.map(({ title }) => title).join(' · ')}</title>
 <style>${DELETION_PAGE_STYLES}</style>
 </head>

@@ -9,6 +9,7 @@ import {
   type BankFile,
   type BankFileRequest,
 } from '@tandem/core/back-office';
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildDepositAccountRequest } from '../../../dev/depositRequests';
 import { createInsuredMember } from '../../../test/createInsuredMember';
@@ -56,6 +57,22 @@ async function createPaidClaim() {
   return { member, claimId };
 }
 
+/** Copies a contribution and its payment, which is much faster than making that many requests. */
+async function copyContribution(transactionId: string, copyCount: number) {
+  await sql`
+    WITH original AS (SELECT * FROM transactions WHERE id = ${transactionId}), payments AS (
+      INSERT INTO gateway_payments (id, gateway_mandate_id, amount_cents, status, created_at)
+      SELECT gen_random_uuid(), gateway_mandate_id, amount_cents, status, created_at
+      FROM gateway_payments, generate_series(1, ${copyCount}) WHERE id = (SELECT gateway_payment_id FROM original)
+      RETURNING id
+    )
+    INSERT INTO transactions
+      (id, plan_id, account_id, kind, source, status, amount_cents, occurred_at, mandate_id, gateway_payment_id)
+    SELECT gen_random_uuid(), plan_id, account_id, kind, source, status, amount_cents, occurred_at, mandate_id, payments.id
+    FROM original, payments
+  `.execute(server.dependencies.database.owner);
+}
+
 // Exports what the previous test left pending.
 beforeEach(() => sendBankFileRequest().then(() => undefined));
 
@@ -81,6 +98,12 @@ describe('POST /back-office/bank-files', () => {
       { body: { debitCount: 2, creditCount: 1 } },
       ...Array.from({ length: 4 }, () => ({ body: { code: 'nothing_to_export' } })),
     ]);
+  });
+
+  it('leaves the item after the 5,000th for the next file', async () => {
+    await copyContribution(await contribute(contributor, 2500), 5000);
+
+    expect([await createBankFile(), await createBankFile()]).toMatchObject([{ debitCount: 5000 }, { debitCount: 1 }]);
   });
 
   it('returns the first file for a repeated request, without the debits made since', async () => {

@@ -1,6 +1,7 @@
 import type { IsoDate } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError, createFieldError } from '../../http/ApiError';
+import { findEndDateError } from './savePlans';
 
 /** A `null` `endsOn` reinstates the plan. */
 export async function endCoverage(
@@ -14,8 +15,9 @@ export async function endCoverage(
     .where('id', '=', planId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `plan ${planId} does not exist`));
-  if (endsOn !== null && endsOn < startsOn) {
-    throw createFieldError('endsOn', 'date_invalid', `endsOn (${endsOn}) is before startsOn (${startsOn})`);
+  const error = findEndDateError(startsOn, endsOn);
+  if (error) {
+    throw createFieldError(error.field, 'date_invalid', error.message);
   }
   await transaction.updateTable('plans').set({ endsOn }).where('id', '=', planId).execute();
 }

@@ -1,8 +1,15 @@
-import type { PlanType } from '@tandem/core';
+import type { IsoDate, PlanType } from '@tandem/core';
 import type { PlanRecord } from '@tandem/core/back-office';
 import type { DatabaseTransaction } from '../../db/Database';
 import { upsertRows } from '../../db/upsertRows';
 import type { RowError } from '../../http/rowErrors';
+
+export function findEndDateError(startsOn: IsoDate, endsOn: IsoDate | null): RowError | undefined {
+  if (endsOn !== null && endsOn < startsOn) {
+    return { field: 'endsOn', code: 'date_invalid', message: `endsOn (${endsOn}) is before startsOn (${startsOn})` };
+  }
+  return undefined;
+}
 
 export function findPlanRecordError(
   { holderEmail, startsOn, endsOn }: PlanRecord,
@@ -15,10 +22,7 @@ export function findPlanRecordError(
       message: 'holderEmail is required without allowsLinkByNumbersOnly',
     };
   }
-  if (endsOn !== null && endsOn < startsOn) {
-    return { field: 'endsOn', code: 'date_invalid', message: `endsOn (${endsOn}) is before startsOn (${startsOn})` };
-  }
-  return undefined;
+  return findEndDateError(startsOn, endsOn);
 }
 
 /** Saves the fields that both plan types share, and returns the ids that changed. An update keeps the link to a member. */
