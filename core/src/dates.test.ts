@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
 import { countDaysBetween, getRecurringPeriod, getToday, isValidDate, isWithinPeriod, shiftDate } from './dates';
 
@@ -25,6 +26,18 @@ describe('isValidDate', () => {
 describe('shiftDate', () => {
   it('stops at the end of a shorter month', () => {
     expect(shiftDate('2028-02-29', { months: -12 })).toBe('2027-02-28');
+  });
+
+  it('agrees with Luxon for any date and offset', () => {
+    const count = fc.integer({ min: -400, max: 400 });
+    const offsets = fc.record({ years: count, months: count, days: count });
+    fc.assert(
+      fc.property(fc.nat(60_000), offsets, (dayIndex, offset) => {
+        const date = DateTime.utc(1900).plus({ days: dayIndex });
+
+        expect(shiftDate(date.toFormat('yyyy-MM-dd'), offset)).toBe(date.plus(offset).toISODate());
+      }),
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { DateTime, type DurationLikeObject } from 'luxon';
+import { DateTime } from 'luxon';
 import { TIME_ZONE_BY_PROVINCE, type Province } from './provinces';
 
 /** A calendar date as `YYYY-MM-DD`. String comparison orders these chronologically. */
@@ -10,11 +10,13 @@ export interface Period {
   endsOn: IsoDate;
 }
 
-const MS_PER_DAY = 86_400_000;
-
-function parseDate(date: IsoDate): DateTime {
-  return DateTime.fromISO(date, { zone: 'utc' });
+interface DateOffset {
+  years?: number;
+  months?: number;
+  days?: number;
 }
+
+const MS_PER_DAY = 86_400_000;
 
 function toIsoDate(dateTime: DateTime): IsoDate {
   const date = dateTime.toISODate();
@@ -41,8 +43,17 @@ export function getToday(province: Province, now: Date): IsoDate {
   return toIsoDate(DateTime.fromJSDate(now, { zone: TIME_ZONE_BY_PROVINCE[province] }));
 }
 
-export function shiftDate(date: IsoDate, duration: DurationLikeObject): IsoDate {
-  return toIsoDate(parseDate(date).plus(duration));
+/**
+ * Adds the years and months, stopping at the end of a shorter month, then the days. It equals Luxon's `plus`, which is
+ * too slow to call for each point of a chart or each claim of a history.
+ */
+export function shiftDate(date: IsoDate, { years = 0, months = 0, days = 0 }: DateOffset): IsoDate {
+  const start = new Date(date);
+  const year = start.getUTCFullYear() + years;
+  const monthIndex = start.getUTCMonth() + months;
+  const lastDayOfMonth = new Date(Date.UTC(year, monthIndex + 1, 0)).getUTCDate();
+  const day = Math.min(start.getUTCDate(), lastDayOfMonth) + days;
+  return new Date(Date.UTC(year, monthIndex, day)).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
@@ -52,9 +63,9 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 
 /** Returns the period that contains `date`, among consecutive periods of `monthCount` months aligned on `anchorDate`. */
 export function getRecurringPeriod(anchorDate: IsoDate, monthCount: number, date: IsoDate): Period {
-  const [anchor, target] = [parseDate(anchorDate), parseDate(date)];
-  // Luxon's diff is not the inverse of plus when a month lacks the anchor's day, such as February 29.
-  const calendarMonths = (target.year - anchor.year) * 12 + target.month - anchor.month;
+  const [anchor, target] = [new Date(anchorDate), new Date(date)];
+  const calendarMonths =
+    (target.getUTCFullYear() - anchor.getUTCFullYear()) * 12 + target.getUTCMonth() - anchor.getUTCMonth();
   const elapsedMonths = shiftDate(anchorDate, { months: calendarMonths }) > date ? calendarMonths - 1 : calendarMonths;
   const startOffsetMonths = Math.floor(elapsedMonths / monthCount) * monthCount;
   return {
