@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createPreparingPool } from './preparedStatements';
 import type { DB } from './schema';
 
 export type DatabaseTransaction = Transaction<DB>;
@@ -9,11 +10,17 @@ export interface Database {
   /** Bypasses row-level security. For the back office, jobs, and requests that precede a session or a link. */
   owner: Kysely<DB>;
   ownerPool: pg.Pool;
-  /** Connects as `app_member`. Use it through `runMemberTransaction` and `executeMemberQuery`. */
+  /**
+   * Connects as `app_member`. Use it through `runMemberTransaction` and `executeMemberQuery`. Its queries are prepared,
+   * so each must list its columns and have few distinct texts.
+   */
   member: Kysely<DB>;
   memberPool: pg.Pool;
   close(): Promise<void>;
 }
+
+/** A connection holds its prepared statements and its catalog cache, so a new one is slow for its first requests. */
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 export const camelCasePlugin = new CamelCasePlugin();
 
@@ -21,7 +28,7 @@ function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   // The default parser converts a calendar date to a Date in the process's time zone.
   types.setTypeParser(pg.types.builtins.DATE, (date) => date);
-  const pool = new pg.Pool({ ...config, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ ...config, types, connectionTimeoutMillis: 10_000, idleTimeoutMillis: IDLE_TIMEOUT_MS });
   // An 'error' event without a listener ends the process. The pool replaces a broken connection by itself.
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'database connection failed');
   pool.on('error', logConnectionError);
@@ -29,7 +36,7 @@ function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
   return pool;
 }
 
-function createQueryBuilder(pool: pg.Pool): Kysely<DB> {
+function createQueryBuilder(pool: PostgresPool): Kysely<DB> {
   return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [camelCasePlugin] });
 }
 
@@ -39,7 +46,7 @@ export function connectDatabase(connectionString: string, logger: Logger): Datab
   return {
     owner: createQueryBuilder(ownerPool),
     ownerPool,
-    member: createQueryBuilder(memberPool),
+    member: createQueryBuilder(createPreparingPool(memberPool)),
     memberPool,
     async close() {
       await Promise.all([ownerPool.end(), memberPool.end()]);

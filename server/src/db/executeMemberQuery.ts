@@ -1,7 +1,7 @@
 import type { CompiledQuery } from 'kysely';
 import { ApiError } from '../http/ApiError';
-import { hashSha256 } from '../security/hashSha256';
 import { camelCasePlugin, type Database } from './Database';
+import { toPreparedStatement } from './preparedStatements';
 
 /** An access token that a request presented and that is not verified yet. */
 export interface MemberCredentials {
@@ -13,7 +13,7 @@ const SET_MEMBER_SQL = `SELECT set_config('app.member_id', member_id::text, true
 
 /**
  * Verifies `credentials` and runs one read as that member, in a single round trip: the four statements are pipelined.
- * Compile `query` with `database.member`. It is prepared, so it must list its columns and have few distinct texts.
+ * Compile `query` with `database.member`.
  */
 export async function executeMemberQuery<Row>(
   database: Database,
@@ -25,16 +25,8 @@ export async function executeMemberQuery<Row>(
   client.connection.stream.cork();
   const statements = [
     client.query('BEGIN READ ONLY'),
-    client.query({
-      name: 'set_member',
-      text: SET_MEMBER_SQL,
-      values: [credentials.accessTokenHash, credentials.presentedAt],
-    }),
-    client.query<Record<string, unknown>>({
-      name: hashSha256(query.sql).toString('base64url'),
-      text: query.sql,
-      values: [...query.parameters],
-    }),
+    client.query(toPreparedStatement(SET_MEMBER_SQL, [credentials.accessTokenHash, credentials.presentedAt])),
+    client.query<Record<string, unknown>>(toPreparedStatement(query.sql, query.parameters)),
     client.query('COMMIT'),
   ] as const;
   client.connection.stream.uncork();

@@ -32,7 +32,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE providers (
       id text PRIMARY KEY,
       name text NOT NULL,
-      search_text text NOT NULL,
+      search_text text COLLATE "C" NOT NULL,
       specialty text NOT NULL,
       address text NOT NULL,
       province province NOT NULL,
@@ -51,6 +51,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     GRANT SELECT ON postal_areas, providers TO app_member;
   `.execute(database);
   await seedDirectory(database);
-  // Building the index after the rows is faster than updating it for each.
-  await sql`CREATE INDEX ON providers (specialty, lat, lng)`.execute(database);
+  // Building an index after the rows is faster than updating it for each.
+  await sql`
+    CREATE INDEX ON providers (specialty, lat, lng);
+    CREATE INDEX ON providers (province, search_text, id);
+  `.execute(database);
 }

@@ -32,7 +32,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       FOREIGN KEY (account_id, plan_id) REFERENCES savings_accounts (id, plan_id),
       UNIQUE (id, account_id, plan_id)
     );
-    CREATE INDEX ON transactions (plan_id, sequence_no DESC);
+    -- Each payroll batch writes to other heap pages, so a plan's history is read with index-only scans.
+    CREATE INDEX ON transactions (plan_id, sequence_no DESC)
+      INCLUDE (id, account_id, kind, source, status, amount_cents, occurred_at);
     CREATE UNIQUE INDEX ON transactions (gateway_payment_id) WHERE gateway_payment_id IS NOT NULL;
     CREATE INDEX ON transactions (mandate_id) WHERE mandate_id IS NOT NULL;
     CREATE INDEX ON transactions (plan_id) WHERE shortfall_cents > 0 AND shortfall_resolved_at IS NULL;
@@ -44,6 +46,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       fund_id text REFERENCES funds,
       plan_id uuid NOT NULL,
       account_id uuid NOT NULL,
+      -- Copied from the transaction, so that a valuation needs no join.
+      kind transaction_kind NOT NULL,
+      source transaction_source,
       units numeric(20, 6) NOT NULL,
       unit_price numeric(10, 6) NOT NULL,
       amount_cents integer NOT NULL CHECK (sign(amount_cents) * sign(units) >= 0),
@@ -52,7 +57,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (transaction_id, is_reversal, fund_id),
       FOREIGN KEY (transaction_id, account_id, plan_id) REFERENCES transactions (id, account_id, plan_id)
     );
-    CREATE INDEX ON ledger_entries (plan_id);
+    CREATE INDEX ON ledger_entries (plan_id) INCLUDE (account_id, fund_id, kind, source, units, amount_cents, posted_on);
 
     -- The running sum of ledger_entries, so that the database itself refuses negative units.
     CREATE TABLE holdings (

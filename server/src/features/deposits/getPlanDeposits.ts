@@ -1,4 +1,5 @@
 import type { DepositAccount, PlanDeposits } from '@tandem/core';
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
 
 export async function findDepositAccount(
@@ -18,7 +19,8 @@ export async function getPlanDeposits(transaction: DatabaseTransaction, planId: 
     .selectFrom('payouts')
     .select(({ fn }) => fn.sum<string | null>('amountCents').as('totalCents'))
     .where('planId', '=', planId)
-    .where('status', '=', 'Pending')
+    // A literal, because a prepared statement's generic plan cannot match a parameter to the partial index.
+    .where('status', '=', sql.lit('Pending'))
     .executeTakeFirstOrThrow();
   return {
     depositAccount: await findDepositAccount(transaction, planId),

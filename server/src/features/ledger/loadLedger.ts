@@ -17,13 +17,12 @@ export async function listLedgerLines(
   openingDate: IsoDate,
 ): Promise<LedgerLine[]> {
   const { rows } = await sql<LedgerLine>`
-    SELECT greatest(posted_on, ${openingDate}::date) AS posted_on, entries.account_id, entries.fund_id, kind, source,
-      sum(units) AS units, sum(entries.amount_cents)::float8 AS amount_cents
-    FROM ledger_entries entries
-    JOIN transactions ON transactions.id = entries.transaction_id AND transactions.plan_id = entries.plan_id
-    WHERE entries.plan_id = ${planId} AND (${accountId ?? null}::uuid IS NULL OR entries.account_id = ${accountId ?? null})
-    GROUP BY 1, entries.account_id, entries.fund_id, kind, source
-    ORDER BY 1, entries.fund_id
+    SELECT greatest(posted_on, ${openingDate}::date) AS posted_on, account_id, fund_id, kind, source,
+      sum(units) AS units, sum(amount_cents)::float8 AS amount_cents
+    FROM ledger_entries
+    WHERE plan_id = ${planId} AND ${accountId === undefined ? sql`true` : sql`account_id = ${accountId}`}
+    GROUP BY 1, fund_id, account_id, kind, source
+    ORDER BY 1, fund_id
   `.execute(transaction);
   return rows;
 }

@@ -77,11 +77,12 @@ export async function postTrades(transaction: DatabaseTransaction, postings: Pri
   await sql`
     WITH entries AS (
       INSERT INTO ledger_entries
-        (transaction_id, is_reversal, fund_id, plan_id, account_id, units, unit_price, amount_cents, posted_on)
-      SELECT * FROM json_to_recordset(${JSON.stringify(entries)}) AS (
+        (transaction_id, is_reversal, fund_id, plan_id, account_id, units, unit_price, amount_cents, posted_on, kind, source)
+      SELECT entry.*, kind, source FROM json_to_recordset(${JSON.stringify(entries)}) AS entry (
         "transactionId" uuid, "isReversal" boolean, "fundId" text, "planId" uuid, "accountId" uuid,
         units numeric, "unitPrice" numeric, "amountCents" integer, "postedOn" date
       )
+      LEFT JOIN transactions ON transactions.id = entry."transactionId"
       RETURNING account_id, fund_id, plan_id, units
     )
     INSERT INTO holdings (account_id, fund_id, plan_id, units)

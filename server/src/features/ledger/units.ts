@@ -1,8 +1,9 @@
 import { Decimal } from 'decimal.js';
 
 const UNIT_FRACTION_DIGITS = 6;
+const PICODOLLARS_PER_CENT = 10_000_000_000n;
 
-// The default precision of 20 digits would round the product of a large holding and its price.
+// The default precision of 20 digits would round the units that a large amount buys.
 const ExactDecimal = Decimal.clone({ precision: 40 });
 
 /** A number of fund units with six fraction digits, as PostgreSQL returns it. */
@@ -17,13 +18,23 @@ export interface Position {
   unitPrice: string;
 }
 
-export function addUnits(first: Units, second: Units): Units {
-  return ExactDecimal.add(first, second).toFixed(UNIT_FRACTION_DIGITS);
+/** `decimal` has at most six fraction digits. A chart takes hundreds of sums, and bigint is faster than Decimal. */
+function parseMillionths(decimal: string): bigint {
+  const [integerDigits = '', fractionDigits = ''] = decimal.split('.');
+  return BigInt(integerDigits + fractionDigits.padEnd(UNIT_FRACTION_DIGITS, '0'));
 }
 
-/** Rounds half up to the cent. */
+export function addUnits(first: Units, second: Units): Units {
+  const sum = parseMillionths(first) + parseMillionths(second);
+  const digits = String(sum < 0n ? -sum : sum).padStart(UNIT_FRACTION_DIGITS + 1, '0');
+  return `${sum < 0n ? '-' : ''}${digits.slice(0, -UNIT_FRACTION_DIGITS)}.${digits.slice(-UNIT_FRACTION_DIGITS)}`;
+}
+
+/** Rounds to the cent, a half away from zero. */
 export function calculateValueCents({ units, unitPrice }: Pick<Position, 'units' | 'unitPrice'>): number {
-  return ExactDecimal.mul(units, unitPrice).mul(100).round().toNumber();
+  const picodollars = parseMillionths(units) * parseMillionths(unitPrice);
+  const halfCent = (picodollars < 0n ? -PICODOLLARS_PER_CENT : PICODOLLARS_PER_CENT) / 2n;
+  return Number((picodollars + halfCent) / PICODOLLARS_PER_CENT);
 }
 
 /**

@@ -70,7 +70,7 @@ function listEntries(transaction: DatabaseTransaction, planId: string, { startsO
     .selectFrom('ledgerEntries as entries')
     .innerJoin('transactions', 'transactions.id', 'entries.transactionId')
     .select(['transactionId', 'entries.accountId', 'entries.fundId', 'units', 'entries.amountCents', 'postedOn'])
-    .select(['kind', 'source', 'isReversal', 'transactions.amountCents as transactionCents'])
+    .select(['entries.kind', 'entries.source', 'isReversal', 'transactions.amountCents as transactionCents'])
     .select((expression) => expression('federalTaxCents', '+', expression.ref('provincialTaxCents')).as('taxCents'))
     .where('entries.planId', '=', planId)
     .where('postedOn', '>=', startsOn)
