@@ -12,10 +12,14 @@ export class Instance {
   private readonly exitCode: Promise<number | null>;
 
   constructor(release: Release, settings: Settings) {
-    const child = spawn(process.execPath, ['--enable-source-maps', 'server/dist/main.js'], {
-      cwd: release.directory,
-      env: settings,
-    });
+    const child = spawn(
+      process.execPath,
+      ['--enable-source-maps', '--max-old-space-size=1024', 'server/dist/main.js'],
+      {
+        cwd: release.directory,
+        env: settings,
+      },
+    );
     for (const stream of [child.stdout, child.stderr]) {
       stream.setEncoding('utf8').on('data', (text: string) => (this.log += text));
     }

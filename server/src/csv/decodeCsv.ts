@@ -3,12 +3,13 @@ import { ReadableStream, TextDecoderStream } from 'node:stream/web';
 import { MIMEType } from 'node:util';
 import { ApiError } from '../http/ApiError';
 
-/** Decodes `content` with the `charset` parameter of `contentType`, UTF-8 by default. A BOM is dropped. */
+/** Decodes `content` with the `charset` of `contentType`, UTF-8 by default. Drops a BOM and ends each line with `\n`. */
 export async function decodeCsv(content: Buffer, contentType = 'text/csv'): Promise<string> {
   const charset = new MIMEType(contentType).params.get('charset') ?? 'utf-8';
   try {
     // Node 20's one-shot TextDecoder reads windows-1252 as ISO-8859-1, which has no ’ or œ. Its stream does not.
-    return await text(ReadableStream.from([content]).pipeThrough(new TextDecoderStream(charset, { fatal: true })));
+    const decoder = new TextDecoderStream(charset, { fatal: true });
+    return (await text(ReadableStream.from([content]).pipeThrough(decoder))).replace(/\r\n?/g, '\n');
   } catch (error) {
     if (error instanceof RangeError) {
       throw new ApiError('validation_failed', `charset (${charset}) is not a known encoding`);

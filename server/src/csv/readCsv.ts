@@ -30,13 +30,12 @@ function findStrayCellMessage(cells: string[], header: Header): string | undefin
     : undefined;
 }
 
-/** Reads a file as English or French Excel saves it. Throws when the file as a whole is unusable. */
+/** Reads the result of `decodeCsv`, as English or French Excel saved it. Throws when the whole file is unusable. */
 export async function readCsv<Row>(
-  fileText: string,
+  text: string,
   definition: CsvDefinition<Row>,
   format: CellFormat,
 ): Promise<CsvFile<Row>> {
-  const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text, definition.columns);
   const getCell = (cells: string[], field: string): string => cells[header.indexByField.get(field) ?? -1] ?? '';
   const getColumnName = (field: string): string =>

@@ -6,12 +6,16 @@ import { CsvError, parse } from 'csv-parse';
 import { ApiError } from '../http/ApiError';
 import type { Header } from './findHeader';
 
-const SLICE_BYTES = 32 * 1024;
+const SLICE_LENGTH = 16 * 1024;
 
 /** Yields to the event loop between slices, so that other requests are served during a large import. */
-async function* sliceContent(content: Buffer): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < content.length; offset += SLICE_BYTES) {
-    yield content.subarray(offset, offset + SLICE_BYTES);
+async function* sliceText(text: string): AsyncGenerator<string> {
+  let startOffset = 0;
+  while (startOffset < text.length) {
+    // A slice ends with a line, because one that split a surrogate pair would not encode.
+    const endOffset = text.indexOf('\n', startOffset + SLICE_LENGTH) + 1 || text.length;
+    yield text.slice(startOffset, endOffset);
+    startOffset = endOffset;
     await setImmediate();
   }
 }
@@ -64,7 +68,7 @@ export async function readRecords(
     },
   });
   try {
-    await pipeline(sliceContent(Buffer.from(rowsText)), parser.resume());
+    await pipeline(sliceText(rowsText), parser.resume());
     return undefined;
   } catch (error) {
     if (!(error instanceof CsvError)) {

@@ -1,5 +1,5 @@
 /** Bounds the memory of one statement's parameters, and the time for which its results hold the event loop. */
-const CHUNK_ROW_COUNT = 2000;
+const CHUNK_ROW_COUNT = 500;
 
 /** Calls `callback` on consecutive chunks of `rows`, one at a time, and concatenates the results. */
 export async function mapChunks<Row, Result>(

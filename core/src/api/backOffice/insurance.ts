@@ -78,8 +78,8 @@ export const insurancePlanRowSchema = v.pipe(
     ['hsaAllotmentCents'],
   ),
   v.transform(({ hsaAllotmentCents: allotmentCents, hsaStartsOn, ...row }) => ({
-    ...row,
     hsaAllotments: allotmentCents === undefined ? [] : [{ startsOn: hsaStartsOn ?? row.startsOn, allotmentCents }],
+    ...row,
   })),
 );
 

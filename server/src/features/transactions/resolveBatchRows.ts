@@ -133,16 +133,19 @@ export async function resolveBatchRows(
   now: Date,
 ): Promise<ResolvedRow[]> {
   await lockPlans(transaction, rows);
-  const matches = await mapChunks(rows, (chunk) => listMatches(transaction, chunk));
   const duplicateFlags = flagDuplicates(rows.map(({ externalId }) => externalId));
+  const duplicateRows = new Set(rows.filter((_row, index) => duplicateFlags[index]));
   // A time zone conversion per row would dominate a large batch.
   const todayByProvince: Partial<Record<Province, IsoDate>> = {};
   const getDate = (province: Province): IsoDate => (todayByProvince[province] ??= getToday(province, now));
 
-  const results = rows.map((row, index): ResolvedRow | RowError =>
-    duplicateFlags[index]
-      ? { field: 'externalId', code: 'invalid', message: `an earlier row has the externalId ${row.externalId}` }
-      : resolveRow(row, matches[index], getDate),
-  );
+  const results = await mapChunks(rows, async (chunk) => {
+    const matches = await listMatches(transaction, chunk);
+    return chunk.map((row, index): ResolvedRow | RowError =>
+      duplicateRows.has(row)
+        ? { field: 'externalId', code: 'invalid', message: `an earlier row has the externalId ${row.externalId}` }
+        : resolveRow(row, matches[index], getDate),
+    );
+  });
   return getValidRows(results);
 }

@@ -1,0 +1,12 @@
+import type { BuildOptions } from 'esbuild';
+import packageJson from './package.json';
+
+/** @tandem/core is TypeScript source, so it is inlined. The server's other dependencies load from node_modules. */
+export const BUNDLE_OPTIONS = {
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  external: Object.keys(packageJson.dependencies).filter((name) => name !== '@tandem/core'),
+} satisfies BuildOptions;
