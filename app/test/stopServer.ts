@@ -1,6 +1,6 @@
-declare const stopTestServer: () => void;
+declare const stopTestServer: () => Promise<void>;
 
 /** Jest's global teardown, which shares its global object with `startServer`. */
-export default function stopServer() {
-  stopTestServer();
+export default async function stopServer() {
+  await stopTestServer();
 }

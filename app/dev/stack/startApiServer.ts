@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { APP_DIRECTORY } from './loadPreviewMetroConfig';
@@ -11,7 +12,8 @@ export class ServerExitError extends Error {}
 export interface ApiServer {
   /** Resolves once the server listens. */
   url: Promise<string>;
-  stop: () => void;
+  /** Resolves once the process has exited. */
+  stop: () => Promise<void>;
 }
 
 /** Runs one of the server's development entry points, such as `dev/main.ts`, until `stop` or this process's exit. */
@@ -20,8 +22,13 @@ export function startApiServer(entryPointArguments: string[]): ApiServer {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const stop = (): void => void child.kill();
-  process.once('exit', stop);
+  const exit = once(child, 'exit');
+  process.once('exit', () => child.kill());
+
+  async function stop(): Promise<void> {
+    child.kill();
+    await exit;
+  }
 
   const url = new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {

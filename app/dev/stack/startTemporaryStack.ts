@@ -19,8 +19,7 @@ export async function startTemporaryStack({ hasDemoData }: { hasDemoData: boolea
   const previewServer = await startPreviewServer(0, apiServer.url);
 
   async function stop(): Promise<void> {
-    apiServer.stop();
-    await previewServer.stop();
+    await Promise.all([apiServer.stop(), previewServer.stop()]);
   }
 
   try {
