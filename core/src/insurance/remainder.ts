@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates';
-import { isActiveClaim, type ClaimSummary, type Expense, type RejectionReason } from './claim';
+import { findDuplicateClaim, isActiveClaim, type ClaimSummary, type Expense, type RejectionReason } from './claim';
 import { findClaimViolation } from './findClaimViolation';
 import { findHsaYear } from './hsa';
 import type { InsurancePlan } from './insurancePlan';
@@ -10,6 +10,12 @@ const COVERAGE_REJECTION_REASONS: RejectionReason[] = ['notCovered', 'maximumRea
 /** Whether a decision accepted the expense as real, whatever it paid. */
 export function isConfirmedExpense({ status, rejectionReason }: ClaimSummary): boolean {
   return status === 'Paid' || (rejectionReason !== null && COVERAGE_REJECTION_REASONS.includes(rejectionReason));
+}
+
+/** Whether `claim` was rejected and another of `claims`, paid or open, is for the same expense. */
+export function isResubmitted(claim: ClaimSummary, claims: ClaimSummary[]): boolean {
+  const originalClaims = claims.filter(({ originalClaimId }) => originalClaimId === null);
+  return claim.status === 'Rejected' && findDuplicateClaim(originalClaims, claim) !== undefined;
 }
 
 /** Returns what the HSA can pay on `today` toward `expense`, after this plan paid `paidCents`. */
@@ -36,6 +42,7 @@ export function calculateRemainderCents(plan: InsurancePlan, claim: ClaimSummary
     claim.type === 'hsa' ||
     claim.source === 'import' ||
     !isConfirmedExpense(claim) ||
+    isResubmitted(claim, plan.claims) ||
     findRemainderClaim(plan, claim.id)
   ) {
     return 0;

@@ -85,6 +85,16 @@ describe('POST /claims/:claimId/remainder', () => {
     expect((await sendRemainder(member, claim)).body).toMatchObject(expectedBody);
   });
 
+  it('refuses a rejected claim whose expense was submitted again', async () => {
+    const member = await createInsuredMember(server);
+    const claim = await createDecidedClaim(server, member, {}, { status: 'Rejected', rejectionReason: 'notCovered' });
+    await submitTestClaim(member);
+
+    const response = await sendRemainder(member, claim);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'remainder_unavailable' } });
+  });
+
   it('refuses a plan without an HSA', async () => {
     const member = await createInsuredMember(server, { plan: { hsaAllotments: [] } });
 
