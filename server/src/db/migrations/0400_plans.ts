@@ -9,6 +9,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       type plan_type NOT NULL,
       member_id uuid REFERENCES members ON DELETE SET NULL,
+      -- Outlives the link and the login, so that the next link can tell whether the member changed.
+      last_member_id uuid,
       linked_at timestamptz,
       holder_first_name text NOT NULL,
       holder_last_name text NOT NULL,

@@ -1,14 +1,22 @@
-import { exportDataEndpoint, getHomeEndpoint, linkPlanEndpoint, saveDepositAccountEndpoint } from '@tandem/core';
+import {
+  exportDataEndpoint,
+  getHomeEndpoint,
+  linkPlanEndpoint,
+  saveDepositAccountEndpoint,
+  unlinkPlanEndpoint,
+} from '@tandem/core';
 import { removePlanLinkEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import { buildDepositAccountRequest } from '../../../dev/depositRequests';
-import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
+import type { SignedInMember } from '../../../dev/LocalApi';
+import { createInsuredMember } from '../../../test/createInsuredMember';
 import { createTestSavingsPlan } from '../../../test/createSavingsMember';
+import { createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
 
 const server = await createTestServer();
 
-async function getInsuranceDepositAccount(member: InsuredMember) {
+async function getInsuranceDepositAccount(member: SignedInMember) {
   const { insurancePlans } = await member.client.call(getHomeEndpoint, {});
   return insurancePlans[0]?.depositAccount;
 }
@@ -123,6 +131,27 @@ describe('a deposit account', () => {
 
     await member.client.call(linkPlanEndpoint, { body: member.numbers });
     expect(await getInsuranceDepositAccount(member)).toBeNull();
+  });
+
+  it('is cleared when another member links the plan', async () => {
+    const member = await createInsuredMember(server);
+    await member.client.call(saveDepositAccountEndpoint, buildDepositAccountRequest(member));
+    await member.client.call(unlinkPlanEndpoint, { params: { planId: member.planId } });
+    const nextMember = await createTestMember(server);
+
+    await nextMember.client.call(linkPlanEndpoint, { body: member.numbers });
+
+    expect(await getInsuranceDepositAccount(nextMember)).toBeNull();
+  });
+
+  it('stays when the same member links the plan again', async () => {
+    const member = await createInsuredMember(server);
+    await member.client.call(saveDepositAccountEndpoint, buildDepositAccountRequest(member));
+    await member.client.call(unlinkPlanEndpoint, { params: { planId: member.planId } });
+
+    await member.client.call(linkPlanEndpoint, { body: member.numbers });
+
+    expect(await getInsuranceDepositAccount(member)).toMatchObject({ accountLast4: '4821' });
   });
 
   it('is masked in the data export', async () => {

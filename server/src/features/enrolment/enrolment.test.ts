@@ -3,8 +3,10 @@ import {
   confirmEnrolmentEndpoint,
   getAddressEndpoint,
   getEnrolmentEndpoint,
+  linkPlanEndpoint,
   saveContributionRateEndpoint,
   saveEnrolmentStepEndpoint,
+  unlinkPlanEndpoint,
   type EnrolmentStepRequest,
   type PersonalInfo,
 } from '@tandem/core';
@@ -16,6 +18,7 @@ import {
 import { describe, expect, it } from 'vitest';
 import type { SavingsOverrides } from '../../../dev/createSavingsPlan';
 import { createSavingsMember, getHomeSavingsPlan, type SavingsMember } from '../../../test/createSavingsMember';
+import { createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
 import { decryptField } from '../../security/fieldEncryption';
 
@@ -229,5 +232,32 @@ describe('GET /back-office/savings-plans/:planId/personal-info', () => {
     expect(await server.backOffice.send(getPersonalInfoEndpoint, { params: { planId } })).toMatchObject({
       status: 404,
     });
+  });
+});
+
+describe('when another member links the plan', () => {
+  async function linkToAnotherMember({ client, planId, numbers }: SavingsMember) {
+    await client.call(unlinkPlanEndpoint, { params: { planId } });
+    const nextMember = await createTestMember(server);
+    await nextMember.client.call(linkPlanEndpoint, { body: numbers });
+    return nextMember;
+  }
+
+  it('deletes the unconfirmed answers', async () => {
+    const member = await createMemberAtConfirmation();
+
+    const { client } = await linkToAnotherMember(member);
+
+    const enrolment = await client.call(getEnrolmentEndpoint, { params: { planId: member.planId } });
+    expect(enrolment).toMatchObject({ completedSteps: [], personalInfo: null, beneficiaries: null });
+  });
+
+  it('keeps the social insurance number of a confirmed enrolment', async () => {
+    const member = await createMemberAtConfirmation();
+    await confirmEnrolment(member);
+
+    await linkToAnotherMember(member);
+
+    expect(await getStoredSin(member)).toBe('046454286');
   });
 });

@@ -1,6 +1,8 @@
 import type { EndpointResponse, linkPlanEndpoint } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import type { Config } from '../../Dependencies';
+import { clearDepositAccount } from '../deposits/clearDepositAccount';
+import { deleteUnconfirmedEnrolment } from '../enrolment/deleteUnconfirmedEnrolment';
 import { getInsurancePlanWithCard } from '../insurance/getInsurancePlanWithCard';
 import { getPlanTerms } from '../savings/getPlanTerms';
 import type { LinkablePlan } from './lockLinkablePlan';
@@ -15,7 +17,16 @@ export async function assignPlan(
   now: Date,
 ): Promise<Link> {
   if (plan.memberId === null) {
-    await transaction.updateTable('plans').set({ memberId, linkedAt: now }).where('id', '=', plan.id).execute();
+    // The last member may have been an impostor: their bank account must not receive this member's payouts.
+    if (plan.lastMemberId !== memberId) {
+      await clearDepositAccount(transaction, plan.id);
+      await deleteUnconfirmedEnrolment(transaction, plan.id);
+    }
+    await transaction
+      .updateTable('plans')
+      .set({ memberId, lastMemberId: memberId, linkedAt: now })
+      .where('id', '=', plan.id)
+      .execute();
     await transaction
       .updateTable('members')
       .set({ province: plan.province })

@@ -7,6 +7,7 @@ export interface LinkablePlan {
   id: string;
   type: PlanType;
   memberId: string | null;
+  lastMemberId: string | null;
   holderEmail: string | null;
   province: Province;
 }
@@ -24,7 +25,7 @@ export async function lockLinkablePlan(
   }
   const plan = await transaction
     .selectFrom('plans')
-    .select(['id', 'type', 'memberId', 'holderEmail', 'province'])
+    .select(['id', 'type', 'memberId', 'lastMemberId', 'holderEmail', 'province'])
     .where('id', '=', match.planId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
