@@ -1,18 +1,18 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type Transaction } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { createPreparingPool } from './preparedStatements';
 import type { DB } from './schema';
 
-export type DatabaseTransaction = Transaction<DB>;
+export type DatabaseTransaction = Kysely<DB> & { readonly isTransaction: true };
 
 export interface Database {
   /** Bypasses row-level security. For the back office, jobs, and requests that precede a session or a link. */
   owner: Kysely<DB>;
   ownerPool: pg.Pool;
   /**
-   * Connects as `app_member`. Use it through `runMemberTransaction` and `executeMemberQuery`. Its queries are prepared,
-   * so each must list its columns and have few distinct texts.
+   * Connects as `app_member`. Use it through `runMemberRead`, `runMemberTransaction` and `executeMemberQuery`.
+   * Its queries are prepared, so each must list its columns and have few distinct texts.
    */
   member: Kysely<DB>;
   memberPool: pg.Pool;

@@ -2,20 +2,30 @@ import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 import { hashSha256 } from '../security/hashSha256';
 
+export type SendQuery = (text: string, values: readonly unknown[]) => Promise<unknown>;
+
 /** Names a statement after its text, so that each connection parses it once and can keep its plan. */
 export function toPreparedStatement(text: string, values: readonly unknown[]): pg.QueryConfig {
   return { name: hashSha256(text).toString('base64url'), text, values: [...values] };
 }
 
-/** Prepares every query that Kysely sends. Under row-level security, planning a short query costs more than running it. */
+export function createKyselyClient(sendQuery: SendQuery, release: PostgresPoolClient['release']): PostgresPoolClient {
+  // The other overload of `query` takes a cursor, which Kysely passes only when the dialect has a cursor class.
+  return { query: sendQuery as PostgresPoolClient['query'], release };
+}
+
+/**
+ * Prepares every query that Kysely sends: under row-level security, planning a short query costs more than running it.
+ * PostgreSQL plans again each time if a parameter decides whether a partial index applies; use `sql.lit` there.
+ */
 export function createPreparingPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: readonly unknown[]): Promise<unknown> =>
-        client.query(toPreparedStatement(text, values));
-      // The other overload of `query` takes a cursor, which Kysely passes only when the dialect has a cursor class.
-      return { query: query as PostgresPoolClient['query'], release: (shouldDestroy) => client.release(shouldDestroy) };
+      return createKyselyClient(
+        (text, values) => client.query(toPreparedStatement(text, values)),
+        (shouldDestroy) => client.release(shouldDestroy),
+      );
     },
     end: () => pool.end(),
   };

@@ -8,6 +8,8 @@ import { createTestServer } from '../../test/createTestServer';
 import { buildClaimRequest, submitTestClaim } from '../../test/testClaims';
 import { hashSha256 } from '../security/hashSha256';
 import { executeMemberQuery } from './executeMemberQuery';
+import type { DatabaseTransaction } from './Database';
+import { runMemberRead } from './runMemberRead';
 import { runMemberTransaction } from './transactions';
 
 const server = await createTestServer();
@@ -84,6 +86,38 @@ describe('executeMemberQuery', () => {
     const query = database.member.selectFrom('members').select('termsLanguage').compile();
 
     expect(await executeMemberQuery(database, credentials, query)).toEqual([{ termsLanguage: 'en' }]);
+  });
+});
+
+describe('runMemberRead', () => {
+  const { memberId } = memberWithoutPlans;
+  const listMemberIds = (transaction: DatabaseTransaction) => transaction.selectFrom('members').select('id').execute();
+
+  it("limits concurrent queries to the member's rows", async () => {
+    const results = await runMemberRead(database, memberId, (transaction) =>
+      Promise.all([listMemberIds(transaction), listMemberIds(transaction)]),
+    );
+
+    expect(results).toEqual([[{ id: memberId }], [{ id: memberId }]]);
+  });
+
+  it('refuses a write', async () => {
+    const read = runMemberRead(database, memberId, (transaction) => transaction.deleteFrom('sessions').execute());
+
+    await expect(read).rejects.toThrow('cannot execute DELETE in a read-only transaction');
+  });
+
+  it('refuses a query after the read has ended', async () => {
+    const endedTransaction = await runMemberRead(database, memberId, (transaction) => Promise.resolve(transaction));
+
+    await expect(listMemberIds(endedTransaction)).rejects.toThrow('query was sent after its read ended');
+  });
+
+  it('leaves no member on its connection after a failure', async () => {
+    const read = runMemberRead(database, memberId, (transaction) => sql`SELECT 1 / 0`.execute(transaction));
+    await expect(read).rejects.toThrow('division by zero');
+
+    expect(await database.member.selectFrom('members').select('id').execute()).toEqual([]);
   });
 });
 

@@ -1,4 +1,5 @@
 import { getAddressEndpoint, saveAddressEndpoint } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -6,7 +7,7 @@ import { findAddress, saveAddress } from './addresses';
 
 export function addAddressRoutes(router: Router, { database }: Dependencies): void {
   router.addMemberRoute(getAddressEndpoint, async ({ session: { memberId } }) => ({
-    address: await runMemberTransaction(database, memberId, (transaction) => findAddress(transaction, memberId)),
+    address: await runMemberRead(database, memberId, (transaction) => findAddress(transaction, memberId)),
   }));
 
   router.addMemberRoute(saveAddressEndpoint, async ({ session: { memberId }, body }) => {

@@ -8,6 +8,7 @@ import {
   signUpEndpoint,
   verifySignUpEndpoint,
 } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction, runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -42,9 +43,7 @@ export function addAuthRoutes(router: Router, dependencies: Dependencies): void 
   });
 
   router.addMemberRoute(listSessionsEndpoint, async ({ session }) => ({
-    sessions: await runMemberTransaction(database, session.memberId, (transaction) =>
-      listSessions(transaction, session.id),
-    ),
+    sessions: await runMemberRead(database, session.memberId, (transaction) => listSessions(transaction, session.id)),
   }));
 
   router.addMemberRoute(revokeSessionEndpoint, ({ session, params, now }) =>

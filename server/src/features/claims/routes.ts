@@ -7,6 +7,7 @@ import {
   submitClaimEndpoint,
   withdrawClaimEndpoint,
 } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -26,7 +27,7 @@ export function addClaimRoutes(router: Router, { database, config }: Dependencie
   router.addMemberQueryRoute(listClaimsEndpoint, ({ credentials, query }) => listClaims(database, credentials, query));
 
   router.addMemberRoute(getClaimEndpoint, ({ session, params }) =>
-    runMemberTransaction(database, session.memberId, (transaction) => getClaim(transaction, params.claimId)),
+    runMemberRead(database, session.memberId, (transaction) => getClaim(transaction, params.claimId)),
   );
 
   router.addMemberRoute(withdrawClaimEndpoint, ({ session, params, now }) =>

@@ -14,16 +14,20 @@ export async function findDepositAccount(
   return row ? { ...row, updatedAt: row.updatedAt.toISOString() } : null;
 }
 
-export async function getPlanDeposits(transaction: DatabaseTransaction, planId: string): Promise<PlanDeposits> {
+async function sumPendingPayouts(transaction: DatabaseTransaction, planId: string): Promise<number> {
   const { totalCents } = await transaction
     .selectFrom('payouts')
     .select(({ fn }) => fn.sum<string | null>('amountCents').as('totalCents'))
     .where('planId', '=', planId)
-    // A literal, because a prepared statement's generic plan cannot match a parameter to the partial index.
     .where('status', '=', sql.lit('Pending'))
     .executeTakeFirstOrThrow();
-  return {
-    depositAccount: await findDepositAccount(transaction, planId),
-    pendingPayoutCents: Number(totalCents ?? 0),
-  };
+  return Number(totalCents ?? 0);
+}
+
+export async function getPlanDeposits(transaction: DatabaseTransaction, planId: string): Promise<PlanDeposits> {
+  const [depositAccount, pendingPayoutCents] = await Promise.all([
+    findDepositAccount(transaction, planId),
+    sumPendingPayouts(transaction, planId),
+  ]);
+  return { depositAccount, pendingPayoutCents };
 }

@@ -1,4 +1,5 @@
 import { confirmEnrolmentEndpoint, getEnrolmentEndpoint, saveEnrolmentStepEndpoint } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -9,7 +10,7 @@ import { saveEnrolmentStep } from './saveEnrolmentStep';
 
 export function addEnrolmentRoutes(router: Router, { database, config }: Dependencies): void {
   router.addMemberRoute(getEnrolmentEndpoint, ({ session, params, now }) =>
-    runMemberTransaction(database, session.memberId, async (transaction) => {
+    runMemberRead(database, session.memberId, async (transaction) => {
       const plan = await getPlanTerms(transaction, params.planId, now);
       return getEnrolment(transaction, plan.id);
     }),

@@ -1,4 +1,4 @@
-import type { Home } from '@tandem/core';
+import type { Home, PlanType } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import type { Config } from '../../Dependencies';
 import { getInsurancePlanWithCard } from '../insurance/getInsurancePlanWithCard';
@@ -11,31 +11,32 @@ export async function getHome(
   { insurer, mandateNoticeDays }: Config,
   now: Date,
 ): Promise<Home> {
-  const member = await transaction
-    .selectFrom('members')
-    .select(['id', 'email', 'language', 'province', 'termsVersion'])
-    .executeTakeFirstOrThrow();
-  const plans = await transaction
-    .selectFrom('plans')
-    .select(['id', 'type', 'holderFirstName'])
-    .orderBy('linkedAt')
-    .orderBy('id')
-    .execute();
+  const [member, plans, unreadNotificationCount] = await Promise.all([
+    transaction
+      .selectFrom('members')
+      .select(['id', 'email', 'language', 'province', 'termsVersion'])
+      .executeTakeFirstOrThrow(),
+    transaction
+      .selectFrom('plans')
+      .select(['id', 'type', 'holderFirstName'])
+      .orderBy('linkedAt')
+      .orderBy('id')
+      .execute(),
+    countUnreadNotifications(transaction),
+  ]);
+  const listPlanIds = (planType: PlanType): string[] =>
+    plans.filter(({ type }) => type === planType).map(({ id }) => id);
+  const [insurancePlans, savingsPlans] = await Promise.all([
+    Promise.all(listPlanIds('insurance').map((id) => getInsurancePlanWithCard(transaction, id, insurer.name, now))),
+    Promise.all(listPlanIds('savings').map((id) => getSavingsPlan(transaction, id, now))),
+  ]);
 
-  const home: Home = {
+  return {
     member: { ...member, firstName: plans[0]?.holderFirstName ?? null },
     insurer,
     mandateNoticeDays,
-    unreadNotificationCount: await countUnreadNotifications(transaction),
-    insurancePlans: [],
-    savingsPlans: [],
+    unreadNotificationCount,
+    insurancePlans,
+    savingsPlans,
   };
-  for (const { id, type } of plans) {
-    if (type === 'insurance') {
-      home.insurancePlans.push(await getInsurancePlanWithCard(transaction, id, insurer.name, now));
-    } else {
-      home.savingsPlans.push(await getSavingsPlan(transaction, id, now));
-    }
-  }
-  return home;
 }

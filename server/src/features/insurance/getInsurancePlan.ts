@@ -61,6 +61,11 @@ export async function getInsurancePlan(
   const hasHsa = plan.hsaAllotments.length > 0;
   const features = listAvailableFeatures(plan.features, plan.province).filter((feature) => feature !== 'hsa' || hasHsa);
   const historyStart = getClaimHistoryStart(plan.benefitYearStartsOn, getToday(plan.province, now));
+  const [dependants, claims, deposits] = await Promise.all([
+    listDependants(transaction, planId),
+    listClaimsSince(transaction, planId, historyStart),
+    getPlanDeposits(transaction, planId),
+  ]);
   return {
     ...plan,
     holderName: `${plan.holderFirstName} ${holderLastName}`,
@@ -68,8 +73,8 @@ export async function getInsurancePlan(
     card: null,
     benefits: plan.benefits.filter(({ code }) => features.includes(CLAIM_TYPE_BY_BENEFIT[code])),
     hsaAllotments: features.includes('hsa') ? plan.hsaAllotments : [],
-    dependants: await listDependants(transaction, planId),
-    claims: await listClaimsSince(transaction, planId, historyStart),
-    ...(await getPlanDeposits(transaction, planId)),
+    dependants,
+    claims,
+    ...deposits,
   };
 }

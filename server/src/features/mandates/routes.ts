@@ -1,4 +1,5 @@
 import { createMandateEndpoint, getMandateEndpoint } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -28,6 +29,6 @@ export function addMandateRoutes(router: Router, dependencies: Dependencies): vo
   });
 
   router.addMemberRoute(getMandateEndpoint, ({ session: { memberId }, params }) =>
-    runMemberTransaction(database, memberId, (transaction) => getMandate(transaction, memberId, params.mandateId)),
+    runMemberRead(database, memberId, (transaction) => getMandate(transaction, memberId, params.mandateId)),
   );
 }

@@ -1,4 +1,5 @@
 import { listNotificationsEndpoint, markNotificationsReadEndpoint } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -6,7 +7,7 @@ import { listNotifications, markNotificationsRead } from './inbox';
 
 export function addNotificationRoutes(router: Router, { database }: Dependencies): void {
   router.addMemberRoute(listNotificationsEndpoint, ({ session, query }) =>
-    runMemberTransaction(database, session.memberId, (transaction) => listNotifications(transaction, query.cursor)),
+    runMemberRead(database, session.memberId, (transaction) => listNotifications(transaction, query.cursor)),
   );
 
   router.addMemberRoute(markNotificationsReadEndpoint, async ({ session, body, now }) => {

@@ -1,4 +1,5 @@
 import type { PayoutSummary } from '@tandem/core';
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
 import type { PayoutSubject } from './createPayout';
 
@@ -13,7 +14,7 @@ export async function findPayout(
     .select('status')
     .select(({ fn }) => fn.coalesce('payouts.accountLast4', 'depositAccounts.accountLast4').as('accountLast4'))
     .where((expression) => expression.and(subject))
-    .where('status', '<>', 'Failed')
+    .where('status', '<>', sql.lit('Failed'))
     .executeTakeFirst();
   return payout ?? null;
 }

@@ -165,6 +165,12 @@ describe('GET /providers/suggestions', () => {
     expect(new Set(await suggestNames('pharmacie')).size).toBe(5);
   });
 
+  it('lists the names that start with the first word before those that contain it', async () => {
+    const names = await suggestNames('dentaire harfang');
+
+    expect(names).toEqual(['Dentaire Harfang', 'Centre dentaire Harfang', 'Clinique dentaire Harfang']);
+  });
+
   it('treats SQL wildcards as text', async () => {
     expect(await suggestNames('%_')).toEqual([]);
   });

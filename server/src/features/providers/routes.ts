@@ -1,5 +1,5 @@
 import { getPostalAreaEndpoint, searchProvidersEndpoint, suggestProvidersEndpoint } from '@tandem/core';
-import { runMemberTransaction } from '../../db/transactions';
+import { runMemberRead } from '../../db/runMemberRead';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
 import { getPostalArea } from './getPostalArea';
@@ -8,14 +8,14 @@ import { suggestProviders } from './suggestProviders';
 
 export function addProviderRoutes(router: Router, { database }: Dependencies): void {
   router.addMemberRoute(searchProvidersEndpoint, ({ session, query }) =>
-    runMemberTransaction(database, session.memberId, (transaction) => searchProviders(transaction, query)),
+    runMemberRead(database, session.memberId, (transaction) => searchProviders(transaction, query)),
   );
 
   router.addMemberRoute(suggestProvidersEndpoint, ({ session, query }) =>
-    runMemberTransaction(database, session.memberId, (transaction) => suggestProviders(transaction, query)),
+    runMemberRead(database, session.memberId, (transaction) => suggestProviders(transaction, query)),
   );
 
   router.addMemberRoute(getPostalAreaEndpoint, ({ session, params }) =>
-    runMemberTransaction(database, session.memberId, (transaction) => getPostalArea(transaction, params.code)),
+    runMemberRead(database, session.memberId, (transaction) => getPostalArea(transaction, params.code)),
   );
 }

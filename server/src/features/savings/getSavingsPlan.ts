@@ -41,15 +41,33 @@ export async function getSavingsPlan(
 ): Promise<SavingsPlan> {
   const terms = await getPlanTerms(transaction, planId, now);
   const pastYear = { startsOn: shiftDate(terms.today, { years: -1 }), endsOn: terms.today };
-  const history = await loadHistory(transaction, { planId }, pastYear, SPARKLINE_POINT_COUNT);
-  const beneficiaries = await listBeneficiaries(transaction, planId);
+  const [
+    history,
+    accountContributions,
+    beneficiaries,
+    mandates,
+    recentTransactions,
+    funds,
+    allocation,
+    goals,
+    deposits,
+  ] = await Promise.all([
+    loadHistory(transaction, { planId }, pastYear, SPARKLINE_POINT_COUNT),
+    listAccountContributions(transaction, terms),
+    listBeneficiaries(transaction, planId),
+    terms.memberId === null ? [] : listMandates(transaction, terms.memberId),
+    listTransactions(transaction, { planId, limit: RECENT_TRANSACTION_COUNT }),
+    listGroupFunds(transaction, terms.groupNo),
+    getAllocation(transaction, planId),
+    listGoals(transaction, planId),
+    getPlanDeposits(transaction, planId),
+  ]);
   const withdrawalBlock = terms.withdrawalsAllowed
     ? await findWithdrawalBlock(transaction, planId, beneficiaries)
     : null;
   const canWithdraw = terms.withdrawalsAllowed && withdrawalBlock === null;
-  const [mandate = null] = terms.memberId === null ? [] : await listMandates(transaction, terms.memberId);
 
-  const accounts = (await listAccountContributions(transaction, terms)).map((account) => {
+  const accounts = accountContributions.map((account) => {
     const holdings = history.holdings.filter(({ accountId }) => accountId === account.id);
     const balanceCents = sumCents(holdings.map(({ valueCents }) => valueCents));
     const availableCents = canWithdraw && isPersonalAccountType(account.type) ? balanceCents : 0;
@@ -58,19 +76,19 @@ export async function getSavingsPlan(
 
   return {
     ...terms,
-    ...(await getPlanDeposits(transaction, planId)),
+    ...deposits,
     completedEnrolmentSteps: terms.enrolled ? [] : (await getEnrolment(transaction, planId)).completedSteps,
     valuationDate: terms.today,
     balanceCents: history.closingBalanceCents,
     yearGrowthCents: history.growthCents,
     sparklineCents: history.valuations.map(({ balanceCents }) => balanceCents),
     accounts,
-    recentTransactions: await listTransactions(transaction, { planId, limit: RECENT_TRANSACTION_COUNT }),
-    funds: await listGroupFunds(transaction, terms.groupNo),
-    allocation: await getAllocation(transaction, planId),
-    goals: await listGoals(transaction, planId),
+    recentTransactions,
+    funds,
+    allocation,
+    goals,
     beneficiaries,
-    mandate,
+    mandate: mandates[0] ?? null,
     withdrawalBlock,
   };
 }

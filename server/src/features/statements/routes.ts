@@ -1,4 +1,5 @@
 import { downloadStatementEndpoint, listStatementsEndpoint } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -9,9 +10,7 @@ export function addStatementRoutes(router: Router, dependencies: Dependencies): 
   const { database } = dependencies;
 
   router.addMemberRoute(listStatementsEndpoint, async ({ session, now }) => ({
-    statements: await runMemberTransaction(database, session.memberId, (transaction) =>
-      listStatements(transaction, now),
-    ),
+    statements: await runMemberRead(database, session.memberId, (transaction) => listStatements(transaction, now)),
   }));
 
   router.addMemberFileRoute(downloadStatementEndpoint, ({ session, params, now }) =>

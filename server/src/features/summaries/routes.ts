@@ -1,4 +1,5 @@
 import { downloadYearlySummaryEndpoint, listYearlySummariesEndpoint } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -6,9 +7,7 @@ import { listYearlySummaries, renderYearlySummary } from './yearlySummaries';
 
 export function addSummaryRoutes(router: Router, { database, config }: Dependencies): void {
   router.addMemberRoute(listYearlySummariesEndpoint, async ({ session, now }) => ({
-    summaries: await runMemberTransaction(database, session.memberId, (transaction) =>
-      listYearlySummaries(transaction, now),
-    ),
+    summaries: await runMemberRead(database, session.memberId, (transaction) => listYearlySummaries(transaction, now)),
   }));
 
   router.addMemberFileRoute(downloadYearlySummaryEndpoint, ({ session, params, now }) =>

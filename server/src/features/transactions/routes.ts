@@ -1,5 +1,5 @@
 import { getTransactionEndpoint, listTransactionsEndpoint, TRANSACTION_PAGE_SIZE } from '@tandem/core';
-import { runMemberTransaction } from '../../db/transactions';
+import { runMemberRead } from '../../db/runMemberRead';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
 import { getTransaction } from './getTransaction';
@@ -8,7 +8,7 @@ import { listTransactions } from './listTransactions';
 export function addTransactionRoutes(router: Router, { database }: Dependencies): void {
   router.addMemberRoute(listTransactionsEndpoint, async ({ session, query }) => {
     // The extra row shows whether another page follows.
-    const rows = await runMemberTransaction(database, session.memberId, (transaction) =>
+    const rows = await runMemberRead(database, session.memberId, (transaction) =>
       listTransactions(transaction, { ...query, limit: TRANSACTION_PAGE_SIZE + 1 }),
     );
     const transactions = rows.slice(0, TRANSACTION_PAGE_SIZE);
@@ -16,8 +16,6 @@ export function addTransactionRoutes(router: Router, { database }: Dependencies)
   });
 
   router.addMemberRoute(getTransactionEndpoint, ({ session, params }) =>
-    runMemberTransaction(database, session.memberId, (transaction) =>
-      getTransaction(transaction, params.transactionId),
-    ),
+    runMemberRead(database, session.memberId, (transaction) => getTransaction(transaction, params.transactionId)),
   );
 }
