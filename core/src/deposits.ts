@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { maskedBankAccountSchema } from './bankAccount';
 
-export const PAYOUT_STATUSES = ['Pending', 'Exported', 'Settled', 'Failed'] as const;
+const PAYOUT_STATUSES = ['Pending', 'Exported', 'Settled', 'Failed'] as const;
 
 export const depositAccountSchema = v.object({ ...maskedBankAccountSchema.entries, updatedAt: v.string() });
 

@@ -1,5 +1,5 @@
 /** The messages of validation issues. The app translates each one and shows it beside its field. */
-export const FIELD_ERROR_CODES = [
+const FIELD_ERROR_CODES = [
   'required',
   'invalid',
   'too_long',

@@ -1,5 +1,5 @@
 /** What a member can be notified of, in the inbox and by email. Each group names what its `subjectId` identifies. */
-export const NOTIFICATION_KINDS = [
+const NOTIFICATION_KINDS = [
   // The member
   'biometricsEnabled',
   'biometricsDisabled',

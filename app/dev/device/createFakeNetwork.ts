@@ -3,7 +3,7 @@ import type { Device } from '../../src/device/Device';
 import type { FakePhone } from './fakePhone';
 import { matchesRequestPattern, type RequestPattern } from './requestPattern';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   url: string;
   /** Absent for a file transfer and for a request without a body. */
@@ -11,7 +11,7 @@ export interface RecordedRequest {
 }
 
 /** `send` passes the request on to the server. A rejection reaches the app as a network failure. */
-export type RequestInterceptor = (send: () => Promise<Response>, request: RecordedRequest) => Promise<Response>;
+type RequestInterceptor = (send: () => Promise<Response>, request: RecordedRequest) => Promise<Response>;
 
 export interface NetworkControls {
   /** Sets both the reachability of the server and the connectivity that the phone reports. */

@@ -2,7 +2,7 @@ import type { Language } from '@tandem/core';
 import type { Device, LocationResult } from '../../src/device/Device';
 import type { FakeFile, FakePhone, Permission, PhoneState } from './fakePhone';
 
-export interface SharedFile extends FakeFile {
+interface SharedFile extends FakeFile {
   fileName: string;
 }
 

@@ -2,7 +2,7 @@ import type { AttachmentMimeType, Clock, Language } from '@tandem/core';
 
 type Unsubscribe = () => void;
 
-export interface DeviceClock extends Clock {
+interface DeviceClock extends Clock {
   /** Unaffected by changes to the wall clock; may stop while the phone sleeps. */
   getMonotonicMs(): number;
 }

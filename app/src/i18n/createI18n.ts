@@ -11,11 +11,13 @@ declare module 'i18next' {
   }
 }
 
+const RESOURCES: Record<Language, { translation: typeof en }> = { en: { translation: en }, fr: { translation: fr } };
+
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { en: { translation: en }, fr: { translation: fr satisfies typeof en } },
+    resources: RESOURCES,
     initAsync: false,
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },

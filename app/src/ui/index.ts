@@ -1,7 +1,7 @@
 export { getFundColor, type ColorName } from './theme/colors';
-export { ANIMATION_DURATION_MS, MIN_TOUCH_TARGET, RADIUS, SPACING } from './theme/metrics';
+export { RADIUS, SPACING } from './theme/metrics';
 export { ThemeProvider } from './theme/ThemeProvider';
-export { TONE_COLORS, type Tone } from './theme/tones';
+export { type Tone } from './theme/tones';
 export { useHasLargeText } from './theme/useHasLargeText';
 export { useTheme } from './theme/useTheme';
 
@@ -10,7 +10,6 @@ export { Divider } from './primitives/Divider';
 export { Icon, type IconComponent } from './primitives/Icon';
 export { Pressable, type Action } from './primitives/Pressable';
 export { Row } from './primitives/Row';
-export { Spinner } from './primitives/Spinner';
 export { Text } from './primitives/Text';
 export { useAndroidBackButton } from './primitives/useAndroidBackButton';
 export { useAnnouncement } from './primitives/useAnnouncement';
@@ -49,7 +48,6 @@ export { Chip } from './controls/Chip';
 export { ChipGroup } from './controls/ChipGroup';
 export { DropdownChip } from './controls/DropdownChip';
 export { IconButton, type IconAction } from './controls/IconButton';
-export type { Option } from './controls/Option';
 export { RadioGroup } from './controls/RadioGroup';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { Stepper } from './controls/Stepper';

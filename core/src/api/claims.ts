@@ -7,7 +7,7 @@ import { reimbursementInputsSchema } from '../insurance/reimbursement';
 import type { Endpoint } from './endpoint';
 import { attachmentSchema, receiptKeySchema } from './files';
 
-export const MAX_CLAIM_CENTS = 1_000_000;
+const MAX_CLAIM_CENTS = 1_000_000;
 export const MAX_ATTACHMENT_COUNT = 5;
 export const CLAIM_PAGE_SIZE = 20;
 export const CLAIM_STATUS_FILTERS = ['open', 'paid', 'rejected', 'withdrawn'] as const;

@@ -17,7 +17,7 @@ const enrolmentStepSchema = v.variant('step', [
 ]);
 
 /** The answers saved so far; `null` for a step that has none. They take effect at confirmation. */
-export const enrolmentSchema = v.object({
+const enrolmentSchema = v.object({
   completedSteps: v.array(v.picklist(ENROLMENT_STEPS)),
   personalInfo: v.nullable(v.object({ ...v.omit(personalInfoSchema, ['sin']).entries, sinLast3: v.string() })),
   goal: v.nullable(goalFieldsSchema),

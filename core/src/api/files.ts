@@ -3,7 +3,7 @@ import { uuidSchema } from '../fields';
 import type { Endpoint } from './endpoint';
 
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
-export const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
+const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
 
 export type AttachmentMimeType = (typeof ATTACHMENT_MIME_TYPES)[number];
 

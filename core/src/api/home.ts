@@ -24,7 +24,6 @@ const homeSchema = v.object({
   savingsPlans: v.array(savingsPlanSchema),
 });
 
-export type Member = v.InferOutput<typeof memberSchema>;
 export type Home = v.InferOutput<typeof homeSchema>;
 
 export const getHomeEndpoint = {

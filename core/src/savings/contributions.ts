@@ -6,7 +6,7 @@ import { isPersonalAccountType, type SavingsAccount } from './savingsAccount';
 import type { SavingsPlan } from './savingsPlan';
 
 export const MIN_CONTRIBUTION_CENTS = 2500;
-export const MAX_CONTRIBUTION_CENTS = 10_000_000;
+const MAX_CONTRIBUTION_CENTS = 10_000_000;
 
 const RRSP_CARRY_BACK_DAYS = 60;
 const FRIDAY = 5;

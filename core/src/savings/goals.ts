@@ -4,7 +4,7 @@ import { createTextSchema, dateSchema } from '../fields';
 import { sumCents } from '../money';
 
 export const MAX_GOAL_COUNT = 20;
-export const MAX_GOAL_CENTS = 1_000_000_000;
+const MAX_GOAL_CENTS = 1_000_000_000;
 
 export const goalTargetSchema = v.pipe(
   v.number('amount_invalid'),

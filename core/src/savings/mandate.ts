@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { maskedBankAccountSchema } from '../bankAccount';
 
 /** Cancelled and Failed are final. */
-export const MANDATE_STATUSES = ['PendingSubmission', 'Active', 'Cancelled', 'Failed'] as const;
+const MANDATE_STATUSES = ['PendingSubmission', 'Active', 'Cancelled', 'Failed'] as const;
 
 /** A member's pre-authorized debit agreement. It covers contributions to all of their plans. */
 export const mandateSchema = v.object({

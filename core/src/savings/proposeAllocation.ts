@@ -13,7 +13,7 @@ export const RISK_ANSWERS = {
 } as const;
 
 export type InvestorProfile = (typeof INVESTOR_PROFILES)[number];
-export type RiskQuestion = keyof typeof RISK_ANSWERS;
+type RiskQuestion = keyof typeof RISK_ANSWERS;
 export type RiskAnswers = { [Question in RiskQuestion]: (typeof RISK_ANSWERS)[Question][number] };
 
 type RatedFund = Pick<Fund, 'id' | 'risk' | 'feePct'>;

@@ -21,7 +21,7 @@ export const SAVINGS_FEATURES = [
 ] as const;
 
 /** `shortfall`: a debit was returned after its money had left the account. */
-export const WITHDRAWAL_BLOCKS = ['irrevocableBeneficiary', 'shortfall'] as const;
+const WITHDRAWAL_BLOCKS = ['irrevocableBeneficiary', 'shortfall'] as const;
 
 export const savingsPlanSchema = v.object({
   id: v.string(),

@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import { SAVINGS_ACCOUNT_TYPES } from './savingsAccount';
 
 /** `Return` is a distribution that buys units. `Transfer` moves the balance between funds, or in from another system. */
-export const TRANSACTION_KINDS = ['Contribution', 'Withdrawal', 'Fee', 'Return', 'Transfer'] as const;
-export const TRANSACTION_STATUSES = ['Pending', 'Settled', 'Failed'] as const;
-export const TRANSACTION_SOURCES = ['payroll', 'employer', 'member'] as const;
+const TRANSACTION_KINDS = ['Contribution', 'Withdrawal', 'Fee', 'Return', 'Transfer'] as const;
+const TRANSACTION_STATUSES = ['Pending', 'Settled', 'Failed'] as const;
+const TRANSACTION_SOURCES = ['payroll', 'employer', 'member'] as const;
 
 export const transactionSummarySchema = v.object({
   id: v.string(),

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-export interface EmailMessage {
+interface EmailMessage {
   /** Stays the same across retries, so that a mail client can drop a duplicate. */
   id: string;
   to: string;

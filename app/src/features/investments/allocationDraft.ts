@@ -8,7 +8,7 @@ import {
 } from '@tandem/core';
 
 /** The shortest horizon, in years, that each answer stands for. */
-export const HORIZON_YEARS = { under3: 0, from3: 3, from5: 5, from10: 10, from15: 15 };
+const HORIZON_YEARS = { under3: 0, from3: 3, from5: 5, from10: 10, from15: 15 };
 
 export type Answers = RiskAnswers & { horizon: keyof typeof HORIZON_YEARS };
 

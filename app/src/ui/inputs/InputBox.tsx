@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
-export const INPUT_PADDING = 15;
+const INPUT_PADDING = 15;
 
 interface InputBoxProps {
   isFocused: boolean;

@@ -26,7 +26,7 @@ export interface StatementLine {
   taxCents: number;
 }
 
-export interface StatementHolding {
+interface StatementHolding {
   fundName: Fund['name'];
   openingUnits: Units;
   /** The sum of the period's ledger entries. */

@@ -6,8 +6,8 @@ import { useAsyncAction } from '../../../forms/useAsyncAction';
 import { useSession } from '../../../session/SessionContext';
 import type { Receipt } from './Receipt';
 
-export type ReceiptSource = 'camera' | 'gallery' | 'pdf';
-export type PickProblem = 'tooLarge' | 'empty' | 'tooMany' | 'unreadable' | 'galleryDenied';
+type ReceiptSource = 'camera' | 'gallery' | 'pdf';
+type PickProblem = 'tooLarge' | 'empty' | 'tooMany' | 'unreadable' | 'galleryDenied';
 
 const FILE_EXTENSIONS: Record<AttachmentMimeType, string> = {
   'image/jpeg': 'jpg',
