@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Screen } from '../ui';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import type { QueryState } from './QueryState';
 
-interface QueryScreenProps<Data> {
+interface QueryScreenProps<Data> extends Pick<ComponentProps<typeof Screen>, 'header'> {
   title: string;
   query: QueryState<Data>;
   skeleton: ReactNode;
@@ -11,11 +11,11 @@ interface QueryScreenProps<Data> {
   children: (data: Data) => ReactElement;
 }
 
-/** For a form whose initial values and footer need the query's data. Without data, shows its skeleton or failure. */
-export function QueryScreen<Data>({ title, query, skeleton, children }: QueryScreenProps<Data>): ReactElement {
+/** For a screen whose frame or initial state needs the query's data. Without data, shows its skeleton or failure. */
+export function QueryScreen<Data>({ header, title, query, skeleton, children }: QueryScreenProps<Data>): ReactElement {
   if (query.data === undefined) {
     return (
-      <Screen title={title}>
+      <Screen header={header} title={title}>
         <QueryPlaceholder query={query} skeleton={skeleton} />
       </Screen>
     );

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { QueryPlaceholder } from '../../query/QueryPlaceholder';
+import { QueryScreen } from '../../query/QueryScreen';
 import type { QueryState } from '../../query/QueryState';
 import { StaleDataBanner } from '../../query/StaleDataBanner';
 import { Button, EmptyState, ListScreen, Screen, SectionHeader, SegmentedControl, Skeleton, Text } from '../../ui';
@@ -17,14 +17,11 @@ export function HsaScreen({ route }: StackScreenProps<'Hsa'>): ReactElement {
   const { t } = useTranslation();
   const planQuery = useInsurancePlanQuery(route.params.planId);
 
-  if (!planQuery.data) {
-    return (
-      <Screen title={t('hsa.title')}>
-        <QueryPlaceholder query={planQuery} skeleton={<Skeleton height={320} />} />
-      </Screen>
-    );
-  }
-  return <LoadedHsaScreen plan={planQuery.data} planQuery={planQuery} />;
+  return (
+    <QueryScreen title={t('hsa.title')} query={planQuery} skeleton={<Skeleton height={320} />}>
+      {(plan) => <LoadedHsaScreen plan={plan} planQuery={planQuery} />}
+    </QueryScreen>
+  );
 }
 
 interface LoadedHsaScreenProps {

@@ -2,9 +2,9 @@ import type { InsurancePlan } from '@tandem/core';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackParamList, StackScreenProps } from '../../../navigation/routes';
-import { QueryPlaceholder } from '../../../query/QueryPlaceholder';
+import { QueryScreen } from '../../../query/QueryScreen';
 import { useSession } from '../../../session/SessionContext';
-import { Screen, SkeletonRows } from '../../../ui';
+import { SkeletonRows } from '../../../ui';
 import { useInsurancePlanQuery } from '../../plans/queries';
 import { omitClaim } from '../mergeOutbox';
 import { useMergedPlan } from '../useMergedPlan';
@@ -15,12 +15,10 @@ export function NewClaimScreen({ route }: StackScreenProps<'NewClaim'>): ReactEl
   const { t } = useTranslation();
   const planQuery = useInsurancePlanQuery(route.params.planId);
 
-  return planQuery.data ? (
-    <ClaimFormLoader plan={planQuery.data} params={route.params} />
-  ) : (
-    <Screen header="close" title={t('claims.newClaim')}>
-      <QueryPlaceholder query={planQuery} skeleton={<SkeletonRows />} />
-    </Screen>
+  return (
+    <QueryScreen header="close" title={t('claims.newClaim')} query={planQuery} skeleton={<SkeletonRows />}>
+      {(plan) => <ClaimFormLoader plan={plan} params={route.params} />}
+    </QueryScreen>
   );
 }
 

@@ -5,7 +5,7 @@ import { ErrorBanner } from '../../../api/ErrorBanner';
 import { useFormat } from '../../../i18n/useFormat';
 import type { StackParamList, StackScreenProps } from '../../../navigation/routes';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
-import { QueryPlaceholder } from '../../../query/QueryPlaceholder';
+import { QueryScreen } from '../../../query/QueryScreen';
 import { useSession } from '../../../session/SessionContext';
 import { Button, Column, ListRow, RowGroup, Screen, SkeletonRows, Text } from '../../../ui';
 import { useInsurancePlanQuery, usePlanToday } from '../../plans/queries';
@@ -24,12 +24,10 @@ export function ClaimReviewScreen({ route }: StackScreenProps<'ClaimReview'>): R
   const { t } = useTranslation();
   const planQuery = useInsurancePlanQuery(route.params.request.planId);
 
-  return planQuery.data ? (
-    <ClaimReview plan={planQuery.data} {...route.params} />
-  ) : (
-    <Screen title={t('claimReview.title')}>
-      <QueryPlaceholder query={planQuery} skeleton={<SkeletonRows />} />
-    </Screen>
+  return (
+    <QueryScreen title={t('claimReview.title')} query={planQuery} skeleton={<SkeletonRows />}>
+      {(plan) => <ClaimReview plan={plan} {...route.params} />}
+    </QueryScreen>
   );
 }
 
