@@ -51,7 +51,7 @@ export async function createContributingMember(
 }
 
 /** Contributes to the RRSP and returns the transaction's id. */
-export async function contribute({ client, rrspId }: SavingsMember, amountCents: number): Promise<string> {
+export async function submitContribution({ client, rrspId }: SavingsMember, amountCents: number): Promise<string> {
   const { id } = await client.call(createContributionEndpoint, {
     body: { id: randomUUID(), accountId: rrspId, amountCents },
   });

@@ -12,14 +12,14 @@ async function enterAmount({ app }: EntryContext, text: string): Promise<void> {
   await app.fill('contributions.amount', text);
 }
 
-async function contribute(context: EntryContext): Promise<void> {
+async function submitContribution(context: EntryContext): Promise<void> {
   await enterAmount(context, '50');
   await context.app.pressLabel(new RegExp(`^${context.app.t('savings.contribute')} \\$?50`));
 }
 
 async function contributeOffline(context: EntryContext): Promise<void> {
   await context.app.controlDevice('setOnline', false);
-  await contribute(context);
+  await submitContribution(context);
 }
 
 async function cancelMandate({ api, member }: EntryContext): Promise<void> {
@@ -58,7 +58,7 @@ export const contributionEntries: CatalogueEntry[] = [
       await context.app.press('savings.accountNames.RRSP');
     },
   },
-  { name: 'contribute-sent', route: 'Contribute', ...WITH_ACTIVE_MANDATE, steps: contribute },
+  { name: 'contribute-sent', route: 'Contribute', ...WITH_ACTIVE_MANDATE, steps: submitContribution },
   { name: 'contribute-waiting', route: 'Contribute', ...WITH_ACTIVE_MANDATE, steps: contributeOffline },
   {
     name: 'savings-contribution-waiting',
@@ -96,7 +96,7 @@ export const contributionEntries: CatalogueEntry[] = [
     route: 'TransactionDetail',
     ...WITH_ACTIVE_MANDATE,
     steps: async (context) => {
-      await contribute(context);
+      await submitContribution(context);
       await context.app.press('transactions.view');
     },
   },

@@ -19,13 +19,13 @@ async function enterAmount(context: EntryContext, text = '2000'): Promise<void> 
   await context.app.fill('contributions.amount', text);
 }
 
-async function withdraw(context: EntryContext): Promise<void> {
+async function submitWithdrawal(context: EntryContext): Promise<void> {
   await enterAmount(context);
   await context.app.press('withdrawals.submit');
   await confirmWithPassword(context);
 }
 
-async function nameIrrevocableBeneficiary(context: EntryContext): Promise<void> {
+async function saveIrrevocableBeneficiary(context: EntryContext): Promise<void> {
   const planId = await linkSavingsPlan(context, { balanceCents: 500_000 });
   const callAsMember = await context.api.signIn(context.member);
   const spouse = {
@@ -68,7 +68,7 @@ export const withdrawalEntries: CatalogueEntry[] = [
     name: 'withdraw-blocked',
     route: 'Withdraw',
     start: 'newMember',
-    arrange: nameIrrevocableBeneficiary,
+    arrange: saveIrrevocableBeneficiary,
     steps: openWithdraw,
   },
   {
@@ -77,16 +77,16 @@ export const withdrawalEntries: CatalogueEntry[] = [
     ...WITH_BALANCE,
     steps: async (context) => {
       await context.app.controlDevice('setOnline', false);
-      await withdraw(context);
+      await submitWithdrawal(context);
     },
   },
-  { name: 'withdraw-sent', route: 'Withdraw', ...WITH_BALANCE, steps: withdraw },
+  { name: 'withdraw-sent', route: 'Withdraw', ...WITH_BALANCE, steps: submitWithdrawal },
   {
     name: 'transaction-withdrawal',
     route: 'TransactionDetail',
     ...WITH_BALANCE,
     steps: async (context) => {
-      await withdraw(context);
+      await submitWithdrawal(context);
       await context.app.press('transactions.view');
     },
   },

@@ -20,7 +20,7 @@ export interface NetworkControls {
   setReportedConnected: (isReportedConnected: boolean) => void;
   /** Intercepts matching requests until the returned function is called. The latest matching interceptor wins. */
   interceptRequests: (pattern: RequestPattern, interceptor: RequestInterceptor) => () => void;
-  /** Answers in place of the server, as a proxy or a captive portal does, until the returned function is called. */
+  /** Responds instead of the server, as a proxy or a captive portal does, until the returned function is called. */
   respondWithHtml: (pattern: RequestPattern, status: number) => () => void;
   /** Answers with the API's internal error until the returned function is called. */
   failRequests: (pattern: RequestPattern) => () => void;

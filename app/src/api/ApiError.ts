@@ -1,6 +1,6 @@
 import type { ErrorCode, ErrorResponse } from '@tandem/core';
 
-/** The server answered with one of its own errors. */
+/** The server responded with one of its own errors. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -10,7 +10,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No answer came from the server itself, so the request may or may not have taken effect. */
+/** No response came from the server itself, so the request may or may not have taken effect. */
 export class UnreachableError extends Error {}
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];

@@ -21,7 +21,7 @@ export interface Transport {
   downloadFile(transfer: TransferRequest, headers: Headers): Promise<unknown>;
 }
 
-/** Proxies and captive portals answer with other content, which makes this throw something other than `ApiError`. */
+/** Proxies and captive portals respond with other content, which makes this throw something other than `ApiError`. */
 function parseResult({ status, body }: HttpResult): unknown {
   const json: unknown = JSON.parse(body);
   if (status >= 400) {

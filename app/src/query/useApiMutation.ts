@@ -2,7 +2,7 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@tandem/core';
 import { useSession } from '../session/SessionContext';
 import { invalidateEndpoints } from './invalidateEndpoints';
 
-/** Returns a function for a write that needs the server's answer. Every other write goes through the outbox. */
+/** Returns a function for a write that needs the server's response. Every other write goes through the outbox. */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
   invalidatedEndpoints: Endpoint[],

@@ -11,11 +11,11 @@ type Verifier = v.InferOutput<typeof verifierSchema>;
 /** `unavailable`: there is no verifier, or its attempts are used up. */
 type VerifierResult = 'match' | 'mismatch' | 'unavailable';
 
-/** A salted slow hash of the password in the keychain, which unlocks the app when the server does not answer. */
+/** A salted slow hash of the password in the keychain, which unlocks the app when the server does not respond. */
 export interface PasswordVerifier {
   /** Call it for each password that the server accepts. */
   save(password: string): Promise<void>;
-  /** Counts no attempt, so call it only with a password that the server has judged. */
+  /** Counts no attempt, so call it only with a password that the server has accepted or refused. */
   compare(password: string): Promise<VerifierResult>;
   attempt(password: string): Promise<VerifierResult>;
   delete(): Promise<void>;

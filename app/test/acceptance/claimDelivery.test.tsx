@@ -26,7 +26,7 @@ async function renderOfflineApp(member: Awaited<ReturnType<typeof createInsuredM
 }
 
 /** Reconnects, and waits until the outbox has delivered every receipt. */
-async function reconnect(phone: FakeDevice) {
+async function restoreConnection(phone: FakeDevice) {
   await changeDevice(() => phone.controls.setOnline(true));
   await waitFor(() => expect(listUploadPaths(phone)).toEqual([]));
 }
@@ -39,7 +39,7 @@ describe('drafts', () => {
     await phone.device.picker.deleteTemporaryFiles();
     await restartSignedInApp(phone);
 
-    await reconnect(phone);
+    await restoreConnection(phone);
 
     expect(await listServerClaims(member)).toMatchObject([{ attachments: [{ mime: 'image/jpeg' }] }]);
   });
@@ -69,7 +69,7 @@ describe('drafts', () => {
     await queueClaim({ amount: '30' });
     phone.controls.dropNextResponse('POST /claims');
 
-    await reconnect(phone);
+    await restoreConnection(phone);
 
     expect((await listServerClaims(member)).map(({ amountCents }) => amountCents)).toEqual([3000, 2000, 1000]);
   });
@@ -139,7 +139,7 @@ describe('drafts', () => {
     expect(listUploadPaths(phone)).toEqual([]);
   });
 
-  it.each([502, 200])('keeps a draft while HTML with status %d answers in place of the server', async (status) => {
+  it.each([502, 200])('keeps a draft while a proxy responds with HTML and status %d', async (status) => {
     const member = await createInsuredMember();
     const phone = await renderSignedInApp(member);
     const stopResponding = phone.controls.respondWithHtml('*', status);

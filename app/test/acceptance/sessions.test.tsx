@@ -138,7 +138,7 @@ describe('lock', () => {
     expect(addListener).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
-  it('falls back to the verifier when the server does not answer', async () => {
+  it('falls back to the verifier when the server does not respond', async () => {
     const phone = await renderSignedInApp(await createTestMember());
     phone.controls.holdRequests('POST /auth/password/check');
     await lockApp(phone);
@@ -301,7 +301,7 @@ describe('biometrics', () => {
 });
 
 describe('sessions', () => {
-  it('answer three concurrent 401s with one refresh and three retries', async () => {
+  it('handle three concurrent 401s with one refresh and three retries', async () => {
     const { email, password } = await createTestMember();
     const { refreshToken } = await testApi.callBackOffice(signInEndpoint, { body: { email, password } });
     const { device, controls } = createFakeDevice();

@@ -68,17 +68,17 @@ function findLastActionDate(
 }
 
 function listRrspDeadlineItems(plan: SavingsPlan, today: IsoDate, mandateNoticeDays: number): ActionItem[] {
-  const season = findRrspDeadline(today);
+  const rrspDeadline = findRrspDeadline(today);
   const account = listContributionAccounts(plan, today).find(({ type }) => type === 'RRSP');
-  if (!season || !account || account.hasYearLumpSum) {
+  if (!rrspDeadline || !account || account.hasYearLumpSum) {
     return [];
   }
-  const deadline = findLastActionDate(plan, season.deadline, mandateNoticeDays);
+  const deadline = findLastActionDate(plan, rrspDeadline.deadline, mandateNoticeDays);
   const amountCents = estimateUnusedRrspRoomCents(plan, account);
   if (deadline === undefined || deadline < today || (amountCents !== null && amountCents < MIN_CONTRIBUTION_CENTS)) {
     return [];
   }
-  const { taxYear } = season;
+  const { taxYear } = rrspDeadline;
   const id = `rrspDeadline/${taxYear}`;
   return [
     {

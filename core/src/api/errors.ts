@@ -69,7 +69,6 @@ const MEMBER_ERROR_STATUSES = {
 } as const;
 
 const BACK_OFFICE_ERROR_STATUSES = {
-  already_exists: 409,
   claim_transition_invalid: 409,
   paid_amount_too_large: 422,
   transaction_not_reversible: 409,

@@ -30,7 +30,7 @@ export const verifyLinkEndpoint = {
   method: 'POST',
   path: '/link/verify',
   access: 'member',
-  summary: "Complete a link that answered link_code_required, with the code sent to the plan's holder",
+  summary: "Complete a link that returned link_code_required, with the code sent to the plan's holder",
   body: codeSubmissionSchema,
   response: linkPlanEndpoint.response,
 } satisfies Endpoint;

@@ -46,7 +46,7 @@ export function sumExpenses(expenses: ExpenseTotals[]): ExpenseTotals {
  * credit lets a member choose. Among equal periods, the calendar year comes first.
  */
 export function findHighestExpensePeriod(expenses: MedicalExpense[], year: number): Period & ExpenseTotals {
-  function totalPeriod(endsOn: IsoDate): Period & ExpenseTotals {
+  function sumPeriodExpenses(endsOn: IsoDate): Period & ExpenseTotals {
     const period = { startsOn: shiftDate(shiftDate(endsOn, { months: -12 }), { days: 1 }), endsOn };
     return { ...period, ...sumExpenses(expenses.filter(({ serviceDate }) => isWithinPeriod(serviceDate, period))) };
   }
@@ -54,9 +54,9 @@ export function findHighestExpensePeriod(expenses: MedicalExpense[], year: numbe
   // The total rises only on the date of an expense, so a maximum ends on one, or on the first day of the year.
   const expenseDates = expenses.map(({ serviceDate }) => serviceDate).filter((date) => date.startsWith(`${year}-`));
   return [`${year}-01-01`, ...expenseDates]
-    .map(totalPeriod)
+    .map(sumPeriodExpenses)
     .reduce(
       (best, period) => (period.outOfPocketCents > best.outOfPocketCents ? period : best),
-      totalPeriod(`${year}-12-31`),
+      sumPeriodExpenses(`${year}-12-31`),
     );
 }

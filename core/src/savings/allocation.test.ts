@@ -29,13 +29,13 @@ describe('getInvestorProfile', () => {
     [12, 'growth'],
     [5, 'balanced'],
     [2, 'secure'],
-  ])('limits the boldest answers with %i years ahead to %s', (horizonYears, profile) => {
+  ])('limits the highest-risk answers with %i years ahead to %s', (horizonYears, profile) => {
     expect(getInvestorProfile(horizonYears, { lossReaction: 'buy', priority: 'grow', experience: 'extensive' })).toBe(
       profile,
     );
   });
 
-  it('keeps the most cautious answers secure over any horizon', () => {
+  it('keeps the lowest-risk answers secure over any horizon', () => {
     expect(getInvestorProfile(40, { lossReaction: 'sell', priority: 'protect', experience: 'none' })).toBe('secure');
   });
 });

@@ -1,10 +1,10 @@
 import type { Allocation } from './allocation';
 import type { Fund } from './fund';
 
-/** From the most cautious to the boldest. */
+/** From the lowest risk to the highest. */
 export const INVESTOR_PROFILES = ['secure', 'cautious', 'balanced', 'growth', 'aggressive'] as const;
 
-/** The answers to each risk question, from the most cautious to the boldest. */
+/** The answers to each risk question, from the lowest risk to the highest. */
 export const RISK_ANSWERS = {
   /** What the member would do after a 20% fall. */
   lossReaction: ['sell', 'wait', 'buy'],

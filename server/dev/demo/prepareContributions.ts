@@ -41,7 +41,7 @@ export async function prepareContributions(context: DemoContext, planId: string)
   await seedBankAccounts(context, planId);
   const { savingsPlans } = await member.client.call(getHomeEndpoint, {});
 
-  async function contribute(type: SavingsAccountType, amountCents: number): Promise<string> {
+  async function submitContribution(type: SavingsAccountType, amountCents: number): Promise<string> {
     const accountId = savingsPlans[0]?.accounts.find((account) => account.type === type)?.id ?? '';
     const id = randomUUID();
     await member.client.call(createContributionEndpoint, { body: { id, accountId, amountCents } });
@@ -51,7 +51,7 @@ export async function prepareContributions(context: DemoContext, planId: string)
   const settledSteps = TFSA_LUMP_SUMS.map(({ daysAgo, amountCents }) => ({
     daysAgo,
     time: '12:15',
-    run: async () => api.payments.sendPaymentEvent(await contribute('TFSA', amountCents), 'confirmed'),
+    run: async () => api.payments.sendPaymentEvent(await submitContribution('TFSA', amountCents), 'confirmed'),
   }));
-  return [...settledSteps, { daysAgo: 0, time: '00:00', run: () => contribute('RRSP', 5000) }];
+  return [...settledSteps, { daysAgo: 0, time: '00:00', run: () => submitContribution('RRSP', 5000) }];
 }

@@ -83,7 +83,7 @@ describe('errors', () => {
     { description: 'truncated JSON', payload: '{"password":"', status: 400, code: 'malformed_request' },
     { description: 'a null body', payload: 'null', status: 422, code: 'validation_failed' },
     { description: 'an oversized body', payload: `"${'x'.repeat(2e6)}"`, status: 413, code: 'payload_too_large' },
-  ])('answers $description with $code', async ({ payload, status, code }) => {
+  ])('returns $code for $description', async ({ payload, status, code }) => {
     const response = await server.client.inject({
       method: 'POST',
       url: '/auth/signin',
@@ -101,7 +101,7 @@ describe('errors', () => {
     expect(response.json()).toMatchObject({ fields: { email: 'email_invalid', password: 'required' } });
   });
 
-  it('answers an unknown path with not_found', async () => {
+  it('returns not_found for an unknown path', async () => {
     const response = await server.client.download('/unknown');
 
     expect(response.json()).toMatchObject({ code: 'not_found' });
@@ -123,14 +123,14 @@ describe('request ids', () => {
 });
 
 describe('GET /ready', () => {
-  it('answers 503 while the file volume is missing', async () => {
+  it('returns 503 while the file volume is missing', async () => {
     const fileStore = createDiskFileStore(path.join(tmpdir(), randomUUID()));
     const { app } = buildServer({ ...server.dependencies, fileStore });
 
     expect((await app.inject('/ready')).json()).toEqual({ code: 'not_ready', message: 'fileStore is unavailable' });
   });
 
-  it('answers 503 while the database is missing', async () => {
+  it('returns 503 while the database is missing', async () => {
     const missingDatabase = connectDatabase(generateDatabaseUrl(), server.dependencies.logger);
     const { app } = buildServer({ ...server.dependencies, database: missingDatabase });
 

@@ -10,7 +10,7 @@ interface UnlockContext extends Pick<Services, 'publicApi' | 'sessionManager'> {
   deviceName: string;
 }
 
-/** The server did not answer, and the verifier takes no more attempts. */
+/** The server did not respond, and the verifier takes no more attempts. */
 export class OfflineUnlockError extends Error {}
 
 function openLock(session: Session): void {
@@ -58,7 +58,7 @@ async function handleCheckFailure(context: UnlockContext, password: string, erro
   throw error;
 }
 
-/** The server judges the password. The verifier does so only when the server gives no answer. */
+/** The server verifies the password. The verifier does so only when the server does not respond. */
 export function unlockWithPassword(context: UnlockContext, password: string): Promise<void> {
   const body = { memberId: context.session.memberId, password };
   return context.publicApi.callEndpoint(checkPasswordEndpoint, { body }, { timeoutMs: SERVER_CHECK_TIMEOUT_MS }).then(

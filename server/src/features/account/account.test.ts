@@ -72,7 +72,7 @@ describe('email change', () => {
     expect((await server.listEmails(member.email))[0]).toMatchObject({ subject: 'Your Tandem email was changed' });
   });
 
-  it('answers as usual for a registered email, and sends it no code', async () => {
+  it('responds as usual for a registered email, and sends it no code', async () => {
     const [member, otherMember] = [await createTestMember(server), await createTestMember(server)];
 
     await startEmailChange(member, otherMember.email);

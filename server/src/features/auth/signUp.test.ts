@@ -77,7 +77,7 @@ describe('POST /auth/signup', () => {
 });
 
 describe('POST /auth/signup with a registered email', () => {
-  it('answers a guessed code as it does for a new email', async () => {
+  it('responds to a guessed code as it does for a new email', async () => {
     const { email } = await createTestMember(server);
     const verificationId = await server.startSignUp(buildSignUpDetails({ email }));
 
@@ -86,7 +86,7 @@ describe('POST /auth/signup with a registered email', () => {
     expect(response).toMatchObject({ status: 403, body: { code: 'code_incorrect' } });
   });
 
-  it('answers a resend as it does for a new email', async () => {
+  it('responds to a resend as it does for a new email', async () => {
     const { email } = await createTestMember(server);
     const verificationId = await server.startSignUp(buildSignUpDetails({ email }));
     server.clock.advance({ seconds: 30 });

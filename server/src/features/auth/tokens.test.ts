@@ -48,7 +48,7 @@ describe('POST /auth/signin', () => {
     expect(response.status).toBe(200);
   });
 
-  it('answers alike for a wrong password and an unknown email', async () => {
+  it('returns the same response for a wrong password and an unknown email', async () => {
     const member = await createTestMember(server);
 
     const responses = [await sendWrongPassword(member.email), await sendWrongPassword(buildSignUpDetails().email)];

@@ -17,7 +17,7 @@ import { getHomeSavingsPlan } from '../../../test/createSavingsMember';
 import { createTestServer } from '../../../test/createTestServer';
 import {
   addDepositAccount,
-  contribute,
+  submitContribution,
   createContributingMember,
   getMemberTransaction,
   sendWithdrawal,
@@ -37,7 +37,7 @@ function createBankFile(options: Partial<BankFileRequest> = {}) {
   return backOffice.call(createBankFileEndpoint, { body: { id: randomUUID(), ...options } });
 }
 
-async function download({ id }: BankFile, { backOffice: client } = server) {
+async function downloadBankFile({ id }: BankFile, { backOffice: client } = server) {
   return (await client.download(buildHttpRequest(downloadBankFileEndpoint, { params: { bankFileId: id } }).path)).body;
 }
 
@@ -78,19 +78,27 @@ beforeEach(() => sendBankFileRequest().then(() => undefined));
 
 describe('POST /back-office/bank-files', () => {
   it('writes a trailer whose totals match the debits and payouts', async () => {
-    const saver = await createContributingMember(server, { balanceCents: 200_000 });
-    await addDepositAccount(saver);
-    await Promise.all([contribute(contributor, 2510), contribute(saver, 5000), sendWithdrawal(saver, 100_000)]);
+    const savingsMember = await createContributingMember(server, { balanceCents: 200_000 });
+    await addDepositAccount(savingsMember);
+    await Promise.all([
+      submitContribution(contributor, 2510),
+      submitContribution(savingsMember, 5000),
+      sendWithdrawal(savingsMember, 100_000),
+    ]);
     await createPaidClaim();
 
     const bankFile = await createBankFile();
 
     expect(bankFile).toMatchObject({ debitCount: 2, debitCents: 7510, creditCount: 2, creditCents: 88_200 });
-    expect((await download(bankFile)).slice(-1440, -1396)).toBe('00000000007510000000020000000008820000000002');
+    expect((await downloadBankFile(bankFile)).slice(-1440, -1396)).toBe('00000000007510000000020000000008820000000002');
   });
 
   it('puts each item in exactly one of five concurrent files', async () => {
-    await Promise.all([contribute(contributor, 2500), contribute(contributor, 2500), createPaidClaim()]);
+    await Promise.all([
+      submitContribution(contributor, 2500),
+      submitContribution(contributor, 2500),
+      createPaidClaim(),
+    ]);
 
     const responses = await Promise.all(Array.from({ length: 5 }, () => sendBankFileRequest()));
 
@@ -101,21 +109,21 @@ describe('POST /back-office/bank-files', () => {
   });
 
   it('leaves the item after the 5,000th for the next file', async () => {
-    await copyContribution(await contribute(contributor, 2500), 5000);
+    await copyContribution(await submitContribution(contributor, 2500), 5000);
 
     expect([await createBankFile(), await createBankFile()]).toMatchObject([{ debitCount: 5000 }, { debitCount: 1 }]);
   });
 
   it('returns the first file for a repeated request, without the debits made since', async () => {
-    await contribute(contributor, 2500);
+    await submitContribution(contributor, 2500);
     const bankFile = await createBankFile();
-    await contribute(contributor, 3000);
+    await submitContribution(contributor, 3000);
 
     expect(await createBankFile({ id: bankFile.id })).toEqual(bankFile);
   });
 
   it('refuses the same id with another due date', async () => {
-    await contribute(contributor, 2500);
+    await submitContribution(contributor, 2500);
     const { id } = await createBankFile();
 
     expect((await sendBankFileRequest({ id, dueOn: '2026-06-16' })).body).toMatchObject({ code: 'id_conflict' });
@@ -126,9 +134,9 @@ describe('POST /back-office/bank-files', () => {
   });
 
   it('follows file number 9999 with 1', async () => {
-    await contribute(contributor, 2500);
+    await submitContribution(contributor, 2500);
     await createBankFile({ fileCreationNo: 9999 });
-    await contribute(contributor, 2500);
+    await submitContribution(contributor, 2500);
     await createBankFile();
 
     const { bankFiles } = await backOffice.call(listBankFilesEndpoint, { query: {} });
@@ -138,7 +146,7 @@ describe('POST /back-office/bank-files', () => {
 
   it('leaves out the debit of a cancelled mandate', async () => {
     const member = await createContributingMember(server);
-    await contribute(member, 2500);
+    await submitContribution(member, 2500);
     await member.client.call(cancelMandateEndpoint, { params: { mandateId: member.mandateId } });
 
     expect((await sendBankFileRequest()).body).toMatchObject({ code: 'nothing_to_export' });
@@ -154,7 +162,7 @@ describe('POST /back-office/bank-files', () => {
 describe('recording a file that a restore lost', () => {
   it('exports only the listed references', async () => {
     const { claimId } = await createPaidClaim();
-    await Promise.all([createPaidClaim(), contribute(contributor, 2500)]);
+    await Promise.all([createPaidClaim(), submitContribution(contributor, 2500)]);
 
     const bankFile = await createBankFile({ references: [buildReference('claim', claimId)] });
 
@@ -162,7 +170,7 @@ describe('recording a file that a restore lost', () => {
   });
 
   it('exports nothing when a reference matches no pending item', async () => {
-    const reference = buildReference('transaction', await contribute(contributor, 2500));
+    const reference = buildReference('transaction', await submitContribution(contributor, 2500));
 
     const response = await sendBankFileRequest({ references: [reference, 'A'.repeat(19)] });
 
@@ -173,29 +181,32 @@ describe('recording a file that a restore lost', () => {
 
 describe('GET /back-office/bank-files/:bankFileId/content', () => {
   it('returns the same bytes after the date and the settings change', async () => {
-    await contribute(contributor, 2500);
+    await submitContribution(contributor, 2500);
     const bankFile = await createBankFile();
-    const content = await download(bankFile);
+    const content = await downloadBankFile(bankFile);
     server.clock.advance({ days: 40 });
     const bankOriginator = { ...server.dependencies.config.bankOriginator, id: '9999999999' };
 
-    expect(await download(bankFile, server.restart({ bankOriginator }))).toBe(content);
+    expect(await downloadBankFile(bankFile, server.restart({ bankOriginator }))).toBe(content);
   });
 
   it('is stored without a readable account number', async () => {
-    await contribute(contributor, 2500);
+    await submitContribution(contributor, 2500);
     const bankFile = await createBankFile();
 
     const rows = await server.dependencies.database.owner.selectFrom('bankFiles').selectAll().execute();
 
-    expect(await download(bankFile)).toContain('0734821');
+    expect(await downloadBankFile(bankFile)).toContain('0734821');
     expect(JSON.stringify(rows)).not.toContain('0734821');
   });
 });
 
 describe('POST /back-office/bank-files/:bankFileId/result', () => {
   it('fails the returned debit and settles the other', async () => {
-    const [returnedId, settledId] = [await contribute(contributor, 2500), await contribute(contributor, 3000)];
+    const [returnedId, settledId] = [
+      await submitContribution(contributor, 2500),
+      await submitContribution(contributor, 3000),
+    ];
 
     const response = await postResult(await createBankFile(), [buildReference('transaction', returnedId)]);
 
@@ -216,7 +227,7 @@ describe('POST /back-office/bank-files/:bankFileId/result', () => {
 
   it('changes the balance once when it is posted twice concurrently', async () => {
     const member = await createContributingMember(server);
-    await contribute(member, 5000);
+    await submitContribution(member, 5000);
     const bankFile = await createBankFile();
 
     await Promise.all([postResult(bankFile), postResult(bankFile)]);
@@ -226,7 +237,7 @@ describe('POST /back-office/bank-files/:bankFileId/result', () => {
 
   it('reverses a debit that a later result returns', async () => {
     const member = await createContributingMember(server);
-    const reference = buildReference('transaction', await contribute(member, 5000));
+    const reference = buildReference('transaction', await submitContribution(member, 5000));
     const bankFile = await createBankFile();
     await postResult(bankFile);
 
@@ -247,7 +258,7 @@ describe('POST /back-office/bank-files/:bankFileId/result', () => {
   });
 
   it('settles nothing when a returned reference is not in the file', async () => {
-    await contribute(contributor, 2500);
+    await submitContribution(contributor, 2500);
     const bankFile = await createBankFile();
 
     const response = await postResult(bankFile, ['A'.repeat(19)]);

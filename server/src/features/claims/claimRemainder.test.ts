@@ -78,7 +78,7 @@ describe('POST /claims/:claimId/remainder', () => {
   it.each([
     ['notCovered', { amountCents: 9500 }],
     ['duplicate', { code: 'remainder_unavailable' }],
-  ] as const)('after a rejection for %s answers %j', async (rejectionReason, expectedBody) => {
+  ] as const)('after a rejection for %s returns %j', async (rejectionReason, expectedBody) => {
     const member = await createInsuredMember(server);
     const claim = await createDecidedClaim(server, member, {}, { status: 'Rejected', rejectionReason });
 

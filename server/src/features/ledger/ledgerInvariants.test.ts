@@ -16,7 +16,7 @@ import { createTestServer } from '../../../test/createTestServer';
 import {
   addDepositAccount,
   buildWithdrawalRequest,
-  contribute,
+  submitContribution,
   createContributingMember,
 } from '../../../test/savingsPayments';
 import { runMemberTransaction, runOwnerTransaction } from '../../db/transactions';
@@ -72,7 +72,7 @@ async function runStep(member: SavingsMember, contributionIds: string[], step: S
     case 'payroll':
       return recordPayroll(server, member, step.amountCents);
     case 'contribution':
-      return contributionIds.unshift(await contribute(member, step.amountCents));
+      return contributionIds.unshift(await submitContribution(member, step.amountCents));
     case 'prices': {
       const pricedOn = getToday('QC', server.clock.now());
       const rows = step.microDollars.map((price, index) => ({

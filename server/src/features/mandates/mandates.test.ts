@@ -12,7 +12,7 @@ import { createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
 import {
   buildMandateRequest,
-  contribute,
+  submitContribution,
   countEmails,
   createContributingMember,
   createMandateHolder,
@@ -123,7 +123,7 @@ describe('activateMandatesJob', () => {
 describe('POST /mandates/:mandateId/cancel', () => {
   it('fails a contribution that has not gone to the bank', async () => {
     const member = await createContributingMember(server);
-    const transactionId = await contribute(member, 5000);
+    const transactionId = await submitContribution(member, 5000);
 
     await member.client.call(cancelMandateEndpoint, { params: member });
 
@@ -132,7 +132,7 @@ describe('POST /mandates/:mandateId/cancel', () => {
 
   it('leaves a contribution that has gone to the bank Pending', async () => {
     const member = await createContributingMember(server);
-    const transactionId = await contribute(member, 5000);
+    const transactionId = await submitContribution(member, 5000);
     await exportPendingPayments();
 
     await member.client.call(cancelMandateEndpoint, { params: member });
@@ -180,7 +180,7 @@ describe('account deletion', () => {
 
   it('lets a payment that has gone to the bank settle', async () => {
     const member = await createContributingMember(server);
-    const transactionId = await contribute(member, 5000);
+    const transactionId = await submitContribution(member, 5000);
     await exportPendingPayments();
     await deleteAccount(member);
 
@@ -195,7 +195,7 @@ describe('account deletion', () => {
 describe('the data export', () => {
   it('includes the mandate and the savings transactions', async () => {
     const member = await createContributingMember(server);
-    await contribute(member, 5000);
+    await submitContribution(member, 5000);
 
     const { sections } = await member.client.call(exportDataEndpoint, {
       body: { reauthentication: { method: 'password', password: member.password } },

@@ -116,7 +116,7 @@ describe('POST /auth/password/reset', () => {
   it.each([
     ['a known', async () => (await createTestMember(server)).email],
     ['an unknown', () => Promise.resolve(buildSignUpDetails().email)],
-  ])('answers with a verification that refuses a wrong code for %s email', async (_name, getEmail) => {
+  ])('returns a verification that refuses a wrong code for %s email', async (_name, getEmail) => {
     const { verificationId } = await startReset(await getEmail());
 
     const response = await server.client.send(verifyPasswordResetEndpoint, {

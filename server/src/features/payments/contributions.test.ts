@@ -8,7 +8,12 @@ import {
   type SavingsMember,
 } from '../../../test/createSavingsMember';
 import { createTestServer } from '../../../test/createTestServer';
-import { contribute, countEmails, createContributingMember, createMandateHolder } from '../../../test/savingsPayments';
+import {
+  submitContribution,
+  countEmails,
+  createContributingMember,
+  createMandateHolder,
+} from '../../../test/savingsPayments';
 
 const server = await createTestServer();
 
@@ -46,7 +51,7 @@ describe('POST /savings/contributions', () => {
 
   it('returns 409 for the same id with another amount', async () => {
     const member = await createContributingMember(server);
-    const id = await contribute(member, 5000);
+    const id = await submitContribution(member, 5000);
 
     expect(await sendContribution(member, { id, amountCents: 6000 })).toMatchObject({
       status: 409,
@@ -55,7 +60,7 @@ describe('POST /savings/contributions', () => {
   });
 
   it("returns 409 for the id of another member's transaction", async () => {
-    const id = await contribute(await createContributingMember(server), 5000);
+    const id = await submitContribution(await createContributingMember(server), 5000);
     const member = await createContributingMember(server);
 
     expect(await sendContribution(member, { id })).toMatchObject({ status: 409, body: { code: 'id_conflict' } });

@@ -6,7 +6,7 @@ import { getHomeSavingsPlan, recordPayroll, recordPrices } from '../../../test/c
 import { createTestServer } from '../../../test/createTestServer';
 import {
   addDepositAccount,
-  contribute,
+  submitContribution,
   countEmails,
   createContributingMember,
   createMandateHolder,
@@ -29,7 +29,7 @@ describe.each([
     const member = await createContributingMember(server);
     await recordPrices(server, member, '2026-06-12', '13.3719');
     await recordPayroll(server, member, 10_000);
-    return { member, id: await contribute(member, 5000) };
+    return { member, id: await submitContribution(member, 5000) };
   }
 
   it('changes the balance once when payment.confirmed arrives twice concurrently', async () => {
@@ -101,7 +101,7 @@ describe('a returned debit', () => {
   /** The member contributed $50.00 and withdrew $30.00 of it before the bank returned the debit. */
   async function createShortfall() {
     const member = await createContributingMember(server);
-    const id = await contribute(member, 5000);
+    const id = await submitContribution(member, 5000);
     await server.payments.sendPaymentEvent(id, 'confirmed');
     await addDepositAccount(member);
     await sendWithdrawal(member, 3000);
@@ -184,7 +184,7 @@ describe('POST /payment-events', () => {
   it('processes an event again after its handling failed midway', async () => {
     const { database } = server.dependencies;
     const member = await createContributingMember(server);
-    const id = await contribute(member, 5000);
+    const id = await submitContribution(member, 5000);
     const { gatewayPaymentId } = await database.owner
       .selectFrom('transactions')
       .select('gatewayPaymentId')

@@ -63,11 +63,13 @@ describe('GET /back-office/plans', () => {
       ),
     );
 
-    const first = await backOffice.call(listPlansEndpoint, { query: { contractNo } });
-    const last = await backOffice.call(listPlansEndpoint, { query: { contractNo, cursor: first.nextCursor ?? '' } });
+    const firstPage = await backOffice.call(listPlansEndpoint, { query: { contractNo } });
+    const lastPage = await backOffice.call(listPlansEndpoint, {
+      query: { contractNo, cursor: firstPage.nextCursor ?? '' },
+    });
 
-    expect([first.plans.length, last.plans.length, last.nextCursor]).toEqual([100, 1, null]);
-    expect(first.plans).not.toContainEqual(last.plans[0]);
+    expect([firstPage.plans.length, lastPage.plans.length, lastPage.nextCursor]).toEqual([100, 1, null]);
+    expect(firstPage.plans).not.toContainEqual(lastPage.plans[0]);
   });
 });
 

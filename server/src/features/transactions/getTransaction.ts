@@ -48,9 +48,9 @@ export async function findTransaction(
 }
 
 export async function getTransaction(transaction: DatabaseTransaction, transactionId: string): Promise<Transaction> {
-  const found = await findTransaction(transaction, transactionId);
-  if (!found) {
+  const savingsTransaction = await findTransaction(transaction, transactionId);
+  if (!savingsTransaction) {
     throw new ApiError('not_found', `transaction ${transactionId} does not exist`);
   }
-  return found;
+  return savingsTransaction;
 }

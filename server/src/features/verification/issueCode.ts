@@ -24,7 +24,7 @@ export interface CodeRecipient {
   purpose: VerificationPurpose;
   email: string;
   language: Language;
-  /** A decoy answers like a real verification, but sends no code and accepts none. It hides whether `email` is known. */
+  /** A decoy responds like a real verification, but sends no code and accepts none. It hides whether `email` is known. */
   isDecoy: boolean;
 }
 
