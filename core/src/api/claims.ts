@@ -5,7 +5,7 @@ import { BENEFIT_CODES, CLAIM_TYPES } from '../insurance/benefits';
 import { claimSummarySchema, type ClaimStatus } from '../insurance/claim';
 import { reimbursementInputsSchema } from '../insurance/reimbursement';
 import type { Endpoint } from './endpoint';
-import { attachmentSchema, receiptKeySchema } from './files';
+import { attachmentSchema, pdfQuerySchema, receiptKeySchema } from './files';
 
 const MAX_CLAIM_CENTS = 1_000_000;
 export const MAX_ATTACHMENT_COUNT = 5;
@@ -142,7 +142,7 @@ export const addClaimDocumentsEndpoint = {
   response: claimSchema,
 } satisfies Endpoint;
 
-/** The path of a Paid or Rejected claim's explanation of benefits, a PDF in the member's language. */
+/** The path of a Paid or Rejected claim's explanation of benefits, a PDF. */
 export function buildClaimExplanationPath(claimId: string): string {
   return `/claims/${claimId}/explanation`;
 }
@@ -153,6 +153,7 @@ export const downloadClaimExplanationEndpoint = {
   access: 'member',
   summary: "Download a decided claim's explanation of benefits",
   params: claimParamsSchema,
+  query: pdfQuerySchema,
   response: v.never(),
   responseMediaTypes: ['application/pdf'],
 } satisfies Endpoint;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { uuidSchema } from '../fields';
+import { languageSchema, uuidSchema } from '../fields';
 import type { Endpoint } from './endpoint';
 
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
@@ -22,6 +22,9 @@ export const attachmentSchema = v.object({
 });
 
 export type Attachment = v.InferOutput<typeof attachmentSchema>;
+
+/** The app asks for its own language, which follows the phone and can differ from the member's saved one. */
+export const pdfQuerySchema = v.object({ language: v.optional(languageSchema) });
 
 export function buildReceiptKey(memberId: string, fileId: string): string {
   return `members/${memberId}/receipts/${fileId}`;

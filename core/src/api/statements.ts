@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { uuidSchema } from '../fields';
 import type { Endpoint } from './endpoint';
+import { pdfQuerySchema } from './files';
 
 const statementSchema = v.object({
   planId: v.string(),
@@ -21,7 +22,7 @@ export const listStatementsEndpoint = {
   response: v.object({ statements: v.array(statementSchema) }),
 } satisfies Endpoint;
 
-/** The path of a statement's PDF, in the member's language. */
+/** The path of a statement's PDF. */
 export function buildStatementPath({ planId, period }: Pick<Statement, 'planId' | 'period'>): string {
   return `/statements/${planId}/${period}`;
 }
@@ -32,6 +33,7 @@ export const downloadStatementEndpoint = {
   access: 'member',
   summary: "Download a quarter's statement",
   params: v.object({ planId: uuidSchema, period: v.pipe(v.string(), v.regex(/^\d{4}-Q[1-4]$/)) }),
+  query: pdfQuerySchema,
   response: v.never(),
   responseMediaTypes: ['application/pdf'],
 } satisfies Endpoint;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { uuidSchema } from '../fields';
 import type { Endpoint } from './endpoint';
+import { pdfQuerySchema } from './files';
 
 const yearlySummarySchema = v.object({
   kind: v.picklist(['medicalExpenses', 'contributions']),
@@ -26,8 +27,9 @@ export const downloadYearlySummaryEndpoint = {
   method: 'GET',
   path: '/summaries/:planId/:year',
   access: 'member',
-  summary: "Download a plan's yearly summary in the member's language",
+  summary: "Download a plan's yearly summary",
   params: v.object({ planId: uuidSchema, year: v.pipe(v.string(), v.regex(/^\d{4}$/), v.transform(Number)) }),
+  query: pdfQuerySchema,
   response: v.never(),
   responseMediaTypes: ['application/pdf'],
 } satisfies Endpoint;

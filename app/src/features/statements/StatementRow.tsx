@@ -22,7 +22,7 @@ export function StatementRow({ statement }: { statement: Statement }): ReactElem
   function openStatement(): void {
     navigation.navigate('PdfViewer', {
       title: t('statements.documentTitle', { year, quarter }),
-      urlPath: buildStatementPath(statement),
+      urlPath: `${buildStatementPath(statement)}?language=${language}`,
       cacheFileName: `statement-${planId}-${period}-${language}.pdf`,
       sharedFileName: t('statements.fileName', { period }),
     });

@@ -24,7 +24,7 @@ export function YearlySummaryRow({ summary }: { summary: YearlySummary }): React
   function openSummary(): void {
     navigation.navigate('PdfViewer', {
       title,
-      urlPath: buildYearlySummaryPath(summary),
+      urlPath: `${buildYearlySummaryPath(summary)}?language=${language}`,
       cacheFileName: `summary-${planId}-${year}-${version}-${language}.pdf`,
       sharedFileName: t(`statements.${kind}.fileName`, { year }),
     });

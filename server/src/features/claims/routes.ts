@@ -46,9 +46,9 @@ export function addClaimRoutes(router: Router, { database, config }: Dependencie
     ),
   );
 
-  router.addMemberFileRoute(downloadClaimExplanationEndpoint, ({ session, params, now }) =>
+  router.addMemberFileRoute(downloadClaimExplanationEndpoint, ({ session, params, query, now }) =>
     runMemberTransaction(database, session.memberId, (transaction) =>
-      renderExplanation(transaction, config, params.claimId, now),
+      renderExplanation(transaction, config, { ...params, ...query }, now),
     ),
   );
 }

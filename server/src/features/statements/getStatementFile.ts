@@ -40,13 +40,13 @@ async function renderStatement(
 export async function getStatementFile(
   transaction: DatabaseTransaction,
   dependencies: Dependencies,
-  { planId, period }: Omit<StatementKey, 'language'>,
+  { planId, period, language }: { planId: string; period: string; language?: Language },
   now: Date,
 ): Promise<DownloadableFile> {
   const plan = await getPlanTerms(transaction, planId, now);
   assertFeature(plan, 'statements');
   const member = await transaction.selectFrom('members').select(['id', 'language']).executeTakeFirstOrThrow();
-  const key: StatementKey = { planId, period, language: member.language };
+  const key: StatementKey = { planId, period, language: language ?? member.language };
   const file = { mime: 'application/pdf', fileName: `${period}.pdf` };
 
   await acquireAdvisoryLock(transaction, `statements/${planId}`);

@@ -13,9 +13,9 @@ export function addStatementRoutes(router: Router, dependencies: Dependencies): 
     statements: await runMemberRead(database, session.memberId, (transaction) => listStatements(transaction, now)),
   }));
 
-  router.addMemberFileRoute(downloadStatementEndpoint, ({ session, params, now }) =>
+  router.addMemberFileRoute(downloadStatementEndpoint, ({ session, params, query, now }) =>
     runMemberTransaction(database, session.memberId, (transaction) =>
-      getStatementFile(transaction, dependencies, params, now),
+      getStatementFile(transaction, dependencies, { ...params, ...query }, now),
     ),
   );
 }

@@ -10,9 +10,9 @@ export function addSummaryRoutes(router: Router, { database, config }: Dependenc
     summaries: await runMemberRead(database, session.memberId, (transaction) => listYearlySummaries(transaction, now)),
   }));
 
-  router.addMemberFileRoute(downloadYearlySummaryEndpoint, ({ session, params, now }) =>
+  router.addMemberFileRoute(downloadYearlySummaryEndpoint, ({ session, params, query, now }) =>
     runMemberTransaction(database, session.memberId, (transaction) =>
-      renderYearlySummary(transaction, config, params, now),
+      renderYearlySummary(transaction, config, { ...params, ...query }, now),
     ),
   );
 }

@@ -58,6 +58,14 @@ describe('medical expense summary', () => {
     expect(await readSummary(member)).toContain('pas un feuillet fiscal officiel');
   });
 
+  it("takes the requested language over the member's saved one", async () => {
+    const { client, planId } = await createMemberWithExpense();
+
+    const { rawPayload } = await client.download(`${buildYearlySummaryPath({ planId, year: 2026 })}?language=fr`);
+
+    expect((await extractPdfText(rawPayload))[0]).toContain('Frais médicaux');
+  });
+
   it('changes its version when a later decision changes its figures', async () => {
     const member = await createMemberWithExpense();
     const [firstSummary] = await listSummaries(member);

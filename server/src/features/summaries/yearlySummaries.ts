@@ -1,9 +1,10 @@
-import { getToday, type PlanType, type YearlySummary } from '@tandem/core';
+import { getToday, type Language, type PlanType, type YearlySummary } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import type { Config } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import type { DownloadableFile } from '../../http/sendFile';
 import { formatLongDate } from '../../pdf/formatLongDate';
+import { getPdfLanguage } from '../../pdf/getPdfLanguage';
 import { renderPdf } from '../../pdf/renderPdf';
 import { hashSha256 } from '../../security/hashSha256';
 import { loadContributionSummaries } from './loadContributionSummaries';
@@ -36,7 +37,7 @@ export async function listYearlySummaries(transaction: DatabaseTransaction, now:
 export async function renderYearlySummary(
   transaction: DatabaseTransaction,
   { insurer }: Config,
-  { planId, year }: Pick<YearlySummary, 'planId' | 'year'>,
+  { planId, year, language: requestedLanguage }: { planId: string; year: number; language?: Language },
   now: Date,
 ): Promise<DownloadableFile> {
   const plan = await transaction
@@ -52,7 +53,7 @@ export async function renderYearlySummary(
   if (!summary) {
     throw new ApiError('not_found', `plan ${planId} has no summary for ${year}`);
   }
-  const { language } = await transaction.selectFrom('members').select('language').executeTakeFirstOrThrow();
+  const language = await getPdfLanguage(transaction, requestedLanguage);
   const text = SUMMARY_TEXT[language];
   const content = await renderPdf({
     title: text[kind].title,

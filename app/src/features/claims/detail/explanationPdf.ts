@@ -1,7 +1,7 @@
 import { buildClaimExplanationPath, type ClaimSummary } from '@tandem/core';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/useLanguage';
 import type { RemotePdf } from '../../../navigation/routes';
-import { useHomeQuery } from '../../plans/queries';
 
 export function hasExplanation({ status }: ClaimSummary): boolean {
   return status === 'Paid' || status === 'Rejected';
@@ -9,11 +9,10 @@ export function hasExplanation({ status }: ClaimSummary): boolean {
 
 export function useExplanationPdf(claimId: string): RemotePdf {
   const { t } = useTranslation();
-  // The server writes the PDF in the language that it has for the member.
-  const language = useHomeQuery().data?.member.language ?? 'en';
+  const language = useLanguage();
   return {
     title: t('claimDetail.explanation'),
-    urlPath: buildClaimExplanationPath(claimId),
+    urlPath: `${buildClaimExplanationPath(claimId)}?language=${language}`,
     cacheFileName: `explanation-${claimId}-${language}.pdf`,
     sharedFileName: t('claimDetail.explanationFileName', { reference: claimId.slice(0, 8) }),
   };

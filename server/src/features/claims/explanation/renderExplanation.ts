@@ -1,20 +1,21 @@
-import { getToday } from '@tandem/core';
+import { getToday, type Language } from '@tandem/core';
 import type { DatabaseTransaction } from '../../../db/Database';
 import type { Config } from '../../../Dependencies';
 import { ApiError } from '../../../http/ApiError';
 import type { DownloadableFile } from '../../../http/sendFile';
 import { formatLongDate } from '../../../pdf/formatLongDate';
+import { getPdfLanguage } from '../../../pdf/getPdfLanguage';
 import { renderPdf } from '../../../pdf/renderPdf';
 import { getInsurancePlan } from '../../insurance/getInsurancePlan';
 import { getClaim } from '../getClaim';
 import { buildExplanationBlocks } from './buildExplanationBlocks';
 import { EXPLANATION_TEXT } from './explanationText';
 
-/** `transaction` is a member transaction: row-level security selects the member, whose language the PDF takes. */
+/** `transaction` is a member transaction. */
 export async function renderExplanation(
   transaction: DatabaseTransaction,
   { insurer }: Config,
-  claimId: string,
+  { claimId, language: requestedLanguage }: { claimId: string; language?: Language },
   now: Date,
 ): Promise<DownloadableFile> {
   const claim = await getClaim(transaction, claimId);
@@ -22,7 +23,7 @@ export async function renderExplanation(
     throw new ApiError('not_found', `claim ${claimId} has status ${claim.status}, expected Paid or Rejected`);
   }
   const plan = await getInsurancePlan(transaction, claim.planId, now);
-  const { language } = await transaction.selectFrom('members').select('language').executeTakeFirstOrThrow();
+  const language = await getPdfLanguage(transaction, requestedLanguage);
   const text = EXPLANATION_TEXT[language];
   const reference = claimId.slice(0, 8).toUpperCase();
   const decidedOn = formatLongDate(getToday(plan.province, new Date(claim.closedAt)), language);
