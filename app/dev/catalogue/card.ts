@@ -5,8 +5,7 @@ export const cardEntries: CatalogueEntry[] = [
   {
     name: 'card',
     route: 'PaymentCard',
-    start: 'newMember',
-    arrange: linkInsurancePlan,
+    start: 'demoMember',
     steps: ({ app }) => app.press('home.card'),
   },
   {

@@ -96,8 +96,11 @@ function createFormat(locale: Locale, currentYear: number): Format {
     formatMonth: (date) => formatDateInput(date, locale, { month: 'long' }),
     formatMonthYear,
     formatMonthTitle: (date) => formatMonthYear(date).replace(/^./, (initial) => initial.toUpperCase()),
-    formatDateTime: (timestamp) =>
-      `${formatShortDate(timestamp)}, ${parseDateInput(timestamp).toLocaleString(DateTime.TIME_SIMPLE, { locale })}`,
+    formatDateTime: (timestamp) => {
+      const time = parseDateInput(timestamp).toLocaleString(DateTime.TIME_SIMPLE, { locale });
+      // No-break spaces keep "19 h 05" on one line.
+      return `${formatShortDate(timestamp)}, ${time.replaceAll(' ', '\u00A0')}`;
+    },
   };
 }
 

@@ -4,7 +4,7 @@ export const states: typeof en.states = {
   loadFailed: 'Le chargement a échoué',
   offline: 'Vous êtes hors ligne.',
   refreshFailed: 'Actualisation impossible.',
-  asOf: 'Données du {{date}}',
+  asOf: 'À jour au {{date}}',
   waiting: 'En attente d’envoi.',
   waitingMessage: 'C’est enregistré sur ce téléphone. L’envoi se fera dès que Tandem sera joignable.',
   sendNow: 'Envoyer maintenant',

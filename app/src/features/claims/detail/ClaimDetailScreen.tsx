@@ -45,6 +45,7 @@ export function ClaimDetailScreen({ route }: StackScreenProps<'ClaimDetail'>): R
       key={claimId}
       title={t('claimDetail.title')}
       action={detail && hasExplanation(detail.claim) ? shareAction : undefined}
+      footer={detail?.claim.status === 'Submitted' && !detail.claim.isDraft && <WithdrawButton claimId={claimId} />}
       onRefresh={detailQuery.refetch}
     >
       {detail ? (
@@ -56,7 +57,6 @@ export function ClaimDetailScreen({ route }: StackScreenProps<'ClaimDetail'>): R
           {!detail.claim.isDraft && <ClaimTimeline {...detail} />}
           <ClaimBreakdown {...detail} />
           <ClaimActions {...detail} />
-          {detail.claim.status === 'Submitted' && !detail.claim.isDraft && <WithdrawButton claimId={claimId} />}
         </>
       ) : (
         <QueryPlaceholder query={detailQuery} skeleton={SKELETON} />

@@ -28,6 +28,7 @@ export function ClaimTypeFields({ form, plan }: ClaimFieldProps): ReactElement {
   return (
     <>
       <ChipGroup
+        isScrollable
         label={t('claimForm.type')}
         options={listClaimTypes(plan).map((value) => ({ value, label: t(`claims.types.${value}`) }))}
         value={selectedType}
