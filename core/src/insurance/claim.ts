@@ -72,17 +72,17 @@ export function isActiveClaim(claim: Pick<ClaimSummary, 'status'>): boolean {
   return claim.status === 'Paid' || isOpenClaim(claim);
 }
 
-export function findDuplicateClaim(
-  claims: ClaimSummary[],
-  expense: Pick<ClaimSummary, 'patientId' | 'serviceDate' | 'providerName' | 'amountCents'>,
-): ClaimSummary | undefined {
-  const collator = new Intl.Collator('fr-CA', { sensitivity: 'base' });
-  return claims.find(
-    (claim) =>
-      isActiveClaim(claim) &&
-      claim.patientId === expense.patientId &&
-      claim.serviceDate === expense.serviceDate &&
-      claim.amountCents === expense.amountCents &&
-      collator.compare(claim.providerName, expense.providerName.trim()) === 0,
+type ExpenseIdentity = Pick<ClaimSummary, 'patientId' | 'serviceDate' | 'providerName' | 'amountCents'>;
+
+export function isSameExpense(claim: ExpenseIdentity, expense: ExpenseIdentity): boolean {
+  return (
+    claim.patientId === expense.patientId &&
+    claim.serviceDate === expense.serviceDate &&
+    claim.amountCents === expense.amountCents &&
+    new Intl.Collator('fr-CA', { sensitivity: 'base' }).compare(claim.providerName, expense.providerName.trim()) === 0
   );
+}
+
+export function findDuplicateClaim(claims: ClaimSummary[], expense: ExpenseIdentity): ClaimSummary | undefined {
+  return claims.find((claim) => isActiveClaim(claim) && isSameExpense(claim, expense));
 }

@@ -1,7 +1,7 @@
 import { isWithinPeriod, shiftDate, type IsoDate, type Period } from '../dates';
 import { sumCents } from '../money';
 import type { ClaimSummary } from './claim';
-import { isConfirmedExpense, isResubmitted } from './remainder';
+import { isConfirmedExpense, isRejectedDuplicate } from './remainder';
 
 export interface ExpenseTotals {
   billedCents: number;
@@ -18,7 +18,7 @@ export interface MedicalExpense extends ExpenseTotals {
 
 /** A remainder claim and a rejected claim that was submitted again both repeat another claim's expense. */
 function isDistinctExpense(claim: ClaimSummary, claims: ClaimSummary[]): boolean {
-  return claim.originalClaimId === null && isConfirmedExpense(claim) && !isResubmitted(claim, claims);
+  return claim.originalClaimId === null && isConfirmedExpense(claim) && !isRejectedDuplicate(claim, claims);
 }
 
 /** Returns each expense among the decided `claims` once. */

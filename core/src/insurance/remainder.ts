@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates';
-import { findDuplicateClaim, isActiveClaim, type ClaimSummary, type Expense, type RejectionReason } from './claim';
+import { isActiveClaim, isSameExpense, type ClaimSummary, type Expense, type RejectionReason } from './claim';
 import { findClaimViolation } from './findClaimViolation';
 import { findHsaYear } from './hsa';
 import type { InsurancePlan } from './insurancePlan';
@@ -12,10 +12,21 @@ export function isConfirmedExpense({ status, rejectionReason }: ClaimSummary): b
   return status === 'Paid' || (rejectionReason !== null && COVERAGE_REJECTION_REASONS.includes(rejectionReason));
 }
 
-/** Whether `claim` was rejected and another of `claims`, paid or open, is for the same expense. */
-export function isResubmitted(claim: ClaimSummary, claims: ClaimSummary[]): boolean {
-  const originalClaims = claims.filter(({ originalClaimId }) => originalClaimId === null);
-  return claim.status === 'Rejected' && findDuplicateClaim(originalClaims, claim) !== undefined;
+function isSubmittedBefore(first: ClaimSummary, second: ClaimSummary): boolean {
+  return first.submittedAt === second.submittedAt ? first.id < second.id : first.submittedAt < second.submittedAt;
+}
+
+/**
+ * Whether `claim` is Rejected and its expense already counts through another of `claims`: one that is paid or open,
+ * or an earlier one that was rejected for coverage.
+ */
+export function isRejectedDuplicate(claim: ClaimSummary, claims: ClaimSummary[]): boolean {
+  return (
+    claim.status === 'Rejected' &&
+    claims
+      .filter((other) => other.originalClaimId === null && isSameExpense(other, claim))
+      .some((other) => isActiveClaim(other) || (isConfirmedExpense(other) && isSubmittedBefore(other, claim)))
+  );
 }
 
 /** Returns what the HSA can pay on `today` toward `expense`, after this plan paid `paidCents`. */
@@ -42,7 +53,7 @@ export function calculateRemainderCents(plan: InsurancePlan, claim: ClaimSummary
     claim.type === 'hsa' ||
     claim.source === 'import' ||
     !isConfirmedExpense(claim) ||
-    isResubmitted(claim, plan.claims) ||
+    isRejectedDuplicate(claim, plan.claims) ||
     findRemainderClaim(plan, claim.id)
   ) {
     return 0;

@@ -95,6 +95,18 @@ describe('POST /claims/:claimId/remainder', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'remainder_unavailable' } });
   });
 
+  it('pays once for an expense that was rejected twice', async () => {
+    const member = await createInsuredMember(server);
+    const rejection = { status: 'Rejected', rejectionReason: 'notCovered' } as const;
+    const firstClaim = await createDecidedClaim(server, member, {}, rejection);
+    const secondClaim = await createDecidedClaim(server, member, {}, rejection);
+
+    await sendRemainder(member, firstClaim);
+    await sendRemainder(member, secondClaim);
+
+    expect(await listOpenClaims(member)).toMatchObject([{ type: 'hsa', amountCents: 9500 }]);
+  });
+
   it('refuses a plan without an HSA', async () => {
     const member = await createInsuredMember(server, { plan: { hsaAllotments: [] } });
 
