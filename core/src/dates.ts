@@ -10,7 +10,7 @@ export interface Period {
   endsOn: IsoDate;
 }
 
-interface DateOffset {
+export interface DateOffset {
   years?: number;
   months?: number;
   days?: number;

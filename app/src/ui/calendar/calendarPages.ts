@@ -1,4 +1,4 @@
-import { shiftDate, type IsoDate, type Period } from '@tandem/core';
+import { shiftDate, type DateOffset, type IsoDate, type Period } from '@tandem/core';
 import { DateTime } from 'luxon';
 
 /** What one cell of the calendar stands for. */
@@ -9,6 +9,7 @@ export interface CalendarPage extends Period {
 }
 
 const YEARS_PER_PAGE = 20;
+const OFFSET_KEY_BY_UNIT: Record<CalendarUnit, keyof DateOffset> = { day: 'days', month: 'months', year: 'years' };
 
 function getPageStart(unit: CalendarUnit, date: IsoDate): IsoDate {
   const year = Number(date.slice(0, 4));
@@ -30,13 +31,14 @@ function countCells(unit: CalendarUnit, date: IsoDate): number {
 export function getCalendarPage(unit: CalendarUnit, date: IsoDate): CalendarPage {
   const startsOn = getPageStart(unit, date);
   const cellCount = countCells(unit, date);
-  const getEndBefore = (index: number): IsoDate => shiftDate(shiftDate(startsOn, { [unit]: index }), { days: -1 });
+  const getStart = (index: number): IsoDate => shiftDate(startsOn, { [OFFSET_KEY_BY_UNIT[unit]]: index });
+  const getEndBefore = (index: number): IsoDate => shiftDate(getStart(index), { days: -1 });
 
   return {
     startsOn,
     endsOn: getEndBefore(cellCount),
     cells: Array.from({ length: cellCount }, (_, index) => ({
-      startsOn: shiftDate(startsOn, { [unit]: index }),
+      startsOn: getStart(index),
       endsOn: getEndBefore(index + 1),
     })),
   };
