@@ -28,7 +28,7 @@ export function Screen({ onRefresh, isScrollable = true, children, ...frame }: S
   return (
     <ScreenFrame {...frame}>
       {isScrollable ? (
-        <FieldScrollView refreshControl={refreshControl} contentContainerStyle={contentStyle}>
+        <FieldScrollView testID="screen-content" refreshControl={refreshControl} contentContainerStyle={contentStyle}>
           {content}
         </FieldScrollView>
       ) : (
