@@ -22,16 +22,17 @@ const SPKI_PREFIX = hexToBytes('3059301306072a8648ce3d020106082a8648ce3d03010703
 
 export function createFakeBiometrics(
   phone: FakePhone,
-  { setAppState }: LifecycleControls,
+  { showSystemView }: LifecycleControls,
 ): { biometrics: Biometrics; controls: BiometricControls } {
   const queuedOutcomes: BiometricOutcome[] = [];
   let promptCount = 0;
+  let isLockedOut = false;
 
   function showPrompt(): BiometricOutcome {
     promptCount += 1;
+    // Android draws the prompt over the app without pausing it.
     if (Platform.OS === 'ios') {
-      setAppState('inactive');
-      setAppState('active');
+      showSystemView();
     }
     return queuedOutcomes.shift() ?? phone.getState().biometricOutcome;
   }
@@ -42,6 +43,7 @@ export function createFakeBiometrics(
       return { status: 'enrolmentChanged' };
     }
     const outcome = showPrompt();
+    isLockedOut = outcome === 'lockedOut';
     if (outcome !== 'match') {
       return { status: outcome };
     }
@@ -51,7 +53,8 @@ export function createFakeBiometrics(
 
   return {
     biometrics: {
-      getType: () => Promise.resolve(phone.getState().biometryType),
+      // iOS reports no biometry during a lockout.
+      getType: () => Promise.resolve(isLockedOut && Platform.OS === 'ios' ? undefined : phone.getState().biometryType),
       createKey() {
         if (!phone.getState().biometryType) {
           return Promise.reject(new Error('createKey requires an enrolled biometry'));

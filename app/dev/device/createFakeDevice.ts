@@ -3,6 +3,7 @@ import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { version as appVersion } from '../../package.json';
 import type { Device } from '../../src/device/Device';
+import { addRejections, type RejectionControls } from './addRejections';
 import { createFakeBiometrics, type BiometricControls } from './createFakeBiometrics';
 import { createFakeLifecycle, type LifecycleControls } from './createFakeLifecycle';
 import { createFakeNetwork, type NetworkControls } from './createFakeNetwork';
@@ -13,7 +14,14 @@ import { createFakeTransfers } from './createFakeTransfers';
 import { createFakePhone, type PhoneState } from './fakePhone';
 
 export interface FakeDeviceControls
-  extends BiometricControls, LifecycleControls, NetworkControls, PickerControls, StorageControls, SystemControls {
+  extends
+    BiometricControls,
+    LifecycleControls,
+    NetworkControls,
+    PickerControls,
+    RejectionControls,
+    StorageControls,
+    SystemControls {
   /** Returns everything that the phone holds. */
   getPhoneState: () => PhoneState;
 }
@@ -27,26 +35,28 @@ export interface FakeDevice {
 export function createFakeDevice(phone = createFakePhone()): FakeDevice {
   const storage = createFakeStorage(phone);
   const network = createFakeNetwork(phone);
-  const system = createFakeSystem(phone);
   const lifecycle = createFakeLifecycle(phone);
+  const system = createFakeSystem(phone, lifecycle.controls);
   const { picker, controls: pickerControls } = createFakePicker(phone, lifecycle.controls);
   const { biometrics, controls: biometricControls } = createFakeBiometrics(phone, lifecycle.controls);
 
+  const { device, controls: rejectionControls } = addRejections({
+    name: 'Simulated phone',
+    appVersion,
+    picker,
+    biometrics,
+    createUuid: () => crypto.randomUUID(),
+    // One iteration: the fake protects nothing.
+    derivePasswordKey: (password, salt) => Promise.resolve(bytesToHex(pbkdf2(sha256, password, salt, { c: 1 }))),
+    ...storage.device,
+    ...network.device,
+    ...createFakeTransfers(phone, network.device),
+    ...system.device,
+    ...lifecycle.device,
+  });
+
   return {
-    device: {
-      name: 'Simulated phone',
-      appVersion,
-      picker,
-      biometrics,
-      createUuid: () => crypto.randomUUID(),
-      // One iteration: the fake protects nothing.
-      derivePasswordKey: (password, salt) => Promise.resolve(bytesToHex(pbkdf2(sha256, password, salt, { c: 1 }))),
-      ...storage.device,
-      ...network.device,
-      ...createFakeTransfers(phone, network.device),
-      ...system.device,
-      ...lifecycle.device,
-    },
+    device,
     controls: {
       getPhoneState: phone.getState,
       ...storage.controls,
@@ -55,6 +65,7 @@ export function createFakeDevice(phone = createFakePhone()): FakeDevice {
       ...lifecycle.controls,
       ...pickerControls,
       ...biometricControls,
+      ...rejectionControls,
     },
   };
 }

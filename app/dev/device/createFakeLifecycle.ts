@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { AppState, Device } from '../../src/device/Device';
 import type { FakePhone } from './fakePhone';
 
@@ -9,6 +10,8 @@ export interface LifecycleControls {
   shiftWallClock: (offsetMs: number) => void;
   /** Sends the app to the background, advances the clock and returns the app to the foreground. */
   spendTimeInBackground: (durationMs: number) => void;
+  /** Emits the app states of a permission prompt, the camera or a picker. */
+  showSystemView: () => void;
 }
 
 type LifecycleCapabilities = Pick<Device, 'clock' | 'subscribeToAppState'>;
@@ -46,6 +49,10 @@ export function createFakeLifecycle(phone: FakePhone): { device: LifecycleCapabi
       setAppState,
       advanceClock,
       shiftWallClock,
+      showSystemView() {
+        setAppState(Platform.OS === 'android' ? 'background' : 'inactive');
+        setAppState('active');
+      },
       spendTimeInBackground(durationMs) {
         setAppState('background');
         advanceClock(durationMs);

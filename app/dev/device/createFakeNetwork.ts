@@ -48,12 +48,19 @@ function rejectOnAbort(response: Promise<Response>, signal: RequestInit['signal'
 
 export function createFakeNetwork(phone: FakePhone): { device: NetworkCapabilities; controls: NetworkControls } {
   const requests: RecordedRequest[] = [];
+  const connectivityListeners = new Set<(isConnected: boolean) => void>();
   let interceptions: { pattern: RequestPattern; interceptor: RequestInterceptor }[] = [];
 
   function assertServerReachable(): void {
     if (!phone.getState().isServerReachable) {
       throw createNetworkError();
     }
+  }
+
+  // NetInfo reports every network change, such as from Wi-Fi to cellular, so a value can repeat.
+  function setReportedConnected(isReportedConnected: boolean): void {
+    phone.setState({ isReportedConnected });
+    [...connectivityListeners].forEach((listener) => listener(isReportedConnected));
   }
 
   async function sendRequest(url: string, init: RequestInit): Promise<Response> {
@@ -85,17 +92,19 @@ export function createFakeNetwork(phone: FakePhone): { device: NetworkCapabiliti
       subscribeToConnectivity(listener) {
         // NetInfo also reports the current state to a new listener.
         listener(phone.getState().isReportedConnected);
-        return phone.subscribe((state, previousState) => {
-          if (state.isReportedConnected !== previousState.isReportedConnected) {
-            listener(state.isReportedConnected);
-          }
-        });
+        connectivityListeners.add(listener);
+        return () => {
+          connectivityListeners.delete(listener);
+        };
       },
     },
     controls: {
-      setOnline: (isOnline) => phone.setState({ isServerReachable: isOnline, isReportedConnected: isOnline }),
+      setOnline(isOnline) {
+        phone.setState({ isServerReachable: isOnline });
+        setReportedConnected(isOnline);
+      },
       setServerReachable: (isServerReachable) => phone.setState({ isServerReachable }),
-      setReportedConnected: (isReportedConnected) => phone.setState({ isReportedConnected }),
+      setReportedConnected,
       interceptRequests,
       respondWithHtml: (pattern, status) =>
         interceptRequests(pattern, () =>

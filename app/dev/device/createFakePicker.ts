@@ -11,7 +11,7 @@ export interface PickerControls {
 
 export function createFakePicker(
   phone: FakePhone,
-  { spendTimeInBackground }: LifecycleControls,
+  { showSystemView }: LifecycleControls,
 ): { picker: FilePicker; controls: PickerControls } {
   const queuedOutcomes: (PickableFile[] | 'cancelled')[] = [];
 
@@ -22,10 +22,7 @@ export function createFakePicker(
   }
 
   function pickFiles(createDefaultFile: () => PickableFile): Promise<PickResult> {
-    // Android's camera and pickers are separate activities.
-    if (Platform.OS === 'android') {
-      spendTimeInBackground(0);
-    }
+    showSystemView();
     const outcome = queuedOutcomes.shift() ?? [createDefaultFile()];
     return Promise.resolve(
       outcome === 'cancelled' ? { status: 'cancelled' } : { status: 'picked', files: outcome.map(createTemporaryFile) },
@@ -33,9 +30,13 @@ export function createFakePicker(
   }
 
   function pickPhotos(permission: 'camera' | 'photoLibrary'): Promise<PickResult> {
-    return phone.getState().permissions[permission] === 'granted'
-      ? pickFiles(createReceiptPhoto)
-      : Promise.resolve({ status: 'denied' });
+    // The gallery needs no permission from Android 11.
+    const needsPermission = permission === 'camera' || Platform.OS !== 'android';
+    if (needsPermission && phone.getState().permissions[permission] === 'denied') {
+      showSystemView();
+      return Promise.resolve({ status: 'denied' });
+    }
+    return pickFiles(createReceiptPhoto);
   }
 
   return {

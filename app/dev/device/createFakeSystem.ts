@@ -1,5 +1,6 @@
 import type { Language } from '@tandem/core';
 import type { Device, LocationResult } from '../../src/device/Device';
+import type { LifecycleControls } from './createFakeLifecycle';
 import type { FakeFile, FakePhone, Permission, PhoneState } from './fakePhone';
 
 interface SharedFile extends FakeFile {
@@ -11,6 +12,8 @@ export interface SystemControls {
   setPermission: (permission: Permission, status: 'granted' | 'denied') => void;
   /** `undefined` leaves the phone without a position fix. */
   setLocation: (location: PhoneState['location']) => void;
+  /** Keeps position requests pending until the returned function is called. */
+  holdLocation: () => () => void;
   isBrightnessMaximized: () => boolean;
   listSharedFiles: () => SharedFile[];
   listOpenedUrls: () => string[];
@@ -29,16 +32,36 @@ function getLocationResult({ permissions, location }: PhoneState): LocationResul
   return location ? { status: 'found', ...location } : { status: 'unavailable' };
 }
 
-export function createFakeSystem(phone: FakePhone): { device: SystemCapabilities; controls: SystemControls } {
+export function createFakeSystem(
+  phone: FakePhone,
+  { showSystemView }: LifecycleControls,
+): { device: SystemCapabilities; controls: SystemControls } {
   const sharedFiles: SharedFile[] = [];
   const openedUrls: string[] = [];
   let settingsOpeningCount = 0;
   let isBrightnessMaximized = false;
+  let isLocationHeld = false;
+  let resolvePendingLocation: ((result: LocationResult) => void) | undefined;
+
+  function getLocation(): Promise<LocationResult> {
+    const result = getLocationResult(phone.getState());
+    if (result.status === 'denied') {
+      showSystemView();
+    }
+    if (!isLocationHeld) {
+      return Promise.resolve(result);
+    }
+    // The native library cancels a pending request.
+    resolvePendingLocation?.({ status: 'unavailable' });
+    return new Promise((resolve) => {
+      resolvePendingLocation = resolve;
+    });
+  }
 
   return {
     device: {
       getLanguage: () => phone.getState().language,
-      getLocation: () => Promise.resolve(getLocationResult(phone.getState())),
+      getLocation,
       maximizeBrightness() {
         isBrightnessMaximized = true;
         return Promise.resolve();
@@ -69,6 +92,13 @@ export function createFakeSystem(phone: FakePhone): { device: SystemCapabilities
       setPermission: (permission, status) =>
         phone.setState(({ permissions }) => ({ permissions: { ...permissions, [permission]: status } })),
       setLocation: (location) => phone.setState({ location }),
+      holdLocation() {
+        isLocationHeld = true;
+        return () => {
+          isLocationHeld = false;
+          resolvePendingLocation?.(getLocationResult(phone.getState()));
+        };
+      },
       isBrightnessMaximized: () => isBrightnessMaximized,
       listSharedFiles: () => [...sharedFiles],
       listOpenedUrls: () => [...openedUrls],

@@ -62,6 +62,7 @@ export type PickResult = { status: 'picked'; files: PickedFile[] } | { status: '
 /** Each method asks for the permission that it needs, and rejects when the picked file cannot be read. */
 export interface FilePicker {
   takePhoto(): Promise<PickResult>;
+  /** Android's older pickers ignore `maxCount`. From Android 11 the result is never `denied`. */
   pickPhotos(maxCount: number): Promise<PickResult>;
   pickPdf(): Promise<PickResult>;
   /** Deletes the temporary copies of picked files. */
@@ -117,13 +118,14 @@ export interface Device {
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToAppState(listener: (state: AppState) => void): Unsubscribe;
 
-  /** Asks for the permission when needed. */
+  /** Asks for the permission when needed. Takes up to 15 seconds; a second call makes the first `unavailable`. */
   getLocation(): Promise<LocationResult>;
   /** On iOS the level is system-wide: restore it on blur and whenever the app is not `active`. */
   maximizeBrightness(): Promise<void>;
   restoreBrightness(): Promise<void>;
   /** Opens the share sheet for a private file; the recipient sees `fileName`. */
   shareFile(file: { path: string; fileName: string; mime: string }): Promise<void>;
+  /** Rejects when no app handles `url`. */
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
 }

@@ -3,11 +3,10 @@ import { convertPathToUri, convertUriToPath } from './fileUri';
 import { getErrorCode } from './getErrorCode';
 
 /** `path` is a plain path on iOS and a URI on Android. The picker re-encodes every photo as JPEG. */
-export function mapPickedPhotos(photos: { path: string; size: number }[], maxCount: number): PickResult {
+export function mapPickedPhotos(photos: { path: string; size: number }[]): PickResult {
   return {
     status: 'picked',
-    // Android's older pickers ignore the limit.
-    files: photos.slice(0, maxCount).map((photo) => ({
+    files: photos.map((photo) => ({
       uri: convertPathToUri(convertUriToPath(photo.path)),
       mime: 'image/jpeg',
       sizeBytes: photo.size,

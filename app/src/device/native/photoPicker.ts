@@ -19,7 +19,7 @@ export async function takePhoto(): Promise<PickResult> {
   if (!(await requestPermission('camera'))) {
     return { status: 'denied' };
   }
-  return mapPickedPhotos([await ImagePicker.openCamera(PHOTO_OPTIONS)], 1);
+  return mapPickedPhotos([await ImagePicker.openCamera(PHOTO_OPTIONS)]);
 }
 
 export async function pickPhotos(maxCount: number): Promise<PickResult> {
@@ -30,7 +30,7 @@ export async function pickPhotos(maxCount: number): Promise<PickResult> {
     // The default label is in English only.
     loadingLabelText: '',
   });
-  return mapPickedPhotos(photos, maxCount);
+  return mapPickedPhotos(photos);
 }
 
 export async function deleteTemporaryPhotos(): Promise<void> {

@@ -2,15 +2,13 @@ import type { Beneficiary } from '@tandem/core';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildPhoneUrl } from '../../device/buildPhoneUrl';
-import { useDevice } from '../../device/DeviceContext';
-import { Banner, useToast } from '../../ui';
+import { usePhoneCall } from '../../device/usePhoneCall';
+import { Banner } from '../../ui';
 import { useHomeQuery } from '../plans/queries';
 
 export function LockedBeneficiariesBanner({ beneficiaries }: { beneficiaries: Beneficiary[] }): ReactElement | null {
   const { t } = useTranslation();
-  const device = useDevice();
-  const showToast = useToast();
+  const callPhone = usePhoneCall();
   const insurer = useHomeQuery().data?.insurer;
   if (beneficiaries.length === 0 || !insurer) {
     return null;
@@ -25,7 +23,7 @@ export function LockedBeneficiariesBanner({ beneficiaries }: { beneficiaries: Be
       message={t('beneficiaries.lockedMessage')}
       action={{
         label: t('beneficiaries.callInsurer', { name: insurer.name }),
-        onPress: () => device.openUrl(buildPhoneUrl(insurer.phone)).catch(() => showToast(insurer.phone)),
+        onPress: () => callPhone(insurer.phone),
       }}
     />
   );

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { LocationResult } from '../../device/Device';
 import { useDevice } from '../../device/DeviceContext';
 
@@ -12,17 +12,25 @@ interface PhoneLocation {
 export function useLocation(): PhoneLocation {
   const device = useDevice();
   const [location, setLocation] = useState<LocationResult>();
-  const readLocation = useCallback(() => {
-    device.getLocation().then(setLocation, () => setLocation({ status: 'unavailable' }));
-  }, [device]);
+  const [requestCount, setRequestCount] = useState(0);
 
-  useEffect(readLocation, [readLocation]);
+  useEffect(() => {
+    // A request can take 15 seconds, and a newer one makes it resolve `unavailable`.
+    let isLatestRequest = true;
+    void device
+      .getLocation()
+      .catch((): LocationResult => ({ status: 'unavailable' }))
+      .then((result) => (isLatestRequest ? setLocation(result) : undefined));
+    return () => {
+      isLatestRequest = false;
+    };
+  }, [device, requestCount]);
 
   return {
     location,
     refreshLocation() {
       setLocation(undefined);
-      readLocation();
+      setRequestCount((count) => count + 1);
     },
   };
 }

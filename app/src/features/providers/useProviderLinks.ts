@@ -1,8 +1,8 @@
 import type { Provider } from '@tandem/core';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { buildPhoneUrl } from '../../device/buildPhoneUrl';
 import { useDevice } from '../../device/DeviceContext';
+import { usePhoneCall } from '../../device/usePhoneCall';
 import { useToast } from '../../ui';
 
 interface ProviderLinks {
@@ -21,11 +21,12 @@ function buildDirectionsUrl({ name, lat, lng }: Provider): string {
 export function useProviderLinks(provider: Provider): ProviderLinks {
   const { t } = useTranslation();
   const device = useDevice();
+  const callPhone = usePhoneCall();
   const showToast = useToast();
 
   return {
-    callProvider: () => device.openUrl(buildPhoneUrl(provider.phone)).catch(() => showToast(t('providers.callFailed'))),
+    callProvider: () => callPhone(provider.phone),
     openDirections: () =>
-      device.openUrl(buildDirectionsUrl(provider)).catch(() => showToast(t('providers.directionsFailed'))),
+      device.openUrl(buildDirectionsUrl(provider)).catch(() => showToast(t('providers.directionsFailed'), 'failure')),
   };
 }

@@ -8,6 +8,7 @@ export const controls = {
   decrease: 'Decrease {{label}}',
   percentSuffix: '%',
   amountPlaceholder: '0.00',
+  numberPadReturn: 'OK',
   stepStates: {
     done: 'done',
     current: 'in progress',

@@ -43,7 +43,6 @@ export const providers = {
   directions: 'Directions',
   address: 'Address',
   phone: 'Phone',
-  callFailed: 'This device can’t make calls.',
   directionsFailed: 'We couldn’t open a maps app.',
   takesCard: 'Takes your card',
   takesCardMessage: 'Show it at your visit and pay only your share.',

@@ -3,7 +3,6 @@ export const settings = {
   security: 'Sign-in and security',
   help: 'Help and privacy',
   callInsurer: 'Call {{name}}',
-  callFailed: 'This device can’t make calls.',
   terms: 'Terms and privacy',
   version: 'Tandem {{version}}',
   signOutTitle: 'Sign out of this phone?',

@@ -17,6 +17,7 @@ export const states = {
   leaveMessage: 'What you entered here will be lost.',
   leave: 'Leave',
   keepEditing: 'Keep editing',
+  callFailed: 'This device can’t make calls. The number is {{phone}}.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your drafts are safe on this phone. Restart Tandem to pick up where you left off.',
   restart: 'Restart Tandem',

@@ -10,6 +10,7 @@ export const controls: typeof en.controls = {
   decrease: 'Diminuer : {{label}}',
   percentSuffix: ' %',
   amountPlaceholder: '0,00',
+  numberPadReturn: 'OK',
   stepStates: {
     done: 'étape terminée',
     current: 'étape en cours',

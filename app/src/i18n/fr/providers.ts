@@ -44,7 +44,6 @@ export const providers: typeof en.providers = {
   directions: 'Itinéraire',
   address: 'Adresse',
   phone: 'Téléphone',
-  callFailed: 'Cet appareil ne peut pas faire d’appels.',
   directionsFailed: 'Impossible d’ouvrir une application de cartes.',
   takesCard: 'Accepte votre carte',
   takesCardMessage: 'Présentez-la sur place et ne payez que votre part.',

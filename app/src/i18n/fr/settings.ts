@@ -5,7 +5,6 @@ export const settings: typeof en.settings = {
   security: 'Connexion et sécurité',
   help: 'Aide et confidentialité',
   callInsurer: 'Appeler {{name}}',
-  callFailed: 'Cet appareil ne peut pas faire d’appels.',
   terms: 'Conditions et confidentialité',
   version: 'Tandem {{version}}',
   signOutTitle: 'Fermer la session sur ce téléphone?',

@@ -19,6 +19,7 @@ export const states: typeof en.states = {
   leaveMessage: 'Ce que vous avez saisi ici sera perdu.',
   leave: 'Quitter',
   keepEditing: 'Continuer la saisie',
+  callFailed: 'Cet appareil ne peut pas faire d’appels. Le numéro est le {{phone}}.',
   crashTitle: 'Un problème est survenu',
   crashMessage: 'Vos brouillons sont en sécurité sur ce téléphone. Relancez Tandem pour continuer.',
   restart: 'Relancer Tandem',

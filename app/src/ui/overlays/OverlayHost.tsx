@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { OverlayContext } from './OverlayContext';
-import { Toast } from './Toast';
+import { Toast, type ToastProps } from './Toast';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -13,7 +13,7 @@ const TOAST_DURATION_MS = 4000;
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   // An object, so that repeating a message restarts the timeout.
-  const [toast, setToast] = useState<{ message: string }>();
+  const [toast, setToast] = useState<ToastProps>();
 
   useEffect(() => {
     if (!toast) {
@@ -29,7 +29,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       setOpenSheetIds((ids) => [...ids, sheetId]);
       return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
     },
-    showToast: (message: string) => setToast({ message }),
+    showToast: (message: string, outcome: ToastProps['outcome'] = 'success') => setToast({ message, outcome }),
   }));
 
   return (
@@ -40,7 +40,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
             {children}
           </View>
         </Portal.Host>
-        {toast && <Toast message={toast.message} />}
+        {toast && <Toast {...toast} />}
       </View>
     </OverlayContext>
   );

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,11 +7,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useAnnouncement } from '../primitives/useAnnouncement';
-import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../theme/metrics';
+import { ANIMATION_DURATION_MS, HEADER_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
-/** At the top of the window, where neither the keyboard nor a footer competes with it. Touches pass through. */
-export function Toast({ message }: { message: string }): ReactElement {
+const ICONS = { success: CircleCheck, failure: CircleAlert };
+
+export interface ToastProps {
+  message: string;
+  outcome: keyof typeof ICONS;
+}
+
+/** Below the header, clear of the back button, the keyboard and a footer. Touches pass through. */
+export function Toast({ message, outcome }: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
@@ -19,9 +27,9 @@ export function Toast({ message }: { message: string }): ReactElement {
     <Animated.View
       entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
-      style={[styles.toast, { top: insets.top + SPACING.xs, backgroundColor: colors.onSurface }]}
+      style={[styles.toast, { top: insets.top + HEADER_HEIGHT + SPACING.xs, backgroundColor: colors.onSurface }]}
     >
-      <Icon icon={CircleCheck} color="background" />
+      <Icon icon={ICONS[outcome]} color="background" />
       <Text variant="secondaryStrong" color="background" style={styles.message}>
         {message}
       </Text>

@@ -1,6 +1,6 @@
-import { useOverlays } from './OverlayContext';
+import { useOverlays, type ShowToast } from './OverlayContext';
 
-/** Returns a function that briefly confirms an action. A failure belongs in a `Banner`, which stays. */
-export function useToast(): (message: string) => void {
+/** Returns a function that briefly reports an action. A failure that needs a retry belongs in a `Banner`, which stays. */
+export function useToast(): ShowToast {
   return useOverlays().showToast;
 }

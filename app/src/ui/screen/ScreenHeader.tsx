@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, type IconAction } from '../controls/IconButton';
 import type { PressHandler } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
-import { SPACING } from '../theme/metrics';
+import { HEADER_HEIGHT, SPACING } from '../theme/metrics';
 
 interface ScreenHeaderProps {
   title: string | undefined;
@@ -41,7 +41,7 @@ export function ScreenHeader({ title, variant, onBack, action }: ScreenHeaderPro
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: HEADER_HEIGHT, paddingHorizontal: SPACING.md },
   slot: { width: 44 },
   title: { flex: 1 },
 });

@@ -22,6 +22,9 @@ export const MIN_TOUCH_TARGET = Platform.OS === 'android' ? 48 : 44;
 /** The height of a button or a field. */
 export const CONTROL_HEIGHT = 54;
 
+/** The height of a screen's header, below the status bar. */
+export const HEADER_HEIGHT = 52;
+
 export const BAR_HEIGHT = 8;
 
 export const ANIMATION_DURATION_MS = 250;

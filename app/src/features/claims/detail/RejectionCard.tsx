@@ -2,15 +2,14 @@ import type { RejectionReason } from '@tandem/core';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildPhoneUrl } from '../../../device/buildPhoneUrl';
-import { useDevice } from '../../../device/DeviceContext';
+import { usePhoneCall } from '../../../device/usePhoneCall';
 import { Card, Column, Text, TextLink } from '../../../ui';
 import { useHomeQuery } from '../../plans/queries';
 import type { ClaimDetail } from './useClaimDetailQuery';
 
 export function RejectionCard({ claim, record }: ClaimDetail): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
+  const callPhone = usePhoneCall();
   const insurer = useHomeQuery().data?.insurer;
   const reason: RejectionReason = claim.rejectionReason ?? 'other';
 
@@ -26,7 +25,7 @@ export function RejectionCard({ claim, record }: ClaimDetail): ReactElement {
           <TextLink
             icon={Phone}
             label={t('claimDetail.callInsurer', { name: insurer.name })}
-            onPress={() => device.openUrl(buildPhoneUrl(insurer.phone))}
+            onPress={() => callPhone(insurer.phone)}
           />
         </Column>
       )}

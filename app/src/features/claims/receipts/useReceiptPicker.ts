@@ -23,6 +23,10 @@ interface ReceiptPicker {
   problem: PickProblem | undefined;
 }
 
+function ignoreCleanupError(): void {
+  // The receipts are already imported, and the next pick deletes the temporary files again.
+}
+
 function findFileProblem({ sizeBytes }: PickedFile): PickProblem | undefined {
   if (sizeBytes === 0) {
     return 'empty';
@@ -73,7 +77,7 @@ export function useReceiptPicker(receipts: Receipt[], onChange: (receipts: Recei
     setProblem(undefined);
     const result = await openPicker[source]();
     if (result.status === 'picked') {
-      await importFiles(result.files).finally(() => device.picker.deleteTemporaryFiles());
+      await importFiles(result.files).finally(() => device.picker.deleteTemporaryFiles().catch(ignoreCleanupError));
     } else if (result.status === 'denied' && source === 'camera') {
       setIsCameraDenied(true);
     } else if (result.status === 'denied') {
