@@ -1,4 +1,5 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { hasErrorCode } from '../api/ApiError';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 
@@ -15,6 +16,8 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     const fields = hasErrorCode(error, 'validation_failed') ? (error.response.fields ?? {}) : {};
     const fieldNames = Object.keys(fields).filter(isFieldName);
     if (fieldNames.length === 0) {
+      // The keyboard would cover the banner that explains the failure.
+      Keyboard.dismiss();
       throw error;
     }
     fieldNames.forEach((name) => form.setError(name, { message: fields[name] }, { shouldFocus: true }));

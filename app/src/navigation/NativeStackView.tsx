@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenStack, ScreenStackItem } from 'react-native-screens';
 import type { StackViewProps } from './StackViewProps';
 
 const HIDDEN_HEADER = { hidden: true };
 
 export function NativeStackView({ items, backgroundColor }: StackViewProps): ReactElement {
+  // The system adapts only its default transition to the reduced motion setting.
+  const modalAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
+
   return (
     <ScreenStack style={styles.stack}>
       {items.map((item, index) => (
@@ -19,7 +23,7 @@ export function NativeStackView({ items, backgroundColor }: StackViewProps): Rea
           headerConfig={HIDDEN_HEADER}
           // A native modal would draw above the lock and the bottom sheets, so a modal is a push with another animation.
           stackPresentation="push"
-          stackAnimation={item.presentation === 'modal' ? 'slide_from_bottom' : 'default'}
+          stackAnimation={item.presentation === 'modal' ? modalAnimation : 'default'}
           replaceAnimation="push"
           // On Android, React Navigation handles the back gesture.
           gestureEnabled={Platform.OS === 'ios'}

@@ -1,6 +1,6 @@
 import { emailSchema, type Language } from '@tandem/core';
-import { act, renderHook, screen, userEvent } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { act, fireEvent, renderHook, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, Platform, ScrollView } from 'react-native';
 import { useFormat, type Format } from '../../src/i18n/useFormat';
 import * as ui from '../../src/ui';
 import { INPUT_CASES, PRESSABLE_CASES } from './controlCases';
@@ -79,6 +79,26 @@ describe('ListScreen', () => {
     );
 
     expect(screen.getAllByRole('heading').map((heading) => heading.children)).toEqual([['2027'], ['2026']]);
+  });
+});
+
+describe('ChipGroup', () => {
+  it('scrolls a preselected chip to the centre of the screen', () => {
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+    renderUi(
+      <ui.ChipGroup
+        isScrollable
+        label="Relation"
+        options={[{ value: 'other', label: 'Other' }]}
+        value="other"
+        onChange={jest.fn()}
+      />,
+    );
+    const x = Dimensions.get('window').width / 2 + 100;
+
+    fireEvent(screen.getByRole('radio'), 'layout', { nativeEvent: { layout: { x, width: 60 } } });
+
+    expect(scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ x: 150 }));
   });
 });
 

@@ -27,11 +27,19 @@ export function AddressFields(): ReactElement {
         control={control}
         name="address.street"
         label={t('address.street')}
-        autoComplete="address-line1"
+        // React Native maps address-line1 to the province on Android, and address-line2 to the city.
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
         autoCapitalize="words"
       />
       <FieldRow>
-        <TextField control={control} name="address.unit" label={t('address.unit')} autoComplete="address-line2" />
+        <TextField
+          control={control}
+          name="address.unit"
+          label={t('address.unit')}
+          autoComplete="postal-address-extended"
+          textContentType="streetAddressLine2"
+        />
         <TextField
           control={control}
           name="address.city"

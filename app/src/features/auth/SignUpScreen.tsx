@@ -42,7 +42,7 @@ export function SignUpScreen({ navigation, terms, onPasswordChosen }: SignUpScre
     <Screen header="none" footer={footer}>
       <BrandHeader />
       <Intro title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} />
-      <EmailField control={form.control} name="email" label={t('auth.email')} />
+      <EmailField control={form.control} name="email" label={t('auth.email')} autoComplete="username" />
       <NewPasswordField
         control={form.control}
         name="password"

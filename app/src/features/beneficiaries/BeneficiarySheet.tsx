@@ -39,11 +39,6 @@ export function BeneficiarySheet({
   const revocable = useController({ control, name: 'revocable' }).field;
   const relation = useWatch({ control, name: 'relation' });
   const isQuebecSpouse = relation !== undefined && !isRevocableByDefault(relation, province);
-  // The initial relation leads, so that it is visible without scrolling.
-  const relations = [
-    ...BENEFICIARY_RELATIONS.filter((value) => value === initialValues.relation),
-    ...BENEFICIARY_RELATIONS.filter((value) => value !== initialValues.relation),
-  ];
 
   const footer = (
     <>
@@ -76,7 +71,7 @@ export function BeneficiarySheet({
           name="relation"
           label={t('beneficiaries.relation')}
           isScrollable
-          options={relations.map((value) => ({ value, label: t(`beneficiaries.relations.${value}`) }))}
+          options={BENEFICIARY_RELATIONS.map((value) => ({ value, label: t(`beneficiaries.relations.${value}`) }))}
           onChange={(chosenRelation) => revocable.onChange(isRevocableByDefault(chosenRelation, province))}
         />
         <RowGroup>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { Banner, BrandCard, Column, Logo, Row, SPACING, Text, useTheme } from '../../ui';
 import { usePlanToday } from '../plans/queries';
-import { CardNumber } from './CardNumber';
+import { CARD_PADDING, CardNumber } from './CardNumber';
 
 interface PaymentCardFaceProps {
   plan: InsurancePlan;
@@ -79,7 +79,7 @@ function Dependants({ dependants }: Pick<PaymentCard, 'dependants'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: 24 },
+  card: { flexGrow: 1, padding: CARD_PADDING },
   insurer: { marginBottom: SPACING.lg },
   shrinkable: { flexShrink: 1 },
   carriers: { rowGap: SPACING.lg },

@@ -2,7 +2,7 @@ import { sumAllocationPct, type Fund } from '@tandem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { Column, getFundColor, Row, SegmentedBar, Text } from '../../ui';
+import { Column, getFundColor, Row, SegmentedBar, Text, useAnnouncement } from '../../ui';
 import { getAllocatedPct, getDraftAllocation, type AllocationDraft } from './allocationDraft';
 
 /** Goes above the button that it explains: the allocation is incomplete, or its total is not 100%. */
@@ -11,7 +11,11 @@ export function AllocatedBar({ funds, draft }: { funds: Fund[]; draft: Allocatio
   const { formatPercent } = useFormat();
   const allocation = getDraftAllocation(draft, funds);
   const totalPct = sumAllocationPct(allocation);
-  if (draft.mode === 'guided' && allocation.length === 0) {
+  const totalText = t('investments.allocated', { percent: formatPercent(totalPct) });
+  const isUnanswered = draft.mode === 'guided' && allocation.length === 0;
+  useAnnouncement(isUnanswered ? undefined : totalText);
+
+  if (isUnanswered) {
     return (
       <Text variant="secondary" align="center">
         {t('investments.answerFirst')}
@@ -19,11 +23,10 @@ export function AllocatedBar({ funds, draft }: { funds: Fund[]; draft: Allocatio
     );
   }
 
-  const totalText = t('investments.allocated', { percent: formatPercent(totalPct) });
   const isExcessive = totalPct > 100;
   return (
     <Column gap="sm">
-      <Row gap="xs" justify="space-between" isWrapping aria-live="polite">
+      <Row gap="xs" justify="space-between" isWrapping>
         <Text variant="bodyStrong">{totalText}</Text>
         {totalPct !== 100 && (
           <Text variant="secondaryStrong" color={isExcessive ? 'error' : 'warning'}>

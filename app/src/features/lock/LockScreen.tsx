@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { ErrorBanner } from '../../api/ErrorBanner';
 import { useDevice } from '../../device/DeviceContext';
@@ -35,7 +35,8 @@ export function LockScreen({ reason }: { reason: LockReason }): ReactElement {
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => promptIfEnabled(), []);
-  useAndroidBackButton(() => setIsPasswordChosen(false));
+  // A press must not reach the navigator below the lock.
+  useAndroidBackButton(() => (isPasswordChosen ? setIsPasswordChosen(false) : BackHandler.exitApp()));
 
   const biometricAction = biometryType && { label: t(`lock.unlockWith.${biometryType}`), onPress: unlock.run };
   if (!biometricAction || isPasswordChosen) {

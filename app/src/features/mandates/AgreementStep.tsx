@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../api/ErrorBanner';
 import { useAsyncAction } from '../../forms/useAsyncAction';
 import { useLanguage } from '../../i18n/useLanguage';
-import { CheckboxRow, Intro, ListRow, RowGroup, Screen } from '../../ui';
+import { CheckboxRow, Intro, ListRow, RowGroup, Screen, useAndroidBackButton } from '../../ui';
 import { ReauthenticationButtons } from '../reauthentication/ReauthenticationButtons';
 import { useReauthenticatedMutation } from '../reauthentication/useReauthenticatedMutation';
 import { AgreementText } from './AgreementText';
@@ -43,6 +43,7 @@ export function AgreementStep({ id, bankAccount, insurer, onBack, onCreated }: A
       onCreated(mandate);
     }
   });
+  useAndroidBackButton(onBack);
   const agreement = buildMandateAgreement(insurer, language);
 
   const footer = (

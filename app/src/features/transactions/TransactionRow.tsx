@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/DeviceContext';
+import { useNow } from '../../device/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ListRow } from '../../ui';
@@ -22,11 +22,11 @@ interface TransactionRowProps {
 export function TransactionRow({ transaction, hasAccountType = true }: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { clock } = useDevice();
+  const now = useNow();
   const navigation = useStackNavigation();
   const type = getTransactionType(transaction);
   const shortDate = format.formatShortDate(transaction.occurredAt);
-  const dateText = shortDate === format.formatShortDate(clock.now().getTime()) ? t('common.today') : shortDate;
+  const dateText = shortDate === format.formatShortDate(now.getTime()) ? t('common.today') : shortDate;
 
   return (
     <ListRow

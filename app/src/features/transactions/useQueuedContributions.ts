@@ -1,5 +1,5 @@
 import { createContributionEndpoint, type TransactionSummary } from '@tandem/core';
-import { useDevice } from '../../device/DeviceContext';
+import { useNow } from '../../device/useNow';
 import type { OutboxEntry } from '../../outbox/OutboxEntry';
 import { useQueuedMutations } from '../../outbox/useQueuedMutations';
 import { useHomeQuery } from '../plans/queries';
@@ -13,7 +13,7 @@ export type QueuedContribution = Required<ListedTransaction>;
 
 /** Returns the contributions in the outbox, newest first, except those that `serverTransactions` already holds. */
 export function useQueuedContributions(serverTransactions: TransactionSummary[] = []): QueuedContribution[] {
-  const occurredAt = useDevice().clock.now().toISOString();
+  const occurredAt = useNow().toISOString();
   const plans = useHomeQuery().data?.savingsPlans ?? [];
   const accounts = plans.flatMap((plan) => plan.accounts.map(({ id, type }) => ({ id, type, planId: plan.id })));
 

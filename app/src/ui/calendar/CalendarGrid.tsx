@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
-import { MIN_TOUCH_TARGET, RADIUS } from '../theme/metrics';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { getWeekdayIndex, type CalendarPage, type CalendarUnit } from './calendarPages';
 
@@ -96,13 +96,13 @@ export function CalendarGrid({ unit, page, value, today, range, onChoose }: Cale
 }
 
 const styles = StyleSheet.create({
-  // Always six weeks high, so that the arrows stay in position. The margin gives a day 44 points on a 320-point phone.
+  // Always six weeks high, so that the arrows stay in position. The margin gives each day a seventh of the screen.
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'flex-start',
     minHeight: WEEKDAY_ROW_HEIGHT + 6 * MIN_TOUCH_TARGET,
-    marginHorizontal: -14,
+    marginHorizontal: -SPACING.xl,
   },
   spread: { alignContent: 'space-evenly' },
   cell: { minWidth: 0, alignItems: 'center', justifyContent: 'center' },

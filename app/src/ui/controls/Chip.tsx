@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Pressable, type Action } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { RADIUS } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
-interface ChipProps extends Action {
+interface ChipProps extends Action, Pick<ViewProps, 'onLayout'> {
   isSelected?: boolean;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
@@ -23,6 +23,7 @@ export function Chip({
   trailingIcon,
   role = 'button',
   'aria-label': accessibleName,
+  onLayout,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const contentColor = isSelected ? 'onPrimary' : 'onSurface';
@@ -37,6 +38,7 @@ export function Chip({
       aria-label={accessibleName ?? label}
       aria-checked={role === 'radio' ? isSelected : undefined}
       onPress={onPress}
+      onLayout={onLayout}
       minSize={38}
       style={[styles.chip, colorStyle]}
     >

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { FieldFrame } from '../inputs/FieldFrame';
 import { SPACING } from '../theme/metrics';
 import { Chip } from './Chip';
+import { ChipScrollView } from './ChipScrollView';
 import type { ChoiceProps, OptionValue } from './Option';
 
 export interface ChipGroupProps<Value extends OptionValue> extends ChoiceProps<Value> {
@@ -27,6 +28,12 @@ export function ChipGroup<Value extends OptionValue>({
   errorText,
   leading,
 }: ChipGroupProps<Value>): ReactElement {
+  const [centerXByValue, setCenterXByValue] = useState<Record<string, number>>({});
+
+  function saveChipCenter(chipValue: Value, { x, width }: LayoutRectangle): void {
+    setCenterXByValue((centers) => ({ ...centers, [String(chipValue)]: x + width / 2 }));
+  }
+
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, !isScrollable && styles.wrapping]}>
       {leading}
@@ -37,6 +44,7 @@ export function ChipGroup<Value extends OptionValue>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={isScrollable ? (event) => saveChipCenter(option.value, event.nativeEvent.layout) : undefined}
         />
       ))}
     </View>
@@ -44,29 +52,12 @@ export function ChipGroup<Value extends OptionValue>({
 
   return (
     <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} errorText={errorText}>
-      {isScrollable ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
-          contentContainerStyle={styles.scrollContent}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      {isScrollable ? <ChipScrollView selectedCenterX={centerXByValue[String(value)]}>{chips}</ChipScrollView> : chips}
     </FieldFrame>
   );
 }
 
-// A scroll view clips its children's hitSlop, so it extends this far above and below the chips.
-const HIT_SLOP_INSET = 5;
-
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: SPACING.sm },
   wrapping: { flexWrap: 'wrap' },
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.xl, marginVertical: -HIT_SLOP_INSET },
-  scrollContent: { paddingHorizontal: SPACING.xl, paddingVertical: HIT_SLOP_INSET },
 });

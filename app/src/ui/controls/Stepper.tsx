@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { AutoWidthInput } from '../inputs/AutoWidthInput';
 import { useFieldScope } from '../inputs/FieldScopeContext';
+import { announceMessage } from '../primitives/announceMessage';
 import { FONTS, INPUT_FONT } from '../theme/typography';
 import { IconButton } from './IconButton';
 
@@ -38,18 +39,20 @@ export function Stepper({
   isDisabled = false,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatNumber, formatPercent } = useFormat();
   const { setFocusedField } = useFieldScope();
   const frameRef = useRef<View>(null);
   const [typedText, setTypedText] = useState<string>();
 
-  function changeWithinLimits(pct: number): void {
-    onChange(Math.min(maxPct, Math.max(minPct, Math.round(pct * 100) / 100)));
+  function clampPct(pct: number): number {
+    return Math.min(maxPct, Math.max(minPct, Math.round(pct * 100) / 100));
   }
 
   function stepBy(deltaPct: number): void {
+    const steppedPct = clampPct(valuePct + deltaPct);
     setTypedText(undefined);
-    changeWithinLimits(valuePct + deltaPct);
+    onChange(steppedPct);
+    announceMessage(formatPercent(steppedPct));
   }
 
   function changeText(text: string): void {
@@ -58,7 +61,7 @@ export function Stepper({
       const typedPct = Number(`0${numberText.replace(',', '.')}`);
       // Text below minPct stays, because more digits may follow.
       setTypedText(typedPct > maxPct ? undefined : numberText);
-      changeWithinLimits(typedPct);
+      onChange(clampPct(typedPct));
     }
   }
 

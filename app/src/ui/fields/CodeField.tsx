@@ -63,7 +63,6 @@ export function CodeField<Values extends FieldValues, Output>({
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus={autoFocus}
-          caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
           {...focusProps}
         />
@@ -75,6 +74,6 @@ export function CodeField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: SPACING.sm },
   box: { flex: 1, justifyContent: 'center', minHeight: BOX_HEIGHT, paddingHorizontal: 0 },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  // iOS sends no touches to a view whose opacity is 0.01 or less. With caretHidden, Android offers no Paste.
   input: { minHeight: BOX_HEIGHT, opacity: 0.02, color: 'transparent' },
 });

@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/DeviceContext';
+import { useNow } from '../../device/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { Calendar } from '../calendar/Calendar';
 import { PickerInput, type PickerAppearance } from '../inputs/PickerInput';
@@ -31,11 +31,11 @@ export function DateField<Values extends FieldValues, Output>({
   ...appearance
 }: DateFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useDevice();
+  const now = useNow();
   const { formatDate } = useFormat();
   const { text, errorText, onChange, onBlur } = useField({ control, name, errorText: appearance.errorText });
   const [isOpen, setIsOpen] = useState(false);
-  const today = planToday ?? DateTime.fromJSDate(clock.now()).toISODate() ?? minDate;
+  const today = planToday ?? DateTime.fromJSDate(now).toISODate() ?? minDate;
   const date = isValidDate(text) ? text : undefined;
 
   function closeCalendar(): void {

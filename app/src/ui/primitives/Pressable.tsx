@@ -4,6 +4,7 @@ import {
   StyleSheet,
   type AccessibilityProps,
   type StyleProp,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import { MIN_TOUCH_TARGET } from '../theme/metrics';
@@ -16,7 +17,7 @@ export interface Action {
   onPress: PressHandler;
 }
 
-interface PressableProps extends AccessibilityProps {
+interface PressableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'> {
   onPress: PressHandler;
   isDisabled?: boolean;
   /** The smallest drawn width and height. `hitSlop` makes up the rest of the touch target. */

@@ -1,17 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { announceMessage } from './announceMessage';
 
-/** Has the screen reader say `message` when it appears or changes. */
+/** Has the screen reader say `message` when it appears or changes. Unlike `aria-live`, it also works on iOS. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (!message) {
-      return;
-    }
-    if (Platform.OS === 'ios') {
-      // Without `queue`, VoiceOver interrupts what it is saying.
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-    } else {
-      AccessibilityInfo.announceForAccessibility(message);
+    if (message) {
+      announceMessage(message);
     }
   }, [message]);
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../primitives/useAnnouncement';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
@@ -13,9 +14,12 @@ export interface Step {
 export function StepProgress({ current, total }: Step): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const label = t('common.stepOf', { current, total });
+  // The steps of a flow can share one route, and a screen reader announces only a change of route.
+  useAnnouncement(label);
 
   return (
-    <View accessible role="progressbar" aria-label={t('common.stepOf', { current, total })} style={styles.steps}>
+    <View accessible role="progressbar" aria-label={label} style={styles.steps}>
       {Array.from({ length: total }, (_, index) => (
         <View
           key={index}
