@@ -2,7 +2,6 @@ export { getFundColor, type ColorName } from './theme/colors';
 export { RADIUS, SPACING } from './theme/metrics';
 export { ThemeProvider } from './theme/ThemeProvider';
 export { type Tone } from './theme/tones';
-export { TONE_COLORS, type Tone } from './theme/tones';
 export { TEXT_STYLES } from './theme/typography';
 export { useHasLargeText } from './theme/useHasLargeText';
 export { useTheme } from './theme/useTheme';

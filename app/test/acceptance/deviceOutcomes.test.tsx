@@ -46,6 +46,8 @@ describe('picker', () => {
 
 describe('storage', () => {
   it('starts from the recovery screen after openStorage rejects', async () => {
+    // React logs the error that the boundary catches.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     const phone = createFakeDevice();
     phone.controls.rejectNextCall('openStorage');
     await renderApp(phone);
