@@ -36,7 +36,7 @@ export async function startDevServer({ port, hasDemoData, ...locations }: DevSer
   addDevRoutes(app, dependencies.database, inbox);
   addDevPaymentRoutes(app, dependencies);
   const url = await app.listen({ host: '127.0.0.1', port });
-  const worker = await startWorker(dependencies, JOBS);
+  const worker = startWorker(dependencies, JOBS);
   return {
     url,
     async close() {

@@ -1,10 +1,9 @@
-import type { Runner } from 'graphile-worker';
 import { buildServer, JOBS } from './buildServer';
 import { connectDatabase } from './db/Database';
 import { assertMigrated } from './db/migrateDatabase';
 import type { Dependencies } from './Dependencies';
 import { createSmtpMailer } from './email/Mailer';
-import { startWorker } from './jobs/worker';
+import { startWorker, type Worker } from './jobs/worker';
 import { createLogger } from './logging/createLogger';
 import { describeError } from './logging/describeError';
 import { createDatabasePaymentGateway } from './payments/createDatabasePaymentGateway';
@@ -27,7 +26,7 @@ const dependencies: Dependencies = {
 };
 const { app } = buildServer(dependencies);
 
-async function startServer(): Promise<Runner> {
+async function startServer(): Promise<Worker> {
   await assertMigrated(dependencies.database);
   await dependencies.fileStore.assertWritable();
   await app.listen({ host: settings.HOST, port: settings.PORT });
@@ -35,7 +34,7 @@ async function startServer(): Promise<Runner> {
 }
 
 /** Stops accepting work, and lets the requests and jobs in progress finish. */
-async function stopServer(worker: Runner): Promise<void> {
+async function stopServer(worker: Worker): Promise<void> {
   logger.info('server is stopping');
   setTimeout(
     () => exitWithError(new Error(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`)),
