@@ -3,4 +3,12 @@ import { build } from 'esbuild';
 import { BUNDLE_OPTIONS } from './bundleOptions';
 
 await rm('dist', { recursive: true, force: true });
-await build({ ...BUNDLE_OPTIONS, entryPoints: ['src/main.ts', 'src/commands/*.ts'], outdir: 'dist' });
+await build({
+  ...BUNDLE_OPTIONS,
+  entryPoints: [
+    'src/main.ts',
+    'src/commands/*.ts',
+    { in: 'src/features/files/parsePdfProcess.js', out: 'parsePdfProcess' },
+  ],
+  outdir: 'dist',
+});

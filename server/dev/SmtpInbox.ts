@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
+import { getPort } from './getPort';
 
 export interface ReceivedEmail {
   messageId: string;
@@ -16,6 +17,8 @@ export interface ReceivedEmail {
 export class SmtpInbox {
   /** While true, every message is refused with a temporary failure. */
   isRefusing = false;
+  /** Empty until `start` resolves. */
+  url = '';
   private readonly emails: ReceivedEmail[] = [];
   private readonly server = new SMTPServer({
     authOptional: true,
@@ -34,11 +37,10 @@ export class SmtpInbox {
   async start(): Promise<string> {
     const listener = this.server.listen(0, '127.0.0.1');
     await once(listener, 'listening');
-    const address = listener.address();
-    if (address === null || typeof address === 'string') {
-      throw new TypeError('SMTP listener has no TCP address');
-    }
-    return `smtp://127.0.0.1:${address.port}`;
+    // A sender that disconnects in the middle of a message causes an 'error' event, and sends the message again.
+    this.server.on('error', () => undefined);
+    this.url = `smtp://127.0.0.1:${getPort(listener)}`;
+    return this.url;
   }
 
   close(): Promise<void> {

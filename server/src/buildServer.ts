@@ -15,7 +15,7 @@ import { addClaimBackOfficeRoutes } from './features/claims/backOfficeRoutes';
 import { addClaimRoutes } from './features/claims/routes';
 import { addEnrolmentBackOfficeRoutes } from './features/enrolment/backOfficeRoutes';
 import { addEnrolmentRoutes } from './features/enrolment/routes';
-import { deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
+import { deleteFileContentJob, deleteUnattachedFilesJob } from './features/files/deleteUnattachedFilesJob';
 import { addDepositRoutes } from './features/deposits/routes';
 import { addFileRoutes } from './features/files/routes';
 import { addFundBackOfficeRoutes } from './features/funds/backOfficeRoutes';
@@ -44,6 +44,7 @@ import { addWithdrawalRoutes } from './features/withdrawals/routes';
 import { createApp } from './http/createApp';
 import { Router } from './http/Router';
 import type { Job } from './jobs/Job';
+import { unlockAbandonedJobsJob } from './jobs/unlockAbandonedJobs';
 
 const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addAuthRoutes,
@@ -88,7 +89,14 @@ const ROUTE_TABLE: ((router: Router, dependencies: Dependencies) => void)[] = [
   addOpenApiRoutes,
 ];
 
-export const JOBS: Job[] = [sendEmailJob, deleteExpiredAuthRecordsJob, deleteUnattachedFilesJob, activateMandatesJob];
+export const JOBS: Job[] = [
+  sendEmailJob,
+  deleteExpiredAuthRecordsJob,
+  deleteUnattachedFilesJob,
+  deleteFileContentJob,
+  unlockAbandonedJobsJob,
+  activateMandatesJob,
+];
 
 export interface Server {
   app: FastifyInstance;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { access, constants, link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export interface FileStore {
@@ -10,6 +10,15 @@ export interface FileStore {
   delete(key: string): Promise<void>;
   /** Rejects when the volume is not mounted or is read-only. */
   assertWritable(): Promise<void>;
+}
+
+/** A file's own flush does not cover its name, which a power failure could otherwise lose. */
+async function flushDirectory(directory: string): Promise<void> {
+  // Windows cannot flush a directory.
+  if (process.platform !== 'win32') {
+    const handle = await open(directory, 'r');
+    await handle.sync().finally(() => handle.close());
+  }
 }
 
 export function createDiskFileStore(rootDirectory: string): FileStore {
@@ -29,6 +38,7 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
         await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
         // Unlike rename, link fails when its target exists.
         await link(temporaryPath, filePath);
+        await flushDirectory(path.dirname(filePath));
         return true;
       } catch (error) {
         if (error instanceof Error && 'code' in error && error.code === 'EEXIST') {

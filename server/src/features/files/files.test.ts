@@ -39,6 +39,15 @@ function buildNewKey() {
   return buildReceiptKey(member.memberId, randomUUID());
 }
 
+/** Returns a small JPEG whose frame header declares another size. */
+async function createJpegDeclaring(width: number, height: number, isProgressive: boolean) {
+  const content = await createTestImage().jpeg({ progressive: isProgressive }).toBuffer();
+  const frameHeaderOffset = content.indexOf(Buffer.from([0xff, isProgressive ? 0xc2 : 0xc0]));
+  content.writeUInt16BE(height, frameHeaderOffset + 5);
+  content.writeUInt16BE(width, frameHeaderOffset + 7);
+  return content;
+}
+
 async function downloadStoredImage(original: Buffer) {
   const response = await member.client.download(buildFilePath(await uploadReceipt(member, original)));
   return sharp(response.rawPayload).metadata();
@@ -70,11 +79,12 @@ describe('PUT /files/{key}', () => {
     expect(await member.client.upload(buildNewKey(), content)).toMatchObject({ body: { code } });
   });
 
-  it('refuses an image of more than 70 million pixels', async () => {
-    const content = Buffer.from(JPEG);
-    const frameHeaderOffset = content.indexOf(Buffer.from([0xff, 0xc0]));
-    content.writeUInt16BE(10_000, frameHeaderOffset + 5);
-    content.writeUInt16BE(10_000, frameHeaderOffset + 7);
+  it.each([
+    { description: 'more than 70 million pixels', width: 10_000, height: 10_000, isProgressive: false },
+    { description: 'more than 13 million progressive pixels', width: 4000, height: 4000, isProgressive: true },
+    { description: 'a side of more than 16,384 pixels', width: 20_000, height: 10, isProgressive: false },
+  ])('refuses an image with $description', async ({ width, height, isProgressive }) => {
+    const content = await createJpegDeclaring(width, height, isProgressive);
 
     expect(await member.client.upload(buildNewKey(), content)).toMatchObject({
       body: { code: 'file_too_many_pixels' },
@@ -100,6 +110,18 @@ describe('PUT /files/{key}', () => {
     const responses = await Promise.all([1, 2, 3].map(() => member.client.upload(storageKey, JPEG)));
 
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+  });
+
+  it.each([
+    { description: 'the same', leftoverContent: PDF },
+    { description: 'other', leftoverContent: PDF_WITH_OWNER_PASSWORD },
+  ])('stores a file after a killed server left $description content without a row', async ({ leftoverContent }) => {
+    const storageKey = buildNewKey();
+    await server.dependencies.fileStore.create(storageKey, leftoverContent);
+
+    await member.client.upload(storageKey, PDF);
+
+    expect((await member.client.download(buildFilePath(storageKey))).rawPayload).toEqual(PDF);
   });
 
   it('never replaces the content of a key', async () => {
@@ -177,9 +199,30 @@ describe('deleteUnattachedFilesJob', () => {
     server.clock.advance({ days: 31 });
 
     await runJob(server.dependencies, deleteUnattachedFilesJob, {});
+    await server.runJobs();
 
     expect((await member.client.download(buildFilePath(attachedKey))).statusCode).toBe(200);
     await expect(server.dependencies.fileStore.read(unattachedKey)).rejects.toThrow('ENOENT');
+  });
+
+  it('keeps a receipt that is uploaded again before its content is deleted', async () => {
+    const storageKey = await uploadReceipt(member, PDF);
+    server.clock.advance({ days: 31 });
+    await runJob(server.dependencies, deleteUnattachedFilesJob, {});
+    await member.client.upload(storageKey, PDF);
+
+    await server.runJobs();
+
+    expect((await member.client.download(buildFilePath(storageKey))).rawPayload).toEqual(PDF);
+  });
+
+  it('deletes no content before the deletion of its row has committed', async () => {
+    const storageKey = await uploadReceipt(member, PDF);
+    server.clock.advance({ days: 31 });
+
+    await runJob(server.dependencies, deleteUnattachedFilesJob, {});
+
+    expect(await server.dependencies.fileStore.read(storageKey)).toEqual(PDF);
   });
 
   it('lets a draft that was offline for months upload its receipt again', async () => {

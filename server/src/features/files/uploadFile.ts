@@ -3,13 +3,27 @@ import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import { hashSha256 } from '../../security/hashSha256';
+import type { FileStore } from '../../storage/FileStore';
 import { assertWithinUploadQuota } from './assertWithinUploadQuota';
+import { lockFileContent } from './lockFileContent';
 import { sanitizeUpload } from './sanitizeUpload';
 
 interface Upload {
   memberId: string;
   storageKey: string;
   originalContent: Buffer;
+}
+
+/**
+ * An upload whose transaction failed can leave content that no row describes. Identical content is never deleted:
+ * if this request has lost its connection, and with it its locks, that content can belong to a committed retry.
+ */
+async function storeContent(fileStore: FileStore, storageKey: string, content: Buffer): Promise<void> {
+  const isStored = (await fileStore.create(storageKey, content)) || content.equals(await fileStore.read(storageKey));
+  if (!isStored) {
+    await fileStore.delete(storageKey);
+    await fileStore.create(storageKey, content);
+  }
 }
 
 /** A repeated upload of the same bytes returns the first result. */
@@ -32,9 +46,8 @@ export async function uploadFile(
       .executeTakeFirstOrThrow();
     if (numInsertedOrUpdatedRows === 1n) {
       await assertWithinUploadQuota(transaction, config.limits, memberId, now);
-      // An upload whose transaction failed can leave content that no row describes.
-      await fileStore.delete(storageKey);
-      await fileStore.create(storageKey, content);
+      await lockFileContent(transaction, storageKey);
+      await storeContent(fileStore, storageKey, content);
     }
     const file = await transaction
       .selectFrom('files')
