@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 type Name = string | RegExp;
 
@@ -14,6 +15,13 @@ export function pressButton(name: Name) {
 
 export async function fillField(label: Name, text: string) {
   await fireEventAsync(await screen.findByLabelText(label), 'changeText', text);
+}
+
+/** The screen on top of the stack is rendered last. */
+export async function pullToRefresh() {
+  for (const refreshControl of screen.UNSAFE_getAllByType(RefreshControl).slice(-1)) {
+    await fireEventAsync(refreshControl, 'refresh');
+  }
 }
 
 /** Wraps a change that comes from the device rather than from a touch, such as going offline. */

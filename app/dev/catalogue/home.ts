@@ -1,4 +1,18 @@
-import type { CatalogueEntry } from './CatalogueEntry';
+import { getHomeEndpoint, unlinkPlanEndpoint } from '@tandem/core';
+import type { CatalogueEntry, EntryContext } from './CatalogueEntry';
+import { fillClaimForm, linkPlanWithClaim, submitClaimForm } from './claimSteps';
+
+async function queueClaimAndUnlinkPlan(context: EntryContext): Promise<void> {
+  const { app, api, member } = context;
+  await fillClaimForm(context);
+  await app.controlDevice('setOnline', false);
+  await submitClaimForm(context);
+  await app.press('common.back');
+  const callAsMember = await api.signIn(member);
+  const { insurancePlans } = await callAsMember(getHomeEndpoint, {});
+  await callAsMember(unlinkPlanEndpoint, { params: { planId: insurancePlans[0]?.id ?? '' } });
+  await app.controlDevice('setOnline', true);
+}
 
 export const homeEntries: CatalogueEntry[] = [
   { name: 'home', route: 'Home', start: 'demoMember', isFullest: true },
@@ -16,5 +30,12 @@ export const homeEntries: CatalogueEntry[] = [
     route: 'Home',
     start: 'demoMember',
     steps: ({ app }) => app.controlDevice('setOnline', false),
+  },
+  {
+    name: 'home-unlinked-draft',
+    route: 'Home',
+    start: 'newMember',
+    arrange: linkPlanWithClaim,
+    steps: queueClaimAndUnlinkPlan,
   },
 ];

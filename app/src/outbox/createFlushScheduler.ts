@@ -5,9 +5,10 @@ export interface FlushScheduler {
   /** Resolves after a pass that started no earlier than this call. Restarts the backoff. */
   flush(): Promise<void>;
   stop(): void;
+  isStopped(): boolean;
 }
 
-/** Runs one `runPass` at a time, and repeats it with exponential backoff until it resolves `true`. */
+/** Runs one `runPass` at a time, and repeats it with exponential backoff while it rejects or resolves `false`. */
 export function createFlushScheduler(runPass: () => Promise<boolean>): FlushScheduler {
   let currentPass = Promise.resolve();
   let queuedPass: Promise<void> | undefined;
@@ -28,7 +29,7 @@ export function createFlushScheduler(runPass: () => Promise<boolean>): FlushSche
   async function startPass(): Promise<void> {
     queuedPass = undefined;
     clearTimeout(retryTimeout);
-    if (isStopped || (await runPass())) {
+    if (isStopped || (await runPass().catch(() => false))) {
       failureCount = 0;
     } else {
       scheduleRetry();
@@ -46,6 +47,7 @@ export function createFlushScheduler(runPass: () => Promise<boolean>): FlushSche
       failureCount = 0;
       return queuePass();
     },
+    isStopped: () => isStopped,
     stop() {
       isStopped = true;
       clearTimeout(retryTimeout);

@@ -8,6 +8,7 @@ import { createEntryStore, type OutboxState } from './createEntryStore';
 import { createFlushScheduler, type FlushScheduler } from './createFlushScheduler';
 import { createUploader } from './createUploader';
 import { getEndpointKey, isEntryEditable, type OutboxEntry, type OutboxUpload } from './OutboxEntry';
+import { sendEntryRequest } from './sendEntryRequest';
 
 /** A write that the server can receive more than once with the same result. */
 export interface Mutation<E extends Endpoint> {
@@ -28,6 +29,8 @@ export interface Outbox extends FlushScheduler {
   enqueue<E extends Endpoint>(mutation: Mutation<E>): Promise<OutboxEntry | undefined>;
   /** Called right after `enqueue`, tells whether the mutation was stored. */
   hasEntry(id: string): boolean;
+  /** Sends a refused entry again, unchanged. */
+  resend(id: string): Promise<void>;
   /** Deletes an editable entry and its files. */
   discard(id: string): Promise<void>;
   /** Keeps an entry from being sent while it is edited. Returns the function that resumes it. */
@@ -59,7 +62,7 @@ export function createOutbox({ storage, files, api, refreshQueries }: OutboxDepe
   /** Resolves `false` when the server lacks the entry's files. */
   async function repeatRequest(entry: OutboxEntry): Promise<boolean> {
     try {
-      await api.sendRequest(entry.request);
+      await sendEntryRequest(api, entry);
       return true;
     } catch (error) {
       if (!hasErrorCode(error, 'attachment_missing')) {
@@ -74,12 +77,12 @@ export function createOutbox({ storage, files, api, refreshQueries }: OutboxDepe
     const isAccepted = entry.wasSent && (await repeatRequest(entry));
     if (!isAccepted) {
       await uploader.uploadFiles(entry);
-      // The member can edit or discard the entry during the uploads.
-      if (entryStore.findEntry(entry.id) !== entry || suspendedIds.has(entry.id)) {
+      // During the uploads the member can edit or discard the entry, and the next session can take the storage over.
+      if (entryStore.findEntry(entry.id) !== entry || suspendedIds.has(entry.id) || scheduler.isStopped()) {
         return;
       }
       entryStore.saveEntry({ ...entry, wasSent: true });
-      await api.sendRequest(entry.request);
+      await sendEntryRequest(api, entry);
     }
     // The entry stays until the cache holds its result, so that no screen shows it as missing.
     await refreshQueries(entry.invalidatedQueryKeys);
@@ -88,12 +91,18 @@ export function createOutbox({ storage, files, api, refreshQueries }: OutboxDepe
 
   /** Resolves `false` when the entry needs another attempt. */
   async function attemptEntry(entry: OutboxEntry): Promise<boolean> {
+    const hadUploads = uploader.hasUploads(entry);
     try {
       await sendEntry(entry);
       return true;
     } catch (error) {
+      // The server deletes an upload that no claim references in time.
+      if (hadUploads && hasErrorCode(error, 'attachment_missing')) {
+        uploader.resetUploads(entry);
+        return false;
+      }
       const currentEntry = entryStore.findEntry(entry.id);
-      if (!isRefusal(error) || currentEntry?.request !== entry.request) {
+      if (scheduler.isStopped() || !isRefusal(error) || currentEntry?.request !== entry.request) {
         return false;
       }
       uploader.resetUploads(entry);
@@ -149,6 +158,13 @@ export function createOutbox({ storage, files, api, refreshQueries }: OutboxDepe
       return entryStore.findEntry(mutation.id);
     },
     hasEntry: (id) => entryStore.findEntry(id) !== undefined,
+    async resend(id) {
+      const entry = entryStore.findEntry(id);
+      if (entry?.refusal) {
+        entryStore.saveEntry({ ...entry, refusal: null });
+        await scheduler.flush();
+      }
+    },
     async discard(id) {
       const entry = entryStore.findEntry(id);
       if (entry && isEntryEditable(entry)) {

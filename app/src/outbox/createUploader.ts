@@ -8,6 +8,8 @@ import type { OutboxEntry, OutboxUpload } from './OutboxEntry';
 export interface Uploader {
   /** Skips the files that an earlier attempt uploaded. */
   uploadFiles(entry: OutboxEntry): Promise<void>;
+  /** Whether an earlier attempt uploaded any of the files. */
+  hasUploads(entry: OutboxEntry): boolean;
   resetUploads(entry: OutboxEntry): void;
 }
 
@@ -38,6 +40,7 @@ export function createUploader(api: ApiClient, files: FileSystem, { state }: Ent
         state.setState({ upload: undefined });
       }
     },
+    hasUploads: ({ uploads }) => uploads.some(({ storageKey }) => uploadedKeys.has(storageKey)),
     resetUploads: ({ uploads }) => uploads.forEach(({ storageKey }) => uploadedKeys.delete(storageKey)),
   };
 }

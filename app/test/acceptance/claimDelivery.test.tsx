@@ -1,4 +1,11 @@
-import { CLAIM_PAGE_SIZE, getHomeEndpoint, getToday, type Province } from '@tandem/core';
+import {
+  CLAIM_PAGE_SIZE,
+  getHomeEndpoint,
+  getToday,
+  linkPlanEndpoint,
+  unlinkPlanEndpoint,
+  type Province,
+} from '@tandem/core';
 import { recordCardClaimEndpoint, startClaimReviewEndpoint } from '@tandem/core/back-office';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { DateTime, Settings } from 'luxon';
@@ -15,7 +22,7 @@ import {
   submitClaimForm,
 } from '../claimSteps';
 import { createInsuredMember } from '../createTestMember';
-import { changeDevice, fillField, pressButton, pressControl } from '../interactions';
+import { changeDevice, fillField, pressButton, pressControl, pullToRefresh } from '../interactions';
 import { renderSignedInApp, restartSignedInApp } from '../renderApp';
 import { testApi } from '../testApi';
 
@@ -190,6 +197,44 @@ describe('drafts', () => {
 
     expect(await screen.findByText(/so it can’t be withdrawn/)).toBeOnTheScreen();
     expect(await screen.findByLabelText(/^In review, in progress/)).toBeOnTheScreen();
+  });
+});
+
+describe('a draft whose plan is unlinked', () => {
+  /** The server commits the claim, but the app hears only the refusal of its retry. */
+  async function renderAppWithUnlinkedDraft() {
+    const member = await createInsuredMember();
+    const phone = await renderSignedInApp(member);
+    const stopIntercepting = phone.controls.interceptRequests('POST /claims', async (send) => {
+      stopIntercepting();
+      await send();
+      await member.callApi(unlinkPlanEndpoint, { params: { planId: member.planId } });
+      throw new TypeError('Network request failed');
+    });
+    await fillClaimForm();
+    await submitClaimForm();
+    await pressButton('Back');
+    await screen.findByText(/is for a plan that’s no longer linked/);
+    return { member, phone };
+  }
+
+  it('is cleared, without a second claim, once the plan is linked again', async () => {
+    const { member, phone } = await renderAppWithUnlinkedDraft();
+
+    await member.callApi(linkPlanEndpoint, { body: member.numbers });
+    await pullToRefresh();
+
+    await waitFor(() => expect(listUploadPaths(phone)).toEqual([]));
+    expect(await listServerClaims(member)).toHaveLength(1);
+  });
+
+  it('can be discarded from Home', async () => {
+    const { phone } = await renderAppWithUnlinkedDraft();
+
+    await pressButton('Discard');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(listUploadPaths(phone)).toEqual([]));
   });
 });
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DateTime } from 'luxon';
 import { createInsurancePlan, createSavingsPlan } from '../../dev/api/createPlans';
 import { buildCredentials, createInsuredMember, createTestMember } from '../createTestMember';
-import { changeDevice, fillField, pressButton, pressControl } from '../interactions';
+import { changeDevice, fillField, pressButton, pressControl, pullToRefresh } from '../interactions';
 import { renderApp, renderSignedInApp, restartSignedInApp } from '../renderApp';
 import { testApi } from '../testApi';
 
@@ -134,6 +134,36 @@ describe('payment card', () => {
     await pressButton('Card');
 
     expect(await screen.findByText(`Offline. Card as of ${formatToday()}.`)).toBeOnTheScreen();
+  });
+
+  it('shows the card offline after an app update', async () => {
+    const phone = await renderSignedInApp(await createInsuredMember());
+    await changeDevice(() => phone.controls.setOnline(false));
+    await restartSignedInApp({ ...phone, device: { ...phone.device, appVersion: '99.0.0' } });
+
+    await pressButton('Card');
+
+    expect(await screen.findByText(`Offline. Card as of ${formatToday()}.`)).toBeOnTheScreen();
+  });
+
+  it('keeps the card, with its date, after a refresh that returned 500', async () => {
+    const phone = await renderSignedInApp(await createInsuredMember());
+    await pressButton('Card');
+    phone.controls.failRequests('GET /home');
+
+    await pullToRefresh();
+
+    expect(await screen.findByText(new RegExp(`Card as of ${formatToday()}`))).toBeOnTheScreen();
+    expect(screen.getByText('Camille Tremblay')).toBeOnTheScreen();
+  });
+
+  it('shows accents, markup and a formula in a name as text', async () => {
+    const plan = { holderFirstName: '=1+1 Nguyễn Thị Ánh', holderLastName: '<b>x</b> O’Brien-Côté' };
+    await renderSignedInApp(await createInsuredMember({ plan }));
+
+    await pressButton('Card');
+
+    expect(await screen.findByText('=1+1 Nguyễn Thị Ánh <b>x</b> O’Brien-Côté')).toBeOnTheScreen();
   });
 
   it('opens in one tap from Home, without a request', async () => {

@@ -42,7 +42,7 @@ async function saveBankAccount(password: string) {
 }
 
 describe('Find a Provider', () => {
-  it('searches by postal code when location is denied', async () => {
+  it('acceptance check 12: searches by postal code when location is denied', async () => {
     await openProviderSearch(LOCATION_DENIED);
     await screen.findByText('Enter a postal code');
 

@@ -1,8 +1,8 @@
-import { createContributionEndpoint, getHomeEndpoint, type ContributionRequest } from '@tandem/core';
+import { getHomeEndpoint, type ContributionRequest } from '@tandem/core';
 import { enqueueFormMutation } from '../../outbox/enqueueFormMutation';
 import { invalidateEndpoints } from '../../query/invalidateEndpoints';
 import { useSession } from '../../session/SessionContext';
-import { LEDGER_ENDPOINTS } from '../transactions/ledgerEndpoints';
+import { buildContributionMutation } from './buildContributionMutation';
 
 /** Returns a function that resolves once the contribution is sent or waiting, and rejects when it is refused at once. */
 export function useEnqueueContribution(): (request: ContributionRequest) => Promise<void> {
@@ -10,13 +10,7 @@ export function useEnqueueContribution(): (request: ContributionRequest) => Prom
 
   return async (request) => {
     try {
-      await enqueueFormMutation(outbox, {
-        id: request.id,
-        resourceKey: `contributions/${request.id}`,
-        endpoint: createContributionEndpoint,
-        input: { body: request },
-        invalidatedEndpoints: LEDGER_ENDPOINTS,
-      });
+      await enqueueFormMutation(outbox, buildContributionMutation(request));
     } catch (error) {
       // The cached plan allowed what the server refused, as when the mandate was cancelled elsewhere.
       await invalidateEndpoints(queryClient, [getHomeEndpoint]);

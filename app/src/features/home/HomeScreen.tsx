@@ -4,6 +4,7 @@ import { QueryBoundary } from '../../query/QueryBoundary';
 import { Screen } from '../../ui';
 import { useBellAction } from '../notifications/useBellAction';
 import { useHomeQuery } from '../plans/queries';
+import { UnlinkedDraftsBanner } from '../plans/UnlinkedDraftsBanner';
 import { HomeContent } from './HomeContent';
 import { HomeSkeleton } from './HomeSkeleton';
 
@@ -21,7 +22,12 @@ export function HomeScreen(): ReactElement {
       onRefresh={homeQuery.refetch}
     >
       <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
-        {(home) => <HomeContent home={home} />}
+        {(home) => (
+          <>
+            <UnlinkedDraftsBanner home={home} />
+            <HomeContent home={home} />
+          </>
+        )}
       </QueryBoundary>
     </Screen>
   );

@@ -13,6 +13,13 @@ export const plans = {
   unlinkTitle: 'Unlink this plan?',
   unlinkThisPlan: 'Unlink this plan',
   unlinked: 'The plan is unlinked.',
+  unlinkedDrafts_one:
+    'A claim or contribution on this phone is for a plan that’s no longer linked. Link the plan again and we’ll send it.',
+  unlinkedDrafts_other:
+    '{{count}} claims or contributions on this phone are for a plan that’s no longer linked. Link the plan again and we’ll send them.',
+  discardDraftsTitle_one: 'Discard this draft?',
+  discardDraftsTitle_other: 'Discard these {{count}} drafts?',
+  discardDraftsMessage: 'This only clears your phone. Anything your insurer already received will still be processed.',
   planType: 'Type of plan',
   whichPlan: 'Which plan?',
   whereToFindNumbers: 'Your numbers are on your welcome letter, or you can ask your employer for them.',

@@ -15,6 +15,14 @@ export const plans: typeof en.plans = {
   unlinkTitle: 'Retirer ce régime?',
   unlinkThisPlan: 'Retirer ce régime',
   unlinked: 'Le régime est retiré.',
+  unlinkedDrafts_one:
+    'Une réclamation ou une cotisation sur ce téléphone concerne un régime retiré. Associez de nouveau le régime et nous l’enverrons.',
+  unlinkedDrafts_other:
+    '{{count}} réclamations ou cotisations sur ce téléphone concernent un régime retiré. Associez de nouveau le régime et nous les enverrons.',
+  discardDraftsTitle_one: 'Supprimer ce brouillon?',
+  discardDraftsTitle_other: 'Supprimer ces {{count}} brouillons?',
+  discardDraftsMessage:
+    'La suppression ne touche que ce téléphone. Ce que votre assureur a déjà reçu sera tout de même traité.',
   planType: 'Type de régime',
   whichPlan: 'Quel régime?',
   whereToFindNumbers:
