@@ -7,6 +7,8 @@ export default defineConfig({
     isolate: false,
     testTimeout: 30_000,
     hookTimeout: 60_000,
+    // A generated test's title names its endpoint in full.
+    chaiConfig: { truncateThreshold: 120 },
     // Far from Canada, so that a date that depends on the process's time zone fails a test.
     env: { TZ: 'Europe/Paris' },
   },

@@ -15,7 +15,7 @@ export const SAMPLE_CONTRACT_NO = '0451200';
 export const SAMPLE_GROUP_NO = 'G2040';
 
 /** Returns the documented sample file of an import. */
-export function readSample(endpoint: ImportEndpoint): string {
+export function readSample(endpoint: Pick<ImportEndpoint, 'path'>): string {
   return readFileSync(new URL(`../../docs/imports/${path.basename(endpoint.path)}.csv`, import.meta.url), 'utf8');
 }
 

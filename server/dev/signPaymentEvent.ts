@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
-import type { PaymentEvent } from '../src/payments/PaymentEvent';
 
-/** Returns the headers and the body of the request that delivers `event`. */
+/** Returns the headers and the body of the request that delivers `event`, which a test can make malformed. */
 export function signPaymentEvent(
-  event: PaymentEvent,
+  event: unknown,
   secret: string,
   signedAt = new Date(),
 ): { headers: Record<string, string>; body: string } {
