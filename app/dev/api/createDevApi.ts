@@ -53,9 +53,11 @@ export function createEndpointCaller(apiUrl: string, bearerToken: string): CallE
   };
 }
 
-export function createDevApi(apiUrl: string): DevApi {
+/** `listInboxEmails` is for a server without `/dev/` routes. */
+export function createDevApi(apiUrl: string, listInboxEmails?: DevApi['listEmails']): DevApi {
   const callBackOffice = createEndpointCaller(apiUrl, DEV_BACK_OFFICE_KEY);
-  const listEmails: DevApi['listEmails'] = (to) => callBackOffice(listEmailsEndpoint, { query: { to } });
+  const listEmails: DevApi['listEmails'] =
+    listInboxEmails ?? ((to) => callBackOffice(listEmailsEndpoint, { query: { to } }));
 
   async function getLatestCode(to: string): Promise<string> {
     const [email] = await listEmails(to);

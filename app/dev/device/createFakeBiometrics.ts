@@ -1,7 +1,7 @@
 import { p256 } from '@noble/curves/nist';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils';
-import { Platform } from 'react-native';
+import type { PlatformOSType } from 'react-native';
 import type { Biometrics, BiometryType, SignatureResult } from '../../src/device/Device';
 import { encodeBase64 } from './base64';
 import type { LifecycleControls } from './createFakeLifecycle';
@@ -23,6 +23,7 @@ const SPKI_PREFIX = hexToBytes('3059301306072a8648ce3d020106082a8648ce3d03010703
 export function createFakeBiometrics(
   phone: FakePhone,
   { showSystemView }: LifecycleControls,
+  platform: PlatformOSType,
 ): { biometrics: Biometrics; controls: BiometricControls } {
   const queuedOutcomes: BiometricOutcome[] = [];
   let promptCount = 0;
@@ -31,7 +32,7 @@ export function createFakeBiometrics(
   function showPrompt(): BiometricOutcome {
     promptCount += 1;
     // Android draws the prompt over the app without pausing it.
-    if (Platform.OS === 'ios') {
+    if (platform === 'ios') {
       showSystemView();
     }
     return queuedOutcomes.shift() ?? phone.getState().biometricOutcome;
@@ -54,7 +55,7 @@ export function createFakeBiometrics(
   return {
     biometrics: {
       // iOS reports no biometry during a lockout.
-      getType: () => Promise.resolve(isLockedOut && Platform.OS === 'ios' ? undefined : phone.getState().biometryType),
+      getType: () => Promise.resolve(isLockedOut && platform === 'ios' ? undefined : phone.getState().biometryType),
       createKey() {
         if (!phone.getState().biometryType) {
           return Promise.reject(new Error('createKey requires an enrolled biometry'));

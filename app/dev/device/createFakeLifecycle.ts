@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import type { PlatformOSType } from 'react-native';
 import type { AppState, Device } from '../../src/device/Device';
 import type { FakePhone } from './fakePhone';
 
@@ -16,7 +16,10 @@ export interface LifecycleControls {
 
 type LifecycleCapabilities = Pick<Device, 'clock' | 'subscribeToAppState'>;
 
-export function createFakeLifecycle(phone: FakePhone): { device: LifecycleCapabilities; controls: LifecycleControls } {
+export function createFakeLifecycle(
+  phone: FakePhone,
+  platform: PlatformOSType,
+): { device: LifecycleCapabilities; controls: LifecycleControls } {
   const listeners = new Set<(state: AppState) => void>();
 
   function setAppState(state: AppState): void {
@@ -50,7 +53,7 @@ export function createFakeLifecycle(phone: FakePhone): { device: LifecycleCapabi
       advanceClock,
       shiftWallClock,
       showSystemView() {
-        setAppState(Platform.OS === 'android' ? 'background' : 'inactive');
+        setAppState(platform === 'android' ? 'background' : 'inactive');
         setAppState('active');
       },
       spendTimeInBackground(durationMs) {

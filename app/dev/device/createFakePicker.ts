@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import type { PlatformOSType } from 'react-native';
 import type { FilePicker, PickedFile, PickResult } from '../../src/device/Device';
 import type { LifecycleControls } from './createFakeLifecycle';
 import type { FakePhone } from './fakePhone';
@@ -12,6 +12,7 @@ export interface PickerControls {
 export function createFakePicker(
   phone: FakePhone,
   { showSystemView }: LifecycleControls,
+  platform: PlatformOSType,
 ): { picker: FilePicker; controls: PickerControls } {
   const queuedOutcomes: (PickableFile[] | 'cancelled')[] = [];
 
@@ -31,7 +32,7 @@ export function createFakePicker(
 
   function pickPhotos(permission: 'camera' | 'photoLibrary'): Promise<PickResult> {
     // The gallery needs no permission from Android 11.
-    const needsPermission = permission === 'camera' || Platform.OS !== 'android';
+    const needsPermission = permission === 'camera' || platform !== 'android';
     if (needsPermission && phone.getState().permissions[permission] === 'denied') {
       showSystemView();
       return Promise.resolve({ status: 'denied' });
