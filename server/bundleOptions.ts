@@ -10,3 +10,10 @@ export const BUNDLE_OPTIONS = {
   sourcemap: true,
   external: Object.keys(packageJson.dependencies).filter((name) => name !== '@tandem/core'),
 } satisfies BuildOptions;
+
+/** The PDF parser goes beside `main.js`, which starts it by a relative path. */
+export const ENTRY_POINTS = [
+  'src/main.ts',
+  'src/commands/*.ts',
+  { in: 'src/features/files/parsePdfProcess.js', out: 'parsePdfProcess' },
+];

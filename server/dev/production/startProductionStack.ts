@@ -11,6 +11,7 @@ import { prepareDatabase } from '../prepareDatabase';
 import { signPaymentEvent } from '../signPaymentEvent';
 import { SmtpInbox } from '../SmtpInbox';
 import { createFileVolume, type FileVolume } from './createFileVolume';
+import { createServerBuild } from './createServerBuild';
 import { PAYMENT_EVENT_SECRET, startServerProcess, type ServerProcess } from './startServerProcess';
 import { startSmtpRelay, type SmtpRelay } from './startSmtpRelay';
 
@@ -50,7 +51,13 @@ export async function startProductionStack(): Promise<ProductionStack> {
   const inbox = new SmtpInbox();
   const smtpRelay = await startSmtpRelay(await inbox.start());
   const fileVolume = await createFileVolume();
-  const locations = { databaseUrl, smtpUrl: smtpRelay.url, fileDirectory: fileVolume.directory };
+  const build = await createServerBuild();
+  const locations = {
+    mainPath: build.mainPath,
+    databaseUrl,
+    smtpUrl: smtpRelay.url,
+    fileDirectory: fileVolume.directory,
+  };
   let server = await startServerProcess(locations);
 
   return {
@@ -85,7 +92,7 @@ export async function startProductionStack(): Promise<ProductionStack> {
     async close() {
       await server.kill();
       smtpRelay.close();
-      await Promise.all([inbox.close(), database.close(), fileVolume.delete()]);
+      await Promise.all([inbox.close(), database.close(), fileVolume.delete(), build.delete()]);
       await dropDatabase(databaseUrl);
     },
   };

@@ -1,13 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
-
-const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export const PAYMENT_EVENT_SECRET = `whsec_${Buffer.alloc(32, 'process').toString('base64')}`;
 
 export interface ServerLocations {
+  /** From `createServerBuild`. */
+  mainPath: string;
   databaseUrl: string;
   smtpUrl: string;
   fileDirectory: string;
@@ -47,10 +46,9 @@ function buildEnvironment({ databaseUrl, smtpUrl, fileDirectory }: ServerLocatio
   };
 }
 
-/** Runs the production entry point on a free port of 127.0.0.1. The database must be migrated. */
+/** Runs the production build on a free port of 127.0.0.1. The database must be migrated. */
 export async function startServerProcess(locations: ServerLocations): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    cwd: SERVER_DIRECTORY,
+  const child = spawn(process.execPath, [locations.mainPath], {
     env: buildEnvironment(locations),
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -6,6 +6,7 @@ import { buildFilePath, buildReceiptKey, MAX_ATTACHMENT_BYTES } from '@tandem/co
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createFileVolume } from '../../../dev/production/createFileVolume';
+import { createServerBuild } from '../../../dev/production/createServerBuild';
 import { startServerProcess } from '../../../dev/production/startServerProcess';
 import { createInflatingPdf } from '../../../test/createInflatingPdf';
 import { createTestMember } from '../../../test/createTestMember';
@@ -19,7 +20,9 @@ const MAX_RSS_MEBIBYTES = 512;
 const testServer = await createTestServer();
 const member = await createTestMember(testServer);
 const fileVolume = await createFileVolume();
+const build = await createServerBuild();
 const server = await startServerProcess({
+  mainPath: build.mainPath,
   databaseUrl: testServer.dependencies.database.ownerPool.options.connectionString ?? '',
   smtpUrl: testServer.inbox.url,
   fileDirectory: fileVolume.directory,
@@ -27,7 +30,7 @@ const server = await startServerProcess({
 
 afterAll(async () => {
   await server.kill();
-  await fileVolume.delete();
+  await Promise.all([fileVolume.delete(), build.delete()]);
 });
 
 const HEADERS = { authorization: `Bearer ${member.accessToken}`, 'content-type': 'image/jpeg' };
