@@ -5,7 +5,7 @@ import { buildDepositAccountRequest } from '../../dev/depositRequests';
 import { createTestInsurancePlan } from '../createInsuredMember';
 import { createTestSavingsPlan, recordPrices } from '../createSavingsMember';
 import type { TestServer } from '../createTestServer';
-import { addDepositAccount, contribute, createContributingMember } from '../savingsPayments';
+import { addDepositAccount, submitContribution, createContributingMember } from '../savingsPayments';
 import { createClaimInReview, createDecidedClaim, submitTestClaim, uploadTestReceipt } from '../testClaims';
 
 export const GOAL = { name: 'Retirement', targetCents: 50_000_000, targetDate: '2050-01-01' };
@@ -67,7 +67,7 @@ export async function createRecordHolder(server: TestServer) {
       unenrolledPlanId: unenrolledPlan.planId,
       accountId: saver.rrspId,
       mandateId: saver.mandateId,
-      transactionId: await contribute(saver, 5000),
+      transactionId: await submitContribution(saver, 5000),
       goalId,
       beneficiaryId,
     },
