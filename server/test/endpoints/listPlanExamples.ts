@@ -37,14 +37,14 @@ export function listInsuranceExamples({ insured, ids }: RecordHolder): Example[]
       query: { planId, patient: 'self', search: 'clinique', cursor: ids.submittedClaimId },
     }),
     createExample(api.getClaimEndpoint, { params: paidClaim }),
-    createExample(api.downloadClaimExplanationEndpoint, { params: paidClaim }),
+    createExample(api.downloadClaimExplanationEndpoint, { params: paidClaim, query: { language: 'fr' } }),
     createExample(api.claimRemainderEndpoint, { params: paidClaim, body: { id: randomUUID() } }),
     createExample(api.withdrawClaimEndpoint, { params: { claimId: ids.submittedClaimId } }),
     createExample(api.addClaimDocumentsEndpoint, {
       params: { claimId: ids.reviewedClaimId },
       body: { documentRequestId, attachmentKeys },
     }),
-    createExample(api.downloadYearlySummaryEndpoint, { params: { planId, year: '2026' } }),
+    createExample(api.downloadYearlySummaryEndpoint, { params: { planId, year: '2026' }, query: { language: 'fr' } }),
     createExample(api.saveDepositAccountEndpoint, buildDepositAccountRequest(insured)),
     createExample(api.searchProvidersEndpoint, {
       query: { specialty: 'physio', lat: '46.81', lng: '-71.21', radiusKm: '5' },
@@ -88,6 +88,6 @@ export function listSavingsExamples({ saver, unenrolledPlan, ids }: RecordHolder
     createExample(api.listTransactionsEndpoint, { query: { planId, accountId, cursor: transactionId } }),
     createExample(api.getTransactionEndpoint, { params: { transactionId } }),
     createExample(api.getAccountPerformanceEndpoint, { params: { accountId }, query: { range: '1Y' } }),
-    createExample(api.downloadStatementEndpoint, { params: { planId, period: '2026-Q1' } }),
+    createExample(api.downloadStatementEndpoint, { params: { planId, period: '2026-Q1' }, query: { language: 'fr' } }),
   ];
 }
