@@ -204,7 +204,7 @@ describe('going live, with requests alternating between two instances', () => {
     await backOffice.call(backOfficeApi.startClaimReviewEndpoint, { params });
     await backOffice.call(backOfficeApi.decideClaimEndpoint, { params, body: { status: 'Paid' } });
 
-    const explanation = await member.download(memberApi.downloadClaimExplanationEndpoint, { params });
+    const explanation = await member.download(memberApi.downloadClaimExplanationEndpoint, { params, query: {} });
     expect((await extractPdfText(explanation))[0]).toContain('$72.00');
   });
 
