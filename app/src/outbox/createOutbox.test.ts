@@ -24,7 +24,13 @@ async function createTestOutbox() {
     uploadFile: jest.fn(() => Promise.resolve({})),
     sendRequest: jest.fn(({ body }: HttpRequest) => Promise.resolve(body)),
   };
-  outbox = createOutbox({ storage, files, api, refreshQueries: () => Promise.resolve() });
+  outbox = createOutbox({
+    storage,
+    files,
+    api,
+    refreshQueries: () => Promise.resolve(),
+    isServerReachable: () => true,
+  });
 
   function enqueueClaim(id: string, storageKeys: string[] = []) {
     storageKeys.forEach((path) => writeFile(phone, path, createReceiptPdf()));

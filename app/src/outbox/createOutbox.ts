@@ -41,10 +41,12 @@ interface OutboxDependencies {
   storage: KeyValueStore;
   files: FileSystem;
   api: ApiClient;
+  /** Rejects when the server is unreachable. */
   refreshQueries: (queryKeys: string[][]) => Promise<void>;
+  isServerReachable: () => boolean;
 }
 
-export function createOutbox({ storage, files, api, refreshQueries }: OutboxDependencies): Outbox {
+export function createOutbox({ storage, files, api, refreshQueries, isServerReachable }: OutboxDependencies): Outbox {
   const entryStore = createEntryStore(storage);
   const uploader = createUploader(api, files, entryStore);
   const scheduler = createFlushScheduler(sendEntries);
@@ -77,6 +79,10 @@ export function createOutbox({ storage, files, api, refreshQueries }: OutboxDepe
     const isAccepted = entry.wasSent && (await repeatRequest(entry));
     if (!isAccepted) {
       await uploader.uploadFiles(entry);
+      // A sent entry cannot be edited, so a read tests the connection while the server appears to be unreachable.
+      if (!isServerReachable()) {
+        await refreshQueries(entry.invalidatedQueryKeys);
+      }
       // During the uploads the member can edit or discard the entry, and the next session can take the storage over.
       if (entryStore.findEntry(entry.id) !== entry || suspendedIds.has(entry.id) || scheduler.isStopped()) {
         return;

@@ -86,6 +86,7 @@ export function createSession(
     files: device.files,
     api,
     refreshQueries: (queryKeys) => refreshQueries(queryClient, queryKeys),
+    isServerReachable: () => transport.reachability.getState().isReachable,
   });
 
   return {

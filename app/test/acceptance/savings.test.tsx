@@ -102,6 +102,16 @@ describe('contributions', () => {
     expect(await listTransactions('Contribution')).toMatchObject([{ amountCents: 5000 }]);
   });
 
+  it('lets the member discard a contribution made offline', async () => {
+    const { phone } = await openSavings({ mandateStatus: 'Active' });
+    await changeDevice(() => phone.controls.setOnline(false));
+    await contribute50();
+
+    await pressButton('View the transaction');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
   it('leads to the mandate flow when the server refuses because the mandate was cancelled', async () => {
     const { member, mandateId } = await openSavings({ mandateStatus: 'Active' });
     await member.callApi(cancelMandateEndpoint, { params: { mandateId } });
