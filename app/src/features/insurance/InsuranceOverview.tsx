@@ -31,7 +31,7 @@ export function InsuranceOverview({ plan: serverPlan }: { plan: InsurancePlan })
           <Button
             isCompact
             icon={Camera}
-            label={t('claims.newClaim')}
+            label={t('insurance.newClaim')}
             onPress={() => navigation.navigate('NewClaim', { planId })}
           />
         )}

@@ -1,4 +1,5 @@
 export const insurance = {
+  newClaim: 'New claim',
   openClaims_one: '{{count}} in progress',
   openClaims_other: '{{count}} in progress',
   noOpenClaims: 'Your history and receipts',

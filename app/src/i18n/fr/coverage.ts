@@ -20,7 +20,7 @@ export const coverage: typeof en.coverage = {
   deductibleMet: 'Franchise de {{deductible}} payée',
   visits_one: '{{count}} autre visite',
   visits_other: '{{count}} autres visites',
-  visitsLeft: 'Assez pour {{visits}} au prix habituel de {{price}}',
+  visitsLeft: 'De quoi payer {{visits}} à {{price}}',
   costEstimate: {
     title: 'Combien ça me coûtera?',
     service: 'Service',

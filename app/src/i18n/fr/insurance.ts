@@ -1,6 +1,7 @@
 import type * as en from '../en';
 
 export const insurance: typeof en.insurance = {
+  newClaim: 'Réclamer',
   openClaims_one: '{{count}} en cours',
   openClaims_other: '{{count}} en cours',
   noOpenClaims: 'Votre historique et vos reçus',
