@@ -32,7 +32,7 @@ function listDocumentRequests(plan: InsurancePlan): ActionItem[] {
     }));
 }
 
-function buildRemainderItem(plan: InsurancePlan, claim: ClaimSummary, today: IsoDate): ActionItem {
+function buildRemainderItem(plan: InsurancePlan, claim: ClaimSummary, amountCents: number): ActionItem {
   const claimDeadline = shiftDate(claim.serviceDate, { months: CLAIM_DEADLINE_MONTHS });
   return {
     kind: 'hsaRemainder',
@@ -40,7 +40,7 @@ function buildRemainderItem(plan: InsurancePlan, claim: ClaimSummary, today: Iso
     planId: plan.id,
     claimId: claim.id,
     providerName: claim.providerName,
-    amountCents: calculateRemainderCents(plan, claim, today),
+    amountCents,
     deadline: getEarlierDate(claimDeadline, findHsaYear(plan, claim.serviceDate)?.claimableUntil),
     isRequired: false,
   };
@@ -48,9 +48,10 @@ function buildRemainderItem(plan: InsurancePlan, claim: ClaimSummary, today: Iso
 
 /** Offers one remainder at a time: they compete for the same credit, and the next appears once this one is claimed. */
 function findRemainderItem(plan: InsurancePlan, today: IsoDate, dismissedIds: string[]): ActionItem | undefined {
-  const items = plan.claims
-    .filter((claim) => calculateRemainderCents(plan, claim, today) > 0)
-    .map((claim) => buildRemainderItem(plan, claim, today));
+  const items = plan.claims.flatMap((claim) => {
+    const amountCents = calculateRemainderCents(plan, claim, today);
+    return amountCents > 0 ? [buildRemainderItem(plan, claim, amountCents)] : [];
+  });
   return sortActionItems(items).find(({ id }) => !dismissedIds.includes(id));
 }
 
