@@ -1,12 +1,15 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
-import { hashSha256 } from '../security/hashSha256';
 
 export type SendQuery = (text: string, values: readonly unknown[]) => Promise<unknown>;
 
-/** Names a statement after its text, so that each connection parses it once and can keep its plan. */
+const statementNamesByText = new Map<string, string>();
+
+/** Gives each distinct text one name, so that each connection parses it once and can keep its plan. */
 export function toPreparedStatement(text: string, values: readonly unknown[]): pg.QueryConfig {
-  return { name: hashSha256(text).toString('base64url'), text, values: [...values] };
+  const name = statementNamesByText.get(text) ?? `statement_${statementNamesByText.size}`;
+  statementNamesByText.set(text, name);
+  return { name, text, values: [...values] };
 }
 
 export function createKyselyClient(sendQuery: SendQuery, release: PostgresPoolClient['release']): PostgresPoolClient {
