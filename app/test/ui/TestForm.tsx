@@ -1,7 +1,7 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import * as v from 'valibot';
+import { useSchemaForm } from '../../src/forms/useSchemaForm';
 import { Screen } from '../../src/ui';
 
 interface TestFormProps {
@@ -11,11 +11,7 @@ interface TestFormProps {
 
 /** A screen with a form of one field, validated on blur. */
 export function TestForm({ schema = v.string(), children }: TestFormProps) {
-  const { control } = useForm({
-    mode: 'onTouched',
-    defaultValues: { value: '' },
-    resolver: valibotResolver(v.object({ value: schema })),
-  });
+  const { control } = useSchemaForm(v.object({ value: schema }), { value: '' });
 
   return <Screen header="none">{children({ control, name: 'value' })}</Screen>;
 }
