@@ -1,4 +1,5 @@
 import { renderAsync, screen } from '@testing-library/react-native';
+import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Credentials } from '../dev/api/createDevApi';
@@ -21,11 +22,15 @@ const views: DeviceViews = {
 };
 
 /** Launches the app. Without `phone`, it is a fresh install. */
-export async function renderApp(phone = createFakeDevice()): Promise<FakeDevice> {
+export async function renderApp(
+  phone = createFakeDevice(),
+  wrapper?: ComponentType<{ children: ReactNode }>,
+): Promise<FakeDevice> {
   await renderAsync(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App device={phone.device} apiUrl={TEST_API_URL} views={views} />
     </SafeAreaProvider>,
+    { wrapper },
   );
   return phone;
 }
