@@ -8,21 +8,29 @@ export function openActionItem(navigation: StackNavigation, item: ActionItem): v
     case 'hsaRemainder':
     case 'documentsRequested':
     case 'unsentDraft':
-      return navigation.navigate('ClaimDetail', { claimId: item.claimId });
+      navigation.navigate('ClaimDetail', { claimId: item.claimId });
+      break;
     case 'hsaExpiring':
     case 'hsaRunOutEnding':
-      return navigation.navigate('NewClaim', { planId, prefill: { type: 'hsa' } });
+      navigation.navigate('NewClaim', { planId, prefill: { type: 'hsa' } });
+      break;
     case 'unfinishedClaim':
-      return navigation.navigate('NewClaim', { planId });
+      navigation.navigate('NewClaim', { planId });
+      break;
     case 'benefitExpiring':
-      return navigation.navigate('Coverage', { planId, patientId: item.patientId });
+      navigation.navigate('Coverage', { planId, patientId: item.patientId });
+      break;
     case 'depositAccountMissing':
-      return navigation.navigate('EditDepositAccount', { planId });
+      navigation.navigate('EditDepositAccount', { planId });
+      break;
     case 'unclaimedMatch':
-      return navigation.navigate('ContributionRate', { planId, ratePct: item.ratePct });
+      navigation.navigate('ContributionRate', { planId, ratePct: item.ratePct });
+      break;
     case 'unfinishedEnrolment':
-      return navigation.navigate('Enrolment', { planId });
+      navigation.navigate('Enrolment', { planId });
+      break;
     case 'rrspDeadline':
-      return navigation.navigate('Contribute', { planId, accountId: item.accountId });
+      navigation.navigate('Contribute', { planId, accountId: item.accountId });
+      break;
   }
 }
