@@ -36,7 +36,7 @@ function getName({ method, path }: Endpoint) {
   return `${method} ${path}`;
 }
 
-function send(example: Example, token = TOKENS[example.endpoint.access]) {
+function sendExample(example: Example, token = TOKENS[example.endpoint.access]) {
   return rollbackServer.client.withToken(token).inject(toInjectOptions(example));
 }
 
@@ -51,7 +51,7 @@ function replaceIds(example: Example, pairs: typeof ID_PAIRS): Example {
 
 /** Sends `example` with the ids of `pairs` replaced. Returns the body of a success, without its generated parts. */
 async function readAcceptedBody(example: Example, pairs: typeof ID_PAIRS) {
-  const { statusCode, body } = await send(replaceIds(example, pairs));
+  const { statusCode, body } = await sendExample(replaceIds(example, pairs));
   expect(statusCode).toBeLessThan(500);
   return statusCode === 200 ? body.replace(/[\da-f-]{36}/g, 'ID') : undefined;
 }
@@ -73,7 +73,7 @@ it('every endpoint has an example', () => {
 });
 
 it.each(examples)('$name handles its example', async (example) => {
-  const { statusCode, body } = await send(example);
+  const { statusCode, body } = await sendExample(example);
 
   expect(statusCode, body).toBe(example.refusalCode ? ERROR_STATUSES[example.refusalCode] : 200);
 });
@@ -86,17 +86,17 @@ describe('authentication', () => {
   });
 
   it.each(backOfficeExamples)("$name refuses a member's token", async (example) => {
-    expect((await send(example, TOKENS.member)).json()).toMatchObject({ code: 'unauthenticated' });
+    expect((await sendExample(example, TOKENS.member)).json()).toMatchObject({ code: 'unauthenticated' });
   });
 
   it.each(memberExamples)('$name refuses a back-office key', async (example) => {
-    expect((await send(example, TOKENS.backOffice)).json()).toMatchObject({ code: 'unauthenticated' });
+    expect((await sendExample(example, TOKENS.backOffice)).json()).toMatchObject({ code: 'unauthenticated' });
   });
 });
 
 describe("another member's data", () => {
   it.each(memberExamples)('is not in the response of $name', async (example) => {
-    const { body } = await send(example);
+    const { body } = await sendExample(example);
 
     const otherValues = [otherMember.secret, otherMember.saver.email, ...Object.values(otherMember.ids)];
     expect(otherValues.filter((value) => body.includes(value))).toEqual([]);
@@ -135,7 +135,7 @@ describe('malformed input', () => {
       const failures: string[] = [];
 
       for (const { description, input } of listMalformedInputs(example.input)) {
-        const { statusCode } = await send({ ...example, input });
+        const { statusCode } = await sendExample({ ...example, input });
         failures.push(...(statusCode >= 500 ? [description] : []));
       }
 

@@ -65,7 +65,7 @@ function createLargeImage(pixelCount: number, width = Math.floor(Math.sqrt(pixel
 }
 
 /** Pads `content` to the size limit: a decoder ignores the bytes that follow a file. */
-async function upload(content: Buffer) {
+async function sendUpload(content: Buffer) {
   const body = Buffer.concat([content], MAX_ATTACHMENT_BYTES);
   const response = await fetch(buildUploadUrl(), { method: 'PUT', headers: HEADERS, body });
   return { status: response.status, body: await response.json() };
@@ -88,19 +88,19 @@ describe.runIf(process.platform === 'linux')('the server process stays under 512
   it('while it refuses an image of 100 million pixels', async () => {
     const image = await createTestImage(10_000, 10_000).jpeg({ optimiseCoding: false }).toBuffer();
 
-    expect(await upload(image)).toMatchObject({ body: { code: 'file_too_many_pixels' } });
+    expect(await sendUpload(image)).toMatchObject({ body: { code: 'file_too_many_pixels' } });
     expect(await readPeakRssMebibytes()).toBeLessThan(MAX_RSS_MEBIBYTES);
   });
 
   it('while it refuses a small PDF that inflates to 300 MB', async () => {
-    const response = await upload(createInflatingPdf(300 * MEBIBYTE));
+    const response = await sendUpload(createInflatingPdf(300 * MEBIBYTE));
 
     expect(response.body).toEqual({ code: 'file_corrupt', message: 'PDF does not parse (limitExceeded)' });
     expect(await readPeakRssMebibytes()).toBeLessThan(MAX_RSS_MEBIBYTES);
   });
 
   it('while it accepts a PDF of 10 MB', async () => {
-    expect(await upload(createInflatingPdf(MEBIBYTE))).toMatchObject({ status: 200 });
+    expect(await sendUpload(createInflatingPdf(MEBIBYTE))).toMatchObject({ status: 200 });
     expect(await readPeakRssMebibytes()).toBeLessThan(MAX_RSS_MEBIBYTES);
   });
 
@@ -120,7 +120,7 @@ describe.runIf(process.platform === 'linux')('the server process stays under 512
         .toBuffer(),
     ]);
 
-    const responses = await Promise.all(images.map(upload));
+    const responses = await Promise.all(images.map(sendUpload));
 
     await annotate(`peak RSS: ${await readPeakRssMebibytes()} MB`);
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200, 200]);
