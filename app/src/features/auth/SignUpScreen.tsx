@@ -33,6 +33,7 @@ export function SignUpScreen({ navigation, terms, onPasswordChosen }: SignUpScre
 
   const footer = (
     <>
+      <ErrorBanner error={signUp.error} />
       <Button label={t('auth.createAccount')} isLoading={signUp.isPending} onPress={signUp.run} />
       <Button label={t('auth.haveAccount')} variant="text" onPress={() => navigation.replace('SignIn')} />
     </>
@@ -49,7 +50,6 @@ export function SignUpScreen({ navigation, terms, onPasswordChosen }: SignUpScre
         label={t('auth.password')}
         onSubmitEditing={signUp.run}
       />
-      <ErrorBanner error={signUp.error} />
     </Screen>
   );
 }

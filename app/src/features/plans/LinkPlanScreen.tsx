@@ -43,6 +43,7 @@ export function LinkPlanScreen({ route, navigation }: StackScreenProps<'LinkPlan
 
   const footer = (
     <>
+      <ErrorBanner error={link.error} />
       <Button label={t('plans.linkThisPlan')} isLoading={link.isPending} onPress={link.run} />
       {route.params.isSkippable && (
         <Button label={t('plans.skip')} variant="text" onPress={() => navigation.goBack()} />
@@ -73,7 +74,6 @@ export function LinkPlanScreen({ route, navigation }: StackScreenProps<'LinkPlan
           onSubmitEditing={index === 1 ? link.run : undefined}
         />
       ))}
-      <ErrorBanner error={link.error} />
     </Screen>
   );
 }
