@@ -54,6 +54,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       UNIQUE (claim_id, id),
       FOREIGN KEY (plan_id, claim_id) REFERENCES claims (plan_id, id)
     );
+    CREATE INDEX ON document_requests (plan_id);
 
     CREATE TABLE files (
       storage_key text PRIMARY KEY,
@@ -77,6 +78,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       FOREIGN KEY (claim_id, document_request_id) REFERENCES document_requests (claim_id, id)
     );
     CREATE INDEX ON attachments (storage_key);
+    CREATE INDEX ON attachments (plan_id);
 
     ALTER TABLE claims ENABLE ROW LEVEL SECURITY;
     ALTER TABLE document_requests ENABLE ROW LEVEL SECURITY;

@@ -36,6 +36,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- Without IS NOT NULL, the planner can scan one of these indexes whole to find the Pending payouts.
     CREATE UNIQUE INDEX ON payouts (claim_id) WHERE claim_id IS NOT NULL AND status <> 'Failed';
     CREATE UNIQUE INDEX ON payouts (withdrawal_id) WHERE withdrawal_id IS NOT NULL AND status <> 'Failed';
+    CREATE INDEX ON payouts (plan_id);
     CREATE INDEX ON payouts (plan_id) WHERE status = 'Pending';
 
     ALTER TABLE deposit_accounts ENABLE ROW LEVEL SECURITY;

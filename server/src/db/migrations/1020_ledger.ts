@@ -68,6 +68,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (account_id, fund_id),
       FOREIGN KEY (account_id, plan_id) REFERENCES savings_accounts (id, plan_id)
     );
+    CREATE INDEX ON holdings (plan_id);
 
     ALTER TABLE payouts ADD FOREIGN KEY (withdrawal_id) REFERENCES transactions;
 
