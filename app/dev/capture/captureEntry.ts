@@ -70,7 +70,10 @@ export async function captureEntry(
     await entry.steps?.(context);
     await app.waitUntilIdle();
     const overflows = (await page.evaluate(listOverflowingTexts)).map((text) => `horizontal overflow: "${text}"`);
-    return { imagePaths: await saveScrolledImages(app, basePath), problems: [...consoleErrors, ...overflows] };
+    const imagePaths = await saveScrolledImages(app, basePath);
+    const { expectedError } = entry;
+    const unexpectedErrors = consoleErrors.filter((error) => !expectedError || !error.includes(expectedError));
+    return { imagePaths, problems: [...unexpectedErrors, ...overflows] };
   } catch (error) {
     return {
       imagePaths: [await saveImage(page, `${basePath}.failed.png`)],

@@ -23,6 +23,8 @@ export interface CatalogueEntry {
   start: 'freshInstall' | 'signedOut' | 'newMember' | 'demoMember';
   /** Marks the screen's fullest state, which is also rendered on a small phone and with large text. */
   isFullest?: boolean;
+  /** Part of the console error that this state is meant to log. */
+  expectedError?: string;
   /** Runs after the launch and before the sign-in: create data, or hold or fail Home's first request. */
   arrange?: (context: EntryContext) => Promise<unknown>;
   /** Leads to the state. The picture is taken once the app is idle. */

@@ -1,3 +1,4 @@
+import { changePasswordEndpoint } from '@tandem/core';
 import { fillCredentials } from '../browser/signIn';
 import type { CatalogueEntry, EntryContext } from './CatalogueEntry';
 
@@ -66,5 +67,29 @@ export const authEntries: CatalogueEntry[] = [
     start: 'signedOut',
     arrange: ({ app }) => app.controlDevice('setOnline', false),
     steps: submitSignIn,
+  },
+  {
+    name: 'auth-session-expired',
+    route: 'SignIn',
+    start: 'newMember',
+    async steps({ app, api, member }) {
+      const callOnOtherPhone = await api.signIn(member);
+      const body = { currentPassword: member.password, newPassword: 'walnut-harbour-lantern-7' };
+      await callOnOtherPhone(changePasswordEndpoint, { body });
+      await app.press('tabs.more');
+      await app.waitForText('auth.sessionExpired');
+    },
+  },
+  {
+    name: 'auth-recovery',
+    route: 'Welcome',
+    start: 'freshInstall',
+    isFullest: true,
+    expectedError: 'rejectNextCall matched call (openStorage)',
+    async steps({ app }) {
+      await app.controlDevice('rejectNextCall', 'openStorage');
+      await app.restart();
+      await app.waitForText('states.crashTitle');
+    },
   },
 ];

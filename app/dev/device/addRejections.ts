@@ -1,18 +1,21 @@
 import type { Device } from '../../src/device/Device';
-
-type RejectableCall = 'pick' | 'deleteTemporaryFiles' | 'keychainGet' | 'openStorage' | 'openUrl' | 'shareFile';
+import type { FakePhone, RejectableCall } from './fakePhone';
 
 export interface RejectionControls {
   /** Makes the next such call reject, as its native adapter can. `pick` is the camera or either picker. */
   rejectNextCall: (call: RejectableCall) => void;
 }
 
-export function addRejections(device: Device): { device: Device; controls: RejectionControls } {
+export function addRejections(phone: FakePhone, device: Device): { device: Device; controls: RejectionControls } {
   const { picker, keychain } = device;
-  const rejectedCalls = new Set<RejectableCall>();
 
   function runUnlessRejected<Result>(call: RejectableCall, run: () => Promise<Result>): Promise<Result> {
-    return rejectedCalls.delete(call) ? Promise.reject(new Error(`rejectNextCall matched call (${call})`)) : run();
+    const { rejectedCalls } = phone.getState();
+    if (!rejectedCalls.includes(call)) {
+      return run();
+    }
+    phone.setState({ rejectedCalls: rejectedCalls.filter((rejectedCall) => rejectedCall !== call) });
+    return Promise.reject(new Error(`rejectNextCall matched call (${call})`));
   }
 
   return {
@@ -31,7 +34,7 @@ export function addRejections(device: Device): { device: Device; controls: Rejec
     },
     controls: {
       rejectNextCall(call) {
-        rejectedCalls.add(call);
+        phone.setState(({ rejectedCalls }) => ({ rejectedCalls: [...rejectedCalls, call] }));
       },
     },
   };

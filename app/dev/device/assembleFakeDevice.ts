@@ -41,7 +41,7 @@ export function assembleFakeDevice(phone: FakePhone, platform: PlatformOSType): 
   const { picker, controls: pickerControls } = createFakePicker(phone, lifecycle.controls, platform);
   const { biometrics, controls: biometricControls } = createFakeBiometrics(phone, lifecycle.controls, platform);
 
-  const { device, controls: rejectionControls } = addRejections({
+  const { device, controls: rejectionControls } = addRejections(phone, {
     name: 'Simulated phone',
     appVersion,
     picker,

@@ -2,6 +2,8 @@ import type { Language } from '@tandem/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BiometryType } from '../../src/device/Device';
 
+export type RejectableCall = 'pick' | 'deleteTemporaryFiles' | 'keychainGet' | 'openStorage' | 'openUrl' | 'shareFile';
+
 export type Permission = 'camera' | 'photoLibrary' | 'location';
 export type BiometricOutcome = 'match' | 'cancelled' | 'failed' | 'lockedOut';
 
@@ -24,6 +26,8 @@ export interface PhoneState {
   language: Language;
   /** The text size setting. Only the preview applies it. */
   fontScale: number;
+  /** Each one rejects the next time that it is made, also after a restart. */
+  rejectedCalls: RejectableCall[];
   isServerReachable: boolean;
   isReportedConnected: boolean;
   permissions: Record<Permission, 'granted' | 'denied'>;
@@ -51,6 +55,7 @@ export function createFakePhone(overrides: Partial<PhoneState> = {}): FakePhone 
     hasInstallMarker: false,
     language: 'en',
     fontScale: 1,
+    rejectedCalls: [],
     isServerReachable: true,
     isReportedConnected: true,
     permissions: { camera: 'granted', photoLibrary: 'granted', location: 'granted' },
