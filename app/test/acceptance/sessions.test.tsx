@@ -237,8 +237,11 @@ describe('biometrics', () => {
     const member = await createTestMember();
     const phone = await renderBiometricOffer(member);
     await pressButton('Not now');
-    await revokeAppSession(member);
+    await goOffline(phone);
     await openMoreRow('Signed-in phones');
+    await screen.findByText('This didn’t load');
+    await revokeAppSession(member);
+    await changeDevice(() => phone.controls.setOnline(true));
     await screen.findByText(/You were signed out/);
 
     await signIn(member);
