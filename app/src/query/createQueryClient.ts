@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { UnreachableError } from '../api/ApiError';
 
 const STALE_TIME_MS = 60_000;
@@ -23,6 +23,8 @@ export async function refetchStaleQueries(queryClient: QueryClient): Promise<voi
 /** Refetches the matching queries that are on screen. Rejects only when the server is unreachable. */
 export async function refreshQueries(queryClient: QueryClient, queryKeys: string[][]): Promise<void> {
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  // Components receive the new data in a later task. Until then, they must keep showing the outbox's entry.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
   const unreachableError = queryKeys
     .flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey, type: 'active' }))
     .map((query) => query.state.error)
