@@ -6,6 +6,8 @@ import { runJob, type Job } from './Job';
 
 const WORKER_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
+/** An idle runner polls every two seconds. */
+const POLL_TIMEOUT_MS = 15_000;
 
 export interface Worker {
   /** Lets the jobs in progress finish. */
@@ -34,7 +36,17 @@ function startRunner(dependencies: Dependencies, jobs: Job[]): Promise<Runner> {
   });
 }
 
-/** Resolves once a new runner has stopped, by itself or because `signal` was aborted. */
+/** After a database failure, a runner can stop polling for jobs without settling its promise. */
+function waitUntilPollingStops(runner: Runner): Promise<void> {
+  return new Promise((resolve) => {
+    const timeout = globalThis.setTimeout(resolve, POLL_TIMEOUT_MS).unref();
+    runner.events.on('worker:getJob:start', () => {
+      timeout.refresh();
+    });
+  });
+}
+
+/** Resolves once a new runner has stopped taking jobs, by itself or because `signal` was aborted. */
 async function runUntilStopped(dependencies: Dependencies, jobs: Job[], signal: AbortSignal): Promise<void> {
   const runner = await startRunner(dependencies, jobs);
   const stopRunner = (): void => void Promise.allSettled([runner.stop()]);
@@ -42,7 +54,10 @@ async function runUntilStopped(dependencies: Dependencies, jobs: Job[], signal: 
     stopRunner();
   }
   signal.addEventListener('abort', stopRunner);
-  await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
+  await Promise.race([runner.promise, waitUntilPollingStops(runner)]).finally(() => {
+    signal.removeEventListener('abort', stopRunner);
+    stopRunner();
+  });
 }
 
 /** A runner stops itself when the database fails while it saves a job's result, so this starts another one. */
