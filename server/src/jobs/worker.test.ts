@@ -12,43 +12,70 @@ const server = await createTestServer();
 const { database } = server.dependencies;
 const WAIT_TIMEOUT_MS = 20_000;
 
-/** Starts a worker whose first job succeeds but cannot be deleted from the queue, and returns that job's `run`. */
-async function startWorkerWithLostResult(name: string) {
-  const job = { name, payloadSchema: v.unknown(), run: vi.fn<Job['run']>() };
+const TASK_REGISTRATION = 'INSERT ON graphile_worker._private_tasks';
+const JOB_DELETION = 'DELETE ON graphile_worker._private_jobs';
+
+/** Starts a worker with one job. Its connection is terminated at the first statement that matches `triggerEvent`. */
+async function startFailingWorker(triggerEvent: string) {
+  const job = { name: crypto.randomUUID(), payloadSchema: v.unknown(), run: vi.fn<Job['run']>() };
   // A sequence is not rolled back with the statement that fails.
   await sql`
-    DROP SEQUENCE IF EXISTS deletion_count;
-    CREATE SEQUENCE deletion_count;
-    CREATE OR REPLACE FUNCTION end_first_connection() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
-      PERFORM pg_terminate_backend(pg_backend_pid()) WHERE nextval('deletion_count') = 1;
-      RETURN OLD;
+    DROP FUNCTION IF EXISTS terminate_first_connection CASCADE;
+    DROP SEQUENCE IF EXISTS statement_count;
+    CREATE SEQUENCE statement_count;
+    CREATE FUNCTION terminate_first_connection() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+      PERFORM pg_terminate_backend(pg_backend_pid()) WHERE nextval('public.statement_count') = 1;
+      RETURN NULL;
     END $$;
-    CREATE OR REPLACE TRIGGER end_first_connection BEFORE DELETE ON graphile_worker._private_jobs
-      FOR EACH ROW EXECUTE FUNCTION end_first_connection();
+    CREATE TRIGGER terminate_first_connection BEFORE ${sql.raw(triggerEvent)}
+      EXECUTE FUNCTION terminate_first_connection();
   `.execute(database.owner);
   const worker = startWorker({ ...server.dependencies, logger: createLogger('silent') }, [job]);
   onTestFinished(() => worker.stop());
-  const enqueue = () => runOwnerTransaction(database, (transaction) => enqueueJob(transaction, job, {}));
-  await enqueue();
-  const deletionQuery = sql`SELECT FROM deletion_count WHERE is_called`;
-  await vi.waitUntil(async () => (await deletionQuery.execute(database.owner)).rows.length > 0, WAIT_TIMEOUT_MS);
-  return { run: job.run, enqueue };
+  return job;
 }
 
-describe("after the connection fails while a job's result is saved", () => {
+async function waitUntilConnectionFails() {
+  const query = sql`SELECT FROM statement_count WHERE is_called`;
+  await vi.waitUntil(async () => (await query.execute(database.owner)).rows.length > 0, WAIT_TIMEOUT_MS);
+}
+
+function enqueueTestJob(job: Job) {
+  return runOwnerTransaction(database, (transaction) => enqueueJob(transaction, job, {}));
+}
+
+describe('after the connection fails while the worker registers its tasks', () => {
   it('the worker runs the next job', async () => {
-    const { run, enqueue } = await startWorkerWithLostResult('first');
+    const job = await startFailingWorker(TASK_REGISTRATION);
+    await waitUntilConnectionFails();
 
-    await enqueue();
+    await enqueueTestJob(job);
 
-    await vi.waitFor(() => expect(run).toHaveBeenCalledTimes(2), WAIT_TIMEOUT_MS);
+    await vi.waitFor(() => expect(job.run).toHaveBeenCalledTimes(1), WAIT_TIMEOUT_MS);
+  });
+});
+
+describe("after the connection fails while a job's result is saved", () => {
+  async function runJobAndLoseResult() {
+    const job = await startFailingWorker(JOB_DELETION);
+    await enqueueTestJob(job);
+    await waitUntilConnectionFails();
+    return job;
+  }
+
+  it('the worker runs the next job', async () => {
+    const job = await runJobAndLoseResult();
+
+    await enqueueTestJob(job);
+
+    await vi.waitFor(() => expect(job.run).toHaveBeenCalledTimes(2), WAIT_TIMEOUT_MS);
   });
 
   it('the job runs again once its lock is five minutes old', async () => {
-    const { run } = await startWorkerWithLostResult('second');
+    const job = await runJobAndLoseResult();
 
     await unlockAbandonedJobs(database, new Date(Date.now() + 5 * 60_000));
 
-    await vi.waitFor(() => expect(run).toHaveBeenCalledTimes(2), WAIT_TIMEOUT_MS);
+    await vi.waitFor(() => expect(job.run).toHaveBeenCalledTimes(2), WAIT_TIMEOUT_MS);
   });
 });

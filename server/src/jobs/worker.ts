@@ -6,8 +6,6 @@ import { runJob, type Job } from './Job';
 
 const WORKER_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
-/** An idle runner polls every two seconds. */
-const POLL_TIMEOUT_MS = 15_000;
 
 export interface Worker {
   /** Lets the jobs in progress finish. */
@@ -36,17 +34,21 @@ function startRunner(dependencies: Dependencies, jobs: Job[]): Promise<Runner> {
   });
 }
 
-/** After a database failure, a runner can stop polling for jobs without settling its promise. */
-function waitUntilPollingStops(runner: Runner): Promise<void> {
-  return new Promise((resolve) => {
-    const timeout = globalThis.setTimeout(resolve, POLL_TIMEOUT_MS).unref();
-    runner.events.on('worker:getJob:start', () => {
-      timeout.refresh();
-    });
+/**
+ * A graphile-worker 0.17 runner does not always survive a database failure, or settle its promise after one:
+ * it caches a failed registration of its tasks, which fails every later poll, and it miscounts the pending results
+ * after failing to save one, which blocks its shutdown.
+ */
+function waitUntilQueryFails(runner: Runner): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    const rejectWithCause = ({ error }: { error: unknown }): void =>
+      reject(new Error('job queue query failed', { cause: error }));
+    runner.events.once('worker:getJob:error', rejectWithCause);
+    runner.events.once('pool:fatalError', rejectWithCause);
   });
 }
 
-/** Resolves once a new runner has stopped taking jobs, by itself or because `signal` was aborted. */
+/** Runs a new runner until `signal` is aborted. Rejects when the runner fails. */
 async function runUntilStopped(dependencies: Dependencies, jobs: Job[], signal: AbortSignal): Promise<void> {
   const runner = await startRunner(dependencies, jobs);
   const stopRunner = (): void => void Promise.allSettled([runner.stop()]);
@@ -54,13 +56,13 @@ async function runUntilStopped(dependencies: Dependencies, jobs: Job[], signal: 
     stopRunner();
   }
   signal.addEventListener('abort', stopRunner);
-  await Promise.race([runner.promise, waitUntilPollingStops(runner)]).finally(() => {
+  await Promise.race([runner.promise, waitUntilQueryFails(runner)]).finally(() => {
     signal.removeEventListener('abort', stopRunner);
     stopRunner();
   });
 }
 
-/** A runner stops itself when the database fails while it saves a job's result, so this starts another one. */
+/** Replaces the runner after each failure. */
 export function startWorker(dependencies: Dependencies, jobs: Job[]): Worker {
   const stopController = new AbortController();
   const { signal } = stopController;
