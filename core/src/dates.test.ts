@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
-import { countDaysBetween, getRecurringPeriod, getToday, isValidDate, isWithinPeriod, shiftDate } from './dates';
+import {
+  countDaysBetween,
+  getPlanToday,
+  getRecurringPeriod,
+  getToday,
+  isValidDate,
+  isWithinPeriod,
+  shiftDate,
+} from './dates';
 
 describe('getToday', () => {
   it.each([
@@ -10,6 +18,12 @@ describe('getToday', () => {
     ['BC', '2026-03-02T06:30:00Z', '2026-03-01'],
   ] as const)('in %s at %s is %s', (province, time, expectedDate) => {
     expect(getToday(province, new Date(time))).toBe(expectedDate);
+  });
+});
+
+describe('getPlanToday', () => {
+  it("uses planProvince when the member's province has another date", () => {
+    expect(getPlanToday({ province: 'QC', planProvince: 'BC' }, new Date('2027-01-01T06:00:00Z'))).toBe('2026-12-31');
   });
 });
 

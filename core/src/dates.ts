@@ -43,6 +43,11 @@ export function getToday(province: Province, now: Date): IsoDate {
   return toIsoDate(DateTime.fromJSDate(now, { zone: TIME_ZONE_BY_PROVINCE[province] }));
 }
 
+/** Returns the date that the server applies to a plan. A savings plan's `province` is the member's, which sets no date. */
+export function getPlanToday(plan: { province: Province; planProvince?: Province }, now: Date): IsoDate {
+  return getToday(plan.planProvince ?? plan.province, now);
+}
+
 /**
  * Adds the years and months, stopping at the end of a shorter month, then the days. It equals Luxon's `plus`, which is
  * too slow to call for each point of a chart or each claim of a history.

@@ -37,6 +37,7 @@ export function buildSavingsPlan(overrides: Partial<SavingsPlan> = {}): SavingsP
     groupName: 'Atelier Boréal',
     holderName: 'Camille Tremblay',
     province: 'QC',
+    planProvince: 'QC',
     features: ['enrolment', 'contributions'],
     endsOn: null,
     enrolled: true,

@@ -1,4 +1,4 @@
-import { getToday } from '../dates';
+import { getPlanToday } from '../dates';
 import type { PlanDeposits } from '../deposits';
 import type { InsurancePlan } from '../insurance/insurancePlan';
 import type { SavingsPlan } from '../savings/savingsPlan';
@@ -37,9 +37,9 @@ export function listActionItems(sources: ActionItemSources, now: Date): ActionIt
   const { insurancePlans, savingsPlans, mandateNoticeDays, draftItems, dismissedIds } = sources;
   const items = sortActionItems([
     ...draftItems,
-    ...insurancePlans.flatMap((plan) => listInsuranceActionItems(plan, getToday(plan.province, now), dismissedIds)),
+    ...insurancePlans.flatMap((plan) => listInsuranceActionItems(plan, getPlanToday(plan, now), dismissedIds)),
     ...insurancePlans.filter((plan) => plan.features.includes('directDeposit')).flatMap(listDepositItems),
-    ...savingsPlans.flatMap((plan) => listSavingsActionItems(plan, getToday(plan.province, now), mandateNoticeDays)),
+    ...savingsPlans.flatMap((plan) => listSavingsActionItems(plan, getPlanToday(plan, now), mandateNoticeDays)),
     ...savingsPlans.flatMap(listDepositItems),
   ]);
   // Two plans yield the same RRSP item, because the room belongs to the member.

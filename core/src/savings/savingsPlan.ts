@@ -31,6 +31,8 @@ export const savingsPlanSchema = v.object({
   holderName: v.string(),
   /** The member's province, which decides `features` and tax withholding. */
   province: provinceSchema,
+  /** The plan's own province, which decides its dates. */
+  planProvince: provinceSchema,
   features: v.array(v.picklist(SAVINGS_FEATURES)),
   /** The last day on which the plan accepts contributions. */
   endsOn: v.nullable(v.string()),

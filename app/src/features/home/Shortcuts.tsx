@@ -1,4 +1,4 @@
-import { canSubmitClaims, getToday, listContributionAccounts, type Home } from '@tandem/core';
+import { canSubmitClaims, getPlanToday, listContributionAccounts, type Home } from '@tandem/core';
 import Camera from 'lucide-react-native/icons/camera';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,10 +15,10 @@ export function Shortcuts({ home }: { home: Home }): ReactElement {
   const navigation = useStackNavigation();
   const { choosePlan, planSheet } = usePlanChooser();
   const now = useNow();
-  const plansWithClaims = home.insurancePlans.filter((plan) => canSubmitClaims(plan, getToday(plan.province, now)));
+  const plansWithClaims = home.insurancePlans.filter((plan) => canSubmitClaims(plan, getPlanToday(plan, now)));
   const plansWithCard = home.insurancePlans.filter((plan) => plan.card);
   const plansWithContributions = home.savingsPlans.filter(
-    (plan) => listContributionAccounts(plan, getToday(plan.province, now)).length > 0,
+    (plan) => listContributionAccounts(plan, getPlanToday(plan, now)).length > 0,
   );
 
   return (

@@ -1,11 +1,10 @@
 import {
   ERROR_STATUSES,
   getHomeEndpoint,
-  getToday,
+  getPlanToday,
   type Home,
   type InsurancePlan,
   type IsoDate,
-  type Province,
   type SavingsPlan,
 } from '@tandem/core';
 import { ApiError } from '../../api/ApiError';
@@ -47,6 +46,6 @@ export function usePlanQuery(planId: string): QueryState<InsurancePlan | Savings
 }
 
 /** Returns the date in the plan's province, which is the date that the server applies. */
-export function usePlanToday({ province }: { province: Province }): IsoDate {
-  return getToday(province, useNow());
+export function usePlanToday(plan: InsurancePlan | SavingsPlan): IsoDate {
+  return getPlanToday(plan, useNow());
 }

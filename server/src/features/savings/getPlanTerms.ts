@@ -14,6 +14,7 @@ export interface PlanTerms extends Pick<
   | 'groupName'
   | 'holderName'
   | 'province'
+  | 'planProvince'
   | 'features'
   | 'endsOn'
   | 'enrolled'
@@ -51,6 +52,7 @@ export async function getPlanTerms(transaction: DatabaseTransaction, planId: str
   return {
     ...plan,
     province,
+    planProvince,
     features,
     enrolled: enrolledAt !== null,
     contributionRatePct: Number(plan.contributionRatePct),

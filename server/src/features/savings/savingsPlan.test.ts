@@ -64,6 +64,14 @@ describe('a savings plan on Home', () => {
     expect(await getHomeSavingsPlan(member)).toMatchObject({ province: 'ON', features: ['statements'] });
   });
 
+  it("keeps planProvince when the member's address is in another province", async () => {
+    const member = await createSavingsMember(server, { plan: { province: 'QC' } });
+
+    await member.client.call(saveAddressEndpoint, { body: ONTARIO_ADDRESS });
+
+    expect(await getHomeSavingsPlan(member)).toMatchObject({ planProvince: 'QC' });
+  });
+
   it("counts contributions from midnight on January 1 in the plan's province", async () => {
     server.clock.set('2026-01-01T04:59:00Z');
     const member = await createSavingsMember(server, { balanceCents: 10_000 });
