@@ -9,7 +9,7 @@ import {
 import { runMemberTransaction, runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
-import { reauthenticate } from '../../security/reauthenticate';
+import { verifyReauthentication } from '../../security/verifyReauthentication';
 import { notifySecurityChange } from '../notifications/notifySecurityChange';
 import { acceptTerms } from './acceptTerms';
 import { startEmailChange, verifyEmailChange } from './changeEmail';
@@ -19,7 +19,7 @@ import { exportData } from './exportData';
 export function addAccountRoutes(router: Router, { database }: Dependencies): void {
   router.addMemberRoute(startEmailChangeEndpoint, async (request) => {
     const { session, body, now } = request;
-    await reauthenticate(database, request);
+    await verifyReauthentication(database, request);
     return runOwnerTransaction(database, async (transaction) => ({
       verificationId: await startEmailChange(transaction, session.memberId, body.email, now),
     }));
@@ -44,7 +44,7 @@ export function addAccountRoutes(router: Router, { database }: Dependencies): vo
 
   router.addMemberRoute(exportDataEndpoint, async (request) => {
     const { session, now } = request;
-    await reauthenticate(database, request);
+    await verifyReauthentication(database, request);
     return runMemberTransaction(database, session.memberId, async (transaction) => {
       await notifySecurityChange(transaction, session.memberId, 'dataExported', now);
       return { exportedAt: now.toISOString(), sections: await exportData(transaction) };
@@ -52,7 +52,7 @@ export function addAccountRoutes(router: Router, { database }: Dependencies): vo
   });
 
   router.addMemberRoute(deleteAccountEndpoint, async (request) => {
-    await reauthenticate(database, request);
+    await verifyReauthentication(database, request);
     await runOwnerTransaction(database, (transaction) =>
       deleteAccount(transaction, request.session.memberId, request.now),
     );

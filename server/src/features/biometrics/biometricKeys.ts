@@ -1,7 +1,7 @@
 import type { DatabaseTransaction } from '../../db/Database';
 import { createFieldError } from '../../http/ApiError';
 import type { Session } from '../../http/authentication';
-import { parsePublicKey } from '../../security/reauthenticate';
+import { parsePublicKey } from '../../security/verifyReauthentication';
 import { notifySecurityChange } from '../notifications/notifySecurityChange';
 
 function isP256PublicKey(publicKey: string): boolean {

@@ -2,7 +2,7 @@ import { createChallengeEndpoint, disableBiometricsEndpoint, enableBiometricsEnd
 import { runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
-import { reauthenticate } from '../../security/reauthenticate';
+import { verifyReauthentication } from '../../security/verifyReauthentication';
 import { removeBiometricKey, saveBiometricKey } from './biometricKeys';
 import { createChallenge } from './createChallenge';
 
@@ -13,7 +13,7 @@ export function addBiometricsRoutes(router: Router, { database }: Dependencies):
 
   router.addMemberRoute(enableBiometricsEndpoint, async (request) => {
     const { session, body, now } = request;
-    await reauthenticate(database, request);
+    await verifyReauthentication(database, request);
     await runOwnerTransaction(database, (transaction) => saveBiometricKey(transaction, session, body.publicKey, now));
     return {};
   });

@@ -3,7 +3,7 @@ import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
-import { reauthenticate } from '../../security/reauthenticate';
+import { verifyReauthentication } from '../../security/verifyReauthentication';
 import { createMandate, findRepeatedMandate } from './createMandate';
 import { getMandate } from './getMandate';
 
@@ -22,7 +22,7 @@ export function addMandateRoutes(router: Router, dependencies: Dependencies): vo
     if (repeatedMandate) {
       return repeatedMandate;
     }
-    await reauthenticate(database, request);
+    await verifyReauthentication(database, request);
     return runMemberTransaction(database, memberId, (transaction) =>
       createMandate(transaction, dependencies, memberId, body, now),
     );

@@ -3,7 +3,7 @@ import { runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import type { Session } from '../../http/authentication';
-import { reauthenticateWithPassword } from '../../security/reauthenticate';
+import { verifyMemberPassword } from '../../security/verifyReauthentication';
 import { hashNewPassword } from '../auth/hashNewPassword';
 import { issueTokens } from '../auth/sessions';
 import { savePasswordHash } from './savePasswordHash';
@@ -15,7 +15,7 @@ export async function changePassword(
   { currentPassword, newPassword }: EndpointRequest<typeof changePasswordEndpoint>['body'],
   now: Date,
 ): Promise<Tokens> {
-  await reauthenticateWithPassword(database, { memberId, password: currentPassword }, now);
+  await verifyMemberPassword(database, { memberId, password: currentPassword }, now);
   const passwordHash = await hashNewPassword(newPassword, 'newPassword');
   return runOwnerTransaction(database, async (transaction) => {
     await savePasswordHash(transaction, memberId, passwordHash, now);

@@ -1,7 +1,7 @@
 import type { checkPasswordEndpoint, EndpointRequest } from '@tandem/core';
 import type { Database } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
-import { reauthenticateWithPassword } from '../../security/reauthenticate';
+import { verifyMemberPassword } from '../../security/verifyReauthentication';
 
 /** A member id is random, so reporting an unknown one reveals nothing; it signs a deleted login's phone out. */
 export async function checkUnlockPassword(
@@ -17,6 +17,6 @@ export async function checkUnlockPassword(
   if (!member) {
     throw new ApiError('unauthenticated', `member ${credentials.memberId} does not exist`);
   }
-  await reauthenticateWithPassword(database, credentials, now);
+  await verifyMemberPassword(database, credentials, now);
   return member;
 }

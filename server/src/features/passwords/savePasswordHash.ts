@@ -1,6 +1,6 @@
 import type { DatabaseTransaction } from '../../db/Database';
 import { clearAttempts } from '../../security/attemptLimits';
-import { REAUTHENTICATION_LIMIT } from '../../security/reauthenticate';
+import { REAUTHENTICATION_LIMIT } from '../../security/verifyReauthentication';
 import { PASSWORD_LIMIT } from '../auth/signIn';
 import { notifySecurityChange } from '../notifications/notifySecurityChange';
 import { deleteVerifications } from '../verification/deleteVerifications';

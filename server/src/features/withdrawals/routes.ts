@@ -2,7 +2,7 @@ import { createWithdrawalEndpoint } from '@tandem/core';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
-import { reauthenticate } from '../../security/reauthenticate';
+import { verifyReauthentication } from '../../security/verifyReauthentication';
 import { findRepeatedTransaction } from '../transactions/insertMemberTransaction';
 import { createWithdrawal } from './createWithdrawal';
 
@@ -15,7 +15,7 @@ export function addWithdrawalRoutes(router: Router, { database }: Dependencies):
     if (repeatedWithdrawal) {
       return repeatedWithdrawal;
     }
-    await reauthenticate(database, request);
+    await verifyReauthentication(database, request);
     return runMemberTransaction(database, session.memberId, (transaction) => createWithdrawal(transaction, body, now));
   });
 }

@@ -61,7 +61,7 @@ async function checkSignature(
 }
 
 /** For a request that only the password can confirm. Call it outside any transaction. */
-export function reauthenticateWithPassword(
+export function verifyMemberPassword(
   database: Database,
   { memberId, password }: { memberId: string; password: string },
   now: Date,
@@ -75,7 +75,7 @@ export function reauthenticateWithPassword(
  * Verifies the request's proof, or throws. Call it outside any transaction. A route that creates something with a
  * client-generated id looks for that id first, so that a repeated request needs no valid proof.
  */
-export function reauthenticate(database: Database, request: ReauthenticatedRequest): Promise<void> {
+export function verifyReauthentication(database: Database, request: ReauthenticatedRequest): Promise<void> {
   const { memberId } = request.session;
   const proof = request.body.reauthentication;
   return limitFailedAttempts(database, REAUTHENTICATION_LIMIT, memberId, request.now, () =>
