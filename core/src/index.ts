@@ -29,6 +29,7 @@ export * from './insurance/benefits';
 export * from './insurance/claim';
 export * from './insurance/costShares';
 export * from './insurance/coverage';
+export * from './insurance/duplicateClaims';
 export * from './insurance/findClaimViolation';
 export * from './insurance/hsa';
 export * from './insurance/insurancePlan';

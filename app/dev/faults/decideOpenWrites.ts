@@ -10,7 +10,10 @@ async function decideClaim(serverUrl: string, claimId: string, isPaid: boolean):
   await callBackOffice(startClaimReviewEndpoint, { params: { claimId } });
   await callBackOffice(decideClaimEndpoint, {
     params: { claimId },
-    body: isPaid ? { status: 'Paid' } : { status: 'Rejected', rejectionReason: 'other', reason: 'Illegible receipt' },
+    // Two generated claims can have the same amount.
+    body: isPaid
+      ? { status: 'Paid', isSeparateExpense: true }
+      : { status: 'Rejected', rejectionReason: 'other', reason: 'Illegible receipt' },
   });
 }
 

@@ -71,6 +71,7 @@ const MEMBER_ERROR_STATUSES = {
 const BACK_OFFICE_ERROR_STATUSES = {
   claim_transition_invalid: 409,
   paid_amount_too_large: 422,
+  expense_already_reimbursed: 409,
   transaction_not_reversible: 409,
   nothing_to_export: 409,
   not_ready: 503,

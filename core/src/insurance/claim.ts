@@ -51,6 +51,9 @@ export type Expense = Pick<
   'type' | 'benefitCode' | 'patientId' | 'serviceDate' | 'amountCents' | 'otherPlanPaidCents'
 >;
 
+// These rejections are about coverage. The others dispute the expense itself, which the member corrects and resubmits.
+const COVERAGE_REJECTION_REASONS: RejectionReason[] = ['notCovered', 'maximumReached'];
+
 const NEXT_STATUSES: Record<ClaimStatus, ClaimStatus[]> = {
   Submitted: ['InReview', 'Withdrawn'],
   InReview: ['Paid', 'Rejected'],
@@ -72,17 +75,7 @@ export function isActiveClaim(claim: Pick<ClaimSummary, 'status'>): boolean {
   return claim.status === 'Paid' || isOpenClaim(claim);
 }
 
-type ExpenseIdentity = Pick<ClaimSummary, 'patientId' | 'serviceDate' | 'providerName' | 'amountCents'>;
-
-export function isSameExpense(claim: ExpenseIdentity, expense: ExpenseIdentity): boolean {
-  return (
-    claim.patientId === expense.patientId &&
-    claim.serviceDate === expense.serviceDate &&
-    claim.amountCents === expense.amountCents &&
-    new Intl.Collator('fr-CA', { sensitivity: 'base' }).compare(claim.providerName, expense.providerName.trim()) === 0
-  );
-}
-
-export function findDuplicateClaim(claims: ClaimSummary[], expense: ExpenseIdentity): ClaimSummary | undefined {
-  return claims.find((claim) => isActiveClaim(claim) && isSameExpense(claim, expense));
+/** Whether a decision accepted the expense as real, whatever it paid. */
+export function isConfirmedExpense({ status, rejectionReason }: ClaimSummary): boolean {
+  return status === 'Paid' || (rejectionReason !== null && COVERAGE_REJECTION_REASONS.includes(rejectionReason));
 }

@@ -52,6 +52,16 @@ describe('listMedicalExpenses', () => {
     expect(listMedicalExpenses(claims)).toMatchObject([{ outOfPocketCents: 0 }]);
   });
 
+  it("counts the HSA's payment for a rejected expense that the plan paid later", () => {
+    const claims = [
+      buildClaim({ status: 'Rejected', rejectionReason: 'notCovered' }),
+      buildHsaClaim({ status: 'Paid', originalClaimId: 'claim', amountCents: 4000, paidCents: 4000 }),
+      buildClaim({ id: 'resubmission', status: 'Paid', paidCents: 6000 }),
+    ];
+
+    expect(listMedicalExpenses(claims)).toMatchObject([{ billedCents: 10_000, outOfPocketCents: 0 }]);
+  });
+
   it.each([
     buildClaim({ status: 'InReview' }),
     buildClaim({ status: 'Withdrawn' }),

@@ -1,7 +1,7 @@
 import { isWithinPeriod, shiftDate, type IsoDate, type Period } from '../dates';
 import { sumCents } from '../money';
-import type { ClaimSummary } from './claim';
-import { isConfirmedExpense, isRejectedDuplicate } from './remainder';
+import { isConfirmedExpense, type ClaimSummary } from './claim';
+import { isRejectedDuplicate, listRemainderClaims } from './duplicateClaims';
 
 export interface ExpenseTotals {
   billedCents: number;
@@ -25,8 +25,9 @@ function isDistinctExpense(claim: ClaimSummary, claims: ClaimSummary[]): boolean
 export function listMedicalExpenses(claims: ClaimSummary[]): MedicalExpense[] {
   return claims
     .filter((claim) => isDistinctExpense(claim, claims))
-    .map(({ id, patientId, serviceDate, providerName, amountCents, otherPlanPaidCents }) => {
-      const relatedClaims = claims.filter((claim) => claim.id === id || claim.originalClaimId === id);
+    .map((claim) => {
+      const { patientId, serviceDate, providerName, amountCents, otherPlanPaidCents } = claim;
+      const relatedClaims = [claim, ...listRemainderClaims(claims, claim)];
       const reimbursedCents = otherPlanPaidCents + sumCents(relatedClaims.map(({ paidCents }) => paidCents ?? 0));
       const outOfPocketCents = amountCents - reimbursedCents;
       return { patientId, serviceDate, providerName, billedCents: amountCents, reimbursedCents, outOfPocketCents };

@@ -1,33 +1,9 @@
 import type { IsoDate } from '../dates';
-import { isActiveClaim, isSameExpense, type ClaimSummary, type Expense, type RejectionReason } from './claim';
+import { isActiveClaim, isConfirmedExpense, type ClaimSummary, type Expense } from './claim';
+import { isRejectedDuplicate, listRemainderClaims } from './duplicateClaims';
 import { findClaimViolation } from './findClaimViolation';
 import { findHsaYear } from './hsa';
 import type { InsurancePlan } from './insurancePlan';
-
-// These rejections are about coverage. The others dispute the expense itself, which the member corrects and resubmits.
-const COVERAGE_REJECTION_REASONS: RejectionReason[] = ['notCovered', 'maximumReached'];
-
-/** Whether a decision accepted the expense as real, whatever it paid. */
-export function isConfirmedExpense({ status, rejectionReason }: ClaimSummary): boolean {
-  return status === 'Paid' || (rejectionReason !== null && COVERAGE_REJECTION_REASONS.includes(rejectionReason));
-}
-
-function isSubmittedBefore(first: ClaimSummary, second: ClaimSummary): boolean {
-  return first.submittedAt === second.submittedAt ? first.id < second.id : first.submittedAt < second.submittedAt;
-}
-
-/**
- * Whether `claim` is Rejected and its expense already counts through another of `claims`: one that is paid or open,
- * or an earlier one that was rejected for coverage.
- */
-export function isRejectedDuplicate(claim: ClaimSummary, claims: ClaimSummary[]): boolean {
-  return (
-    claim.status === 'Rejected' &&
-    claims
-      .filter((other) => other.originalClaimId === null && isSameExpense(other, claim))
-      .some((other) => isActiveClaim(other) || (isConfirmedExpense(other) && isSubmittedBefore(other, claim)))
-  );
-}
 
 /** Returns what the HSA can pay on `today` toward `expense`, after this plan paid `paidCents`. */
 export function calculateHsaShareCents(
@@ -54,7 +30,7 @@ export function calculateRemainderCents(plan: InsurancePlan, claim: ClaimSummary
     claim.source === 'import' ||
     !isConfirmedExpense(claim) ||
     isRejectedDuplicate(claim, plan.claims) ||
-    findRemainderClaim(plan, claim.id)
+    listRemainderClaims(plan.claims, claim).some(isActiveClaim)
   ) {
     return 0;
   }

@@ -15,7 +15,12 @@ const messageSchema = createTextSchema(500);
 const adjustmentSchema = v.object({ paidCents: centsSchema, reason: messageSchema });
 
 const claimDecisionSchema = v.variant('status', [
-  v.object({ status: v.literal('Paid'), adjustment: v.optional(adjustmentSchema) }),
+  v.object({
+    status: v.literal('Paid'),
+    adjustment: v.optional(adjustmentSchema),
+    /** Confirms that the claim is a second expense with the same patient, date, provider and amount as another. */
+    isSeparateExpense: v.optional(v.boolean()),
+  }),
   v.pipe(
     v.object({
       status: v.literal('Rejected'),

@@ -30,7 +30,7 @@ export function buildPaidClaimUpdate(
   plan: InsurancePlan,
   expense: Expense,
   adjustment: ClaimAdjustment | undefined,
-): ClaimUpdate {
+): ClaimUpdate & { paidCents: number } {
   const breakdown = buildBreakdown(plan, expense);
   const reimbursement = calculateReimbursement(breakdown);
   const paidCents = adjustment?.paidCents ?? reimbursement.paidCents;

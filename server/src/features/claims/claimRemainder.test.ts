@@ -107,6 +107,16 @@ describe('POST /claims/:claimId/remainder', () => {
     expect(await listOpenClaims(member)).toMatchObject([{ type: 'hsa', amountCents: 9500 }]);
   });
 
+  it('refuses a resubmitted claim whose rejected predecessor has a remainder claim', async () => {
+    const member = await createInsuredMember(server);
+    const rejection = { status: 'Rejected', rejectionReason: 'notCovered' } as const;
+    await sendRemainder(member, await createDecidedClaim(server, member, {}, rejection));
+
+    const response = await sendRemainder(member, await createDecidedClaim(server, member));
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'remainder_unavailable' } });
+  });
+
   it('refuses a plan without an HSA', async () => {
     const member = await createInsuredMember(server, { plan: { hsaAllotments: [] } });
 

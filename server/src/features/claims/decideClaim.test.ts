@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addClaimDocumentsEndpoint, getClaimEndpoint } from '@tandem/core';
+import { addClaimDocumentsEndpoint, claimRemainderEndpoint, getClaimEndpoint } from '@tandem/core';
 import {
   decideClaimEndpoint,
   recordCardClaimEndpoint,
   requestClaimDocumentsEndpoint,
+  startClaimReviewEndpoint,
   type ClaimDecision,
 } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
@@ -56,7 +57,7 @@ describe('POST /back-office/claims/:claimId/decision', () => {
 
     const claims = [
       await createDecidedClaim(server, member, prescription),
-      await createDecidedClaim(server, member, prescription),
+      await createDecidedClaim(server, member, { ...prescription, serviceDate: '2026-06-14' }),
     ];
 
     expect(claims.map(({ paidCents }) => paidCents)).toEqual([6000, 8000]);
@@ -71,7 +72,11 @@ describe('POST /back-office/claims/:claimId/decision', () => {
 
   it('shares one maximum between concurrent decisions', async () => {
     const member = await createMemberWithMaximum(10_000);
-    const claims = await Promise.all([1, 2, 3].map(() => createClaimInReview(server, member, { amountCents: 6000 })));
+    const claims = await Promise.all(
+      ['2026-06-01', '2026-06-02', '2026-06-03'].map((serviceDate) =>
+        createClaimInReview(server, member, { serviceDate, amountCents: 6000 }),
+      ),
+    );
 
     const paidClaims = await Promise.all(
       claims.map(({ id }) => server.backOffice.call(decideClaimEndpoint, { params: { claimId: id }, body: PAID })),
@@ -158,6 +163,59 @@ describe('POST /back-office/claims/:claimId/decision', () => {
     const emails = await server.listEmails(member.email);
     expect(emails.map(({ subject }) => subject)).toContain('Your claim was paid');
     expect(JSON.stringify(emails)).not.toMatch(/Rivière|physio|72\.00/i);
+  });
+});
+
+describe('a second claim for one expense', () => {
+  /** The plan paid $72 of the $95 expense. */
+  async function createDuplicateInReview() {
+    const member = await createInsuredMember(server);
+    await createDecidedClaim(server, member);
+    return createClaimInReview(server, member);
+  }
+
+  it('is not paid after the HSA paid the rejected first claim', async () => {
+    const member = await createInsuredMember(server);
+    const rejectedClaim = await createDecidedClaim(
+      server,
+      member,
+      {},
+      { status: 'Rejected', rejectionReason: 'notCovered' },
+    );
+    const remainderClaim = await member.client.call(claimRemainderEndpoint, {
+      params: { claimId: rejectedClaim.id },
+      body: { id: randomUUID() },
+    });
+    await server.backOffice.call(startClaimReviewEndpoint, { params: { claimId: remainderClaim.id } });
+    await sendDecision(remainderClaim, PAID);
+    const resubmission = await createClaimInReview(server, member, { providerName: 'clinique  riviere' });
+
+    const response = await sendDecision(resubmission, PAID);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'expense_already_reimbursed', remainingCents: 0 } });
+  });
+
+  it('is not paid by a concurrent decision', async () => {
+    const member = await createInsuredMember(server);
+    const claims = [await createClaimInReview(server, member), await createClaimInReview(server, member)];
+
+    const responses = await Promise.all(claims.map((claim) => sendDecision(claim, PAID)));
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+
+  it('can be paid what the first claim left unpaid', async () => {
+    const adjustment = { paidCents: 2300, reason: 'Exception' };
+
+    const response = await sendDecision(await createDuplicateInReview(), { status: 'Paid', adjustment });
+
+    expect(response.body).toMatchObject({ status: 'Paid', paidCents: 2300 });
+  });
+
+  it('is paid in full with isSeparateExpense', async () => {
+    const response = await sendDecision(await createDuplicateInReview(), { status: 'Paid', isSeparateExpense: true });
+
+    expect(response.body).toMatchObject({ status: 'Paid', paidCents: 7200 });
   });
 });
 

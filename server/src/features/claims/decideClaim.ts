@@ -1,4 +1,4 @@
-import { canTransition, type Claim } from '@tandem/core';
+import { calculateUnreimbursedCents, canTransition, type Claim } from '@tandem/core';
 import type { ClaimDecision } from '@tandem/core/back-office';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
@@ -33,7 +33,16 @@ async function buildDecisionUpdate(
   }
   // Reading as of the submission includes the claim's whole benefit period, however long the review took.
   const plan = await getInsurancePlan(transaction, claim.planId, new Date(claim.submittedAt));
-  return buildPaidClaimUpdate(plan, claim, decision.adjustment);
+  const update = buildPaidClaimUpdate(plan, claim, decision.adjustment);
+  const remainingCents = calculateUnreimbursedCents(plan.claims, claim);
+  if (update.paidCents > remainingCents && !decision.isSeparateExpense) {
+    throw new ApiError(
+      'expense_already_reimbursed',
+      `paidCents (${update.paidCents}) exceeds remainingCents (${remainingCents}), which other claims for the same expense left unpaid`,
+      { remainingCents },
+    );
+  }
+  return update;
 }
 
 export async function decideClaim(
