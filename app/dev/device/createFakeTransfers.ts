@@ -30,7 +30,7 @@ export function createFakeTransfers(
       }
       const response = await sendTransfer(transfer, { method: 'PUT', body: decodeBase64(file.base64) });
       transfer.onProgress?.(1);
-      return { status: response.status, body: await response.text() };
+      return { status: response.status, body: await response.text(), retryAfter: response.headers.get('Retry-After') };
     },
     async downloadFile(transfer) {
       const response = await sendTransfer(transfer, { method: 'GET' });

@@ -21,13 +21,20 @@ export interface Transport {
   downloadFile(transfer: TransferRequest, headers: Headers): Promise<unknown>;
 }
 
+/** Ignores the header's date form, because the phone's clock can be wrong. */
+function parseRetryAfterSeconds(header: string | null | undefined): number | undefined {
+  return header && /^\d+$/.test(header) ? Number(header) : undefined;
+}
+
 /** Proxies and captive portals respond with other content, which makes this throw something other than `ApiError`. */
-function parseResult({ status, body }: HttpResult): unknown {
-  const json: unknown = JSON.parse(body);
-  if (status >= 400) {
-    throw new ApiError(status, v.parse(errorResponseSchema, json));
+function parseResult({ status, body, retryAfter }: HttpResult): unknown {
+  if (status < 400) {
+    return JSON.parse(body);
   }
-  return json;
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), errorResponseSchema), body);
+  throw result.success
+    ? new ApiError(status, result.output)
+    : new UnreachableError(`response with status ${status} is not an API error`, parseRetryAfterSeconds(retryAfter));
 }
 
 export function createTransport(device: Device, apiUrl: string): Transport {
@@ -40,7 +47,7 @@ export function createTransport(device: Device, apiUrl: string): Transport {
       return json;
     } catch (error) {
       reachability.setState({ isReachable: error instanceof ApiError });
-      throw error instanceof ApiError
+      throw error instanceof ApiError || error instanceof UnreachableError
         ? error
         : new UnreachableError(`no API response for ${urlPath}: ${String(error)}`);
     }
@@ -57,7 +64,7 @@ export function createTransport(device: Device, apiUrl: string): Transport {
         body: hasBody ? JSON.stringify(request.body) : undefined,
         signal: abortController.signal,
       });
-      return { status: response.status, body: await response.text() };
+      return { status: response.status, body: await response.text(), retryAfter: response.headers.get('Retry-After') };
     } finally {
       clearTimeout(timeout);
     }

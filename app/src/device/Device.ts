@@ -48,6 +48,8 @@ export interface HttpResult {
   status: number;
   /** Empty for a successful download. */
   body: string;
+  /** The `Retry-After` header. A download does not report it. */
+  retryAfter?: string | null;
 }
 
 export interface PickedFile {

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { KeyValueStore } from '../device/Device';
+import type { FileSystem, KeyValueStore } from '../device/Device';
 import { createStoredValue } from '../storage/createStoredValue';
 import { outboxEntrySchema, type OutboxEntry } from './OutboxEntry';
 
@@ -14,7 +14,8 @@ export interface EntryStore {
   state: StoreApi<OutboxState>;
   findEntry(id: string): OutboxEntry | undefined;
   saveEntry(entry: OutboxEntry): void;
-  deleteEntry(id: string): void;
+  /** Deletes the entry before it returns, and resolves once its files are deleted. */
+  deleteEntry(entry: OutboxEntry): Promise<void>;
 }
 
 function sortEntries(entries: OutboxEntry[]): OutboxEntry[] {
@@ -22,7 +23,7 @@ function sortEntries(entries: OutboxEntry[]): OutboxEntry[] {
 }
 
 /** Keeps one storage value per entry, because the storage has no transactions. */
-export function createEntryStore(storage: KeyValueStore): EntryStore {
+export function createEntryStore(storage: KeyValueStore, files: FileSystem): EntryStore {
   const storedEntries = storage
     .listKeys()
     .flatMap((id) => createStoredValue(storage, id, outboxEntrySchema).get() ?? []);
@@ -39,9 +40,10 @@ export function createEntryStore(storage: KeyValueStore): EntryStore {
       createStoredValue(storage, entry.id, outboxEntrySchema).set(entry);
       state.setState({ entries: sortEntries([...listOtherEntries(entry.id), entry]) });
     },
-    deleteEntry(id) {
+    async deleteEntry({ id, uploads }) {
       storage.delete(id);
       state.setState({ entries: listOtherEntries(id) });
+      await Promise.all(uploads.map(({ path }) => files.delete(path)));
     },
   };
 }

@@ -1,9 +1,12 @@
 const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_BACKOFF_MS = 60_000;
+const MAX_RETRY_AFTER_MS = 15 * 60_000;
 
-export interface FlushScheduler {
-  /** Resolves after a pass that started no earlier than this call. Restarts the backoff. */
+interface FlushScheduler {
+  /** Resolves after a pass that started no earlier than this call. Restarts the backoff, and does not wait for it. */
   flush(): Promise<void>;
+  /** Called during a pass, sets the least delay before the retry that follows it. */
+  postponeRetry(delayMs: number): void;
   stop(): void;
   isStopped(): boolean;
 }
@@ -14,20 +17,20 @@ export function createFlushScheduler(runPass: () => Promise<boolean>): FlushSche
   let queuedPass: Promise<void> | undefined;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let retryAfterMs = 0;
   let isStopped = false;
 
   function scheduleRetry(): void {
     if (!isStopped) {
-      retryTimeout = setTimeout(
-        () => void queuePass(),
-        Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
-      );
+      const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_BACKOFF_MS);
+      retryTimeout = setTimeout(() => void queuePass(), Math.max(backoffMs, retryAfterMs));
       failureCount += 1;
     }
   }
 
   async function startPass(): Promise<void> {
     queuedPass = undefined;
+    retryAfterMs = 0;
     clearTimeout(retryTimeout);
     if (isStopped || (await runPass().catch(() => false))) {
       failureCount = 0;
@@ -46,6 +49,9 @@ export function createFlushScheduler(runPass: () => Promise<boolean>): FlushSche
     flush() {
       failureCount = 0;
       return queuePass();
+    },
+    postponeRetry(delayMs) {
+      retryAfterMs = Math.max(retryAfterMs, Math.min(delayMs, MAX_RETRY_AFTER_MS));
     },
     isStopped: () => isStopped,
     stop() {

@@ -1,5 +1,5 @@
-import { buildFilePath, ERROR_STATUSES } from '@tandem/core';
-import { ApiError } from '../api/ApiError';
+import { buildFilePath } from '@tandem/core';
+import { createApiError } from '../api/ApiError';
 import type { ApiClient } from '../api/createApiClient';
 import type { FileSystem } from '../device/Device';
 import type { EntryStore } from './createEntryStore';
@@ -21,8 +21,7 @@ export function createUploader(api: ApiClient, files: FileSystem, { state }: Ent
       return;
     }
     if (!(await files.exists(upload.path))) {
-      const message = `local file ${upload.path} does not exist`;
-      throw new ApiError(ERROR_STATUSES.attachment_missing, { code: 'attachment_missing', message });
+      throw createApiError('attachment_missing', `local file ${upload.path} does not exist`);
     }
     await api.uploadFile({ urlPath: buildFilePath(upload.storageKey), path: upload.path, onProgress }, upload.mime);
     uploadedKeys.add(upload.storageKey);

@@ -1,6 +1,6 @@
-import { ERROR_STATUSES, refreshTokensEndpoint, tokensSchema, type Tokens } from '@tandem/core';
+import { refreshTokensEndpoint, tokensSchema, type Tokens } from '@tandem/core';
 import * as v from 'valibot';
-import { ApiError, hasErrorCode } from '../api/ApiError';
+import { createApiError, hasErrorCode } from '../api/ApiError';
 import type { ApiClient, Authorize } from '../api/createApiClient';
 import type { Keychain } from '../device/Device';
 
@@ -25,10 +25,6 @@ interface Authorizer {
   authorizeTokenReplacement: Authorize;
 }
 
-function createUnauthenticatedError(message: string): ApiError {
-  return new ApiError(ERROR_STATUSES.unauthenticated, { code: 'unauthenticated', message });
-}
-
 export function createAuthorizer(options: AuthorizerOptions): Authorizer {
   const { publicApi, keychain, waitUntilUnlocked, isClosed, onExpired } = options;
   let accessToken = options.initialAccessToken;
@@ -37,7 +33,7 @@ export function createAuthorizer(options: AuthorizerOptions): Authorizer {
 
   function assertOpen(): void {
     if (isClosed()) {
-      throw createUnauthenticatedError('session is closed');
+      throw createApiError('unauthenticated', 'session is closed');
     }
   }
 
@@ -52,7 +48,7 @@ export function createAuthorizer(options: AuthorizerOptions): Authorizer {
     const refreshToken = await keychain.get(REFRESH_TOKEN_ITEM);
     assertOpen();
     if (refreshToken === undefined) {
-      throw createUnauthenticatedError(`keychain has no item ${REFRESH_TOKEN_ITEM}`);
+      throw createApiError('unauthenticated', `keychain has no item ${REFRESH_TOKEN_ITEM}`);
     }
     const tokens = await publicApi.callEndpoint(refreshTokensEndpoint, { body: { refreshToken } });
     return (await saveTokens(tokens)).accessToken;

@@ -196,6 +196,35 @@ describe('New Claim', () => {
     expect(screen.getByRole('button', { name: 'View receipt 1' })).toBeOnTheScreen();
   });
 
+  it('deletes the restored form’s receipts when the member starts over', async () => {
+    const { phone } = await renderInsuredApp();
+    await fillClaimForm();
+    await restartSignedInApp(phone);
+    await pressButton('Claim');
+
+    await pressButton('Discard it and start over');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+    expect(listUploadPaths(phone)).toEqual([]);
+  });
+
+  it('deletes the receipts of an interrupted edit whose draft was sent unedited', async () => {
+    const { phone } = await renderInsuredApp();
+    await changeDevice(() => phone.controls.setOnline(false));
+    await fillClaimForm();
+    await submitClaimForm();
+    await pressButton('Edit');
+    await pressButton('Gallery');
+    await screen.findByRole('button', { name: 'View receipt 2' });
+    await restartSignedInApp(phone);
+    await changeDevice(() => phone.controls.setOnline(true));
+    await waitFor(() => expect(listUploadPaths(phone)).toHaveLength(1));
+
+    await pressButton('Claim');
+
+    expect(listUploadPaths(phone)).toEqual([]);
+  });
+
   it('deletes the receipts only once the member confirms leaving', async () => {
     const { phone } = await renderInsuredApp();
     await fillClaimForm();

@@ -26,7 +26,12 @@ export async function uploadFile(transfer: FileTransfer): Promise<HttpResult> {
 
     const monitor = monitorTransfer(transfer, () => request.abort());
     request.upload.onprogress = (event) => monitor.reportProgress(event.loaded, event.total);
-    request.onload = () => resolve({ status: request.status, body: request.responseText });
+    request.onload = () =>
+      resolve({
+        status: request.status,
+        body: request.responseText,
+        retryAfter: request.getResponseHeader('Retry-After'),
+      });
     // Follows every outcome. After `load` the promise is already resolved.
     request.onloadend = () => {
       monitor.stop();

@@ -1,5 +1,5 @@
-import { checkPasswordEndpoint, ERROR_STATUSES, signInEndpoint } from '@tandem/core';
-import { ApiError, hasErrorCode, UnreachableError } from '../../api/ApiError';
+import { checkPasswordEndpoint, signInEndpoint } from '@tandem/core';
+import { ApiError, createApiError, hasErrorCode, UnreachableError } from '../../api/ApiError';
 import type { Services } from '../../services/createServices';
 import type { Session } from '../../session/createSession';
 
@@ -13,7 +13,7 @@ interface UnlockContext extends Pick<Services, 'publicApi' | 'sessionManager'> {
 /** The server did not respond, and the verifier takes no more attempts. */
 export class OfflineUnlockError extends Error {}
 
-function openLock(session: Session): void {
+function completeUnlock(session: Session): void {
   session.biometricKey.resetFailures();
   session.lock.unlock();
 }
@@ -24,17 +24,16 @@ async function unlockOffline(session: Session, password: string): Promise<void> 
     throw new OfflineUnlockError('passwordVerifier is missing or has no attempt left');
   }
   if (result === 'mismatch') {
-    const message = 'password does not match passwordVerifier';
-    throw new ApiError(ERROR_STATUSES.password_incorrect, { code: 'password_incorrect', message });
+    throw createApiError('password_incorrect', 'password does not match passwordVerifier');
   }
-  openLock(session);
+  completeUnlock(session);
 }
 
 async function unlockOnline(context: UnlockContext, credentials: { email: string; password: string }): Promise<void> {
   const { session, publicApi, sessionManager, deviceName } = context;
   if ((await session.passwordVerifier.compare(credentials.password)) === 'match') {
     await session.passwordVerifier.save(credentials.password);
-    openLock(session);
+    completeUnlock(session);
     return;
   }
   // The password changed on another phone, which revoked this session.

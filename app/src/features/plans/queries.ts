@@ -1,5 +1,4 @@
 import {
-  ERROR_STATUSES,
   getHomeEndpoint,
   getPlanToday,
   type Home,
@@ -7,7 +6,7 @@ import {
   type IsoDate,
   type SavingsPlan,
 } from '@tandem/core';
-import { ApiError } from '../../api/ApiError';
+import { createApiError } from '../../api/ApiError';
 import { useNow } from '../../device/useNow';
 import type { QueryState } from '../../query/QueryState';
 import { useApiQuery } from '../../query/useApiQuery';
@@ -23,8 +22,7 @@ function selectPlan<Plan extends { id: string }>(
 ): QueryState<Plan> {
   const plan = plans?.find(({ id }) => id === planId);
   if (plans && !plan) {
-    const message = `planId ${planId} is not linked`;
-    error = new ApiError(ERROR_STATUSES.not_found, { code: 'not_found', message });
+    error = createApiError('not_found', `planId ${planId} is not linked`);
   }
   return { data: plan, dataUpdatedAt, error, isFetching, refetch };
 }

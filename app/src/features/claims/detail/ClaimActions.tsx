@@ -37,13 +37,11 @@ export function ClaimActions(detail: ClaimDetail): ReactElement {
   const { originalClaimId } = claim;
   const canStartClaim = originalClaimId === null && plan.features.includes(claim.type) && canSubmitClaims(plan, today);
 
-  const claimRemainder = useAsyncAction(() => {
+  const claimRemainder = useAsyncAction(async () => {
     const claimId = device.createUuid();
-    const firstAttempt = outbox.enqueue(buildRemainderMutation(claim.id, claimId));
-    if (outbox.hasEntry(claimId)) {
-      navigation.push('ClaimDetail', { claimId, isJustSubmitted: true });
-    }
-    return firstAttempt;
+    outbox.save(buildRemainderMutation(claim.id, claimId));
+    navigation.push('ClaimDetail', { claimId, isJustSubmitted: true });
+    await outbox.flush();
   });
 
   function openNewClaim(prefill: ClaimPrefill): void {

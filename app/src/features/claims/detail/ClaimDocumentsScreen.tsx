@@ -37,13 +37,12 @@ export function ClaimDocumentsScreen({ route, navigation }: StackScreenProps<'Cl
   }
 
   const send = useAsyncAction(async () => {
-    const firstAttempt = session.outbox.enqueue(buildDocumentsMutation(claimId, requestId, receipts));
-    if (session.outbox.hasEntry(requestId)) {
-      storage.delete();
-      allowLeaving();
-      navigation.goBack();
-    }
-    if ((await firstAttempt) === undefined) {
+    session.outbox.save(buildDocumentsMutation(claimId, requestId, receipts));
+    storage.delete();
+    allowLeaving();
+    navigation.goBack();
+    await session.outbox.flush();
+    if (!session.outbox.findEntry(requestId)) {
       showToast(t('claimDetail.documentsSent'));
     }
   });

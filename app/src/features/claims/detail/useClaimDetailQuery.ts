@@ -1,6 +1,6 @@
 import { getClaimEndpoint, type Claim } from '@tandem/core';
 import { useEffect } from 'react';
-import { getQueryKey } from '../../../query/getQueryKey';
+import { invalidateEndpoints } from '../../../query/invalidateEndpoints';
 import type { QueryState } from '../../../query/QueryState';
 import { useApiQuery } from '../../../query/useApiQuery';
 import { useSession } from '../../../session/SessionContext';
@@ -35,18 +35,18 @@ export function useClaimDetailQuery(claimId: string): QueryState<ClaimDetail> {
   const recordQuery = useApiQuery(getClaimEndpoint, { params: { claimId } }, { isEnabled: !isDraft });
   const record = recordQuery.data;
 
+  // While the outbox holds a write, only the listed copy reflects it.
   const isRecordNewer = recordQuery.dataUpdatedAt > homeQuery.dataUpdatedAt && !listedClaim?.outboxEntry;
   const claim = isRecordNewer ? record : (listedClaim ?? record);
   const plan = plans.find(({ id }) => id === claim?.planId);
 
-  const isOutOfSync = plan && record && listedClaim && hasDiverged(record, listedClaim, plan);
+  const isInconsistent = Boolean(plan && record && listedClaim && hasDiverged(record, listedClaim, plan));
   useEffect(() => {
-    if (isOutOfSync) {
-      CLAIM_QUERY_ENDPOINTS.forEach(
-        (endpoint) => void queryClient.invalidateQueries({ queryKey: getQueryKey(endpoint) }, { cancelRefetch: false }),
-      );
+    if (isInconsistent) {
+      // A request that is already under way brings the newer copy, so it is not restarted.
+      void invalidateEndpoints(queryClient, CLAIM_QUERY_ENDPOINTS, { cancelRefetch: false });
     }
-  }, [isOutOfSync, queryClient]);
+  }, [isInconsistent, queryClient]);
 
   return {
     data: plan && claim && { plan, claim, record },

@@ -19,17 +19,17 @@ import { ProviderFields } from './ProviderFields';
 import { ReceiptsField } from './ReceiptsField';
 import { ReviewButton } from './ReviewButton';
 import { getClaimFormStorage, type StoredClaimForm } from './storedClaimForm';
+import { useClaimFormPersistence } from './useClaimFormPersistence';
 
 interface ClaimFormScreenProps {
   plan: InsurancePlan;
   initialForm: StoredClaimForm;
-  onDiscard: () => void;
   /** Given for a restored form. */
   onStartOver: (() => void) | undefined;
 }
 
 /** Does not subscribe to the form: each child watches the values that it needs. */
-export function ClaimFormScreen({ plan, initialForm, onDiscard, onStartOver }: ClaimFormScreenProps): ReactElement {
+export function ClaimFormScreen({ plan, initialForm, onStartOver }: ClaimFormScreenProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const navigation = useStackNavigation();
@@ -37,6 +37,7 @@ export function ClaimFormScreen({ plan, initialForm, onDiscard, onStartOver }: C
   const today = usePlanToday(plan);
   const isKeyboardVisible = useIsKeyboardVisible();
   const form = useSchemaForm(createClaimFormSchema(locale), initialForm.values);
+  useClaimFormPersistence(form, plan.id, initialForm);
 
   function openReview({ receipts, amount, otherPlanPaid, ...fields }: ValidClaimForm): void {
     const request = v.parse(claimRequestSchema, {
@@ -91,12 +92,7 @@ export function ClaimFormScreen({ plan, initialForm, onDiscard, onStartOver }: C
       </FieldRow>
       {!isKeyboardVisible && estimate}
       <OtherPlanField form={form} plan={plan} />
-      <ClaimFormGuard
-        form={form}
-        planId={plan.id}
-        unchangedValues={onStartOver ? undefined : initialForm.values}
-        onDiscard={onDiscard}
-      />
+      <ClaimFormGuard form={form} planId={plan.id} unchangedValues={onStartOver ? undefined : initialForm.values} />
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function NewClaimScreen({ route }: StackScreenProps<'NewClaim'>): ReactEl
 function ClaimFormLoader({ plan, params }: { plan: InsurancePlan; params: StackParamList['NewClaim'] }): ReactElement {
   const { outbox } = useSession();
   const mergedPlan = useMergedPlan(plan);
-  const { initialForm, isRestored, discardForm, startOver } = useInitialClaimForm(plan, params);
+  const { initialForm, isRestored, startOver } = useInitialClaimForm(plan, params);
   const { claimId, isDraftEdit } = initialForm;
 
   useEffect(() => (isDraftEdit ? outbox.suspend(claimId) : undefined), [outbox, claimId, isDraftEdit]);
@@ -35,7 +35,6 @@ function ClaimFormLoader({ plan, params }: { plan: InsurancePlan; params: StackP
       key={String(isRestored)}
       plan={omitClaim(mergedPlan, claimId)}
       initialForm={initialForm}
-      onDiscard={discardForm}
       onStartOver={isRestored ? startOver : undefined}
     />
   );

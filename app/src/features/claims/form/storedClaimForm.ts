@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import type { FileSystem } from '../../../device/Device';
 import type { Session } from '../../../session/createSession';
 import { createStoredValue, type StoredValue } from '../../../storage/createStoredValue';
+import { deleteReceiptFiles } from '../receipts/Receipt';
 import { claimFormValuesSchema } from './claimFormSchema';
 
 const storedClaimFormSchema = v.object({
@@ -29,4 +31,11 @@ export function updateStoredClaimForm(storage: StoredValue<StoredClaimForm>, cha
   if (storedForm) {
     storage.set({ ...storedForm, ...changes });
   }
+}
+
+/** Deletes the plan's stored form, and the files that only it uses. */
+export function discardStoredClaimForm(session: Session, files: FileSystem, planId: string): void {
+  const storage = getClaimFormStorage(session, planId);
+  void deleteReceiptFiles(session, files, storage.get()?.values.receipts ?? []);
+  storage.delete();
 }

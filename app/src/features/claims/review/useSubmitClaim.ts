@@ -13,13 +13,11 @@ export function useSubmitClaim(request: ClaimRequest, receipts: Receipt[]): Asyn
   const session = useSession();
   const navigation = useStackNavigation();
 
-  return useAsyncAction(() => {
-    const firstAttempt = session.outbox.enqueue(buildSubmitMutation(request, receipts));
-    if (session.outbox.hasEntry(request.id)) {
-      getClaimFormStorage(session, request.planId).delete();
-      navigation.pop(FORM_SCREEN_COUNT);
-      navigation.navigate('ClaimDetail', { claimId: request.id, isJustSubmitted: true });
-    }
-    return firstAttempt;
+  return useAsyncAction(async () => {
+    session.outbox.save(buildSubmitMutation(request, receipts));
+    getClaimFormStorage(session, request.planId).delete();
+    navigation.pop(FORM_SCREEN_COUNT);
+    navigation.navigate('ClaimDetail', { claimId: request.id, isJustSubmitted: true });
+    await session.outbox.flush();
   });
 }
