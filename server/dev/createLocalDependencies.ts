@@ -18,6 +18,8 @@ export const DEV_CONFIG: Config = {
     returnAccount: { institution: '815', transit: '00001', accountNumber: '1000001' },
   },
   accessTokenLifetimeMinutes: 15,
+  // The minimum, because each test signs up a new member.
+  hashCost: { memoryCost: 8, timeCost: 1 },
   mandateNoticeDays: FAKE_NOTICE_DAYS,
   encryptionKeys: [{ id: 'development', secret: Buffer.alloc(32, 'development') }],
   paymentEventSecret: `whsec_${Buffer.alloc(32, 'development').toString('base64')}`,

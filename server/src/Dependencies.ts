@@ -4,6 +4,7 @@ import type { Database, DatabaseTransaction } from './db/Database';
 import type { Mailer } from './email/Mailer';
 import type { PaymentGateway } from './payments/PaymentGateway';
 import type { EncryptionKeys } from './security/fieldEncryption';
+import type { HashCost } from './security/passwordHashes';
 import type { FileStore } from './storage/FileStore';
 
 export interface Limits {
@@ -32,6 +33,8 @@ export interface Config {
   privacyEmail: string;
   bankOriginator: BankOriginator;
   accessTokenLifetimeMinutes: number;
+  /** For passwords and emailed codes. */
+  hashCost: HashCost;
   mandateNoticeDays: number;
   encryptionKeys: EncryptionKeys;
   /** Verifies payment events, in the Standard Webhooks form `whsec_<base64>`. */

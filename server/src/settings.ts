@@ -4,6 +4,7 @@ import { bankAccountSchema, createTextSchema, emailSchema, nameSchema } from '@t
 import * as v from 'valibot';
 import type { Config } from './Dependencies';
 import { encryptionKeysSchema } from './security/fieldEncryption';
+import { PRODUCTION_HASH_COST } from './security/passwordHashes';
 
 function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<string, number> {
   return v.pipe(v.string(), v.digits(), v.transform(Number), v.minValue(minimum), v.maxValue(maximum));
@@ -74,6 +75,7 @@ export function buildConfig(settings: v.InferOutput<typeof settingsSchema>): Con
       },
     },
     accessTokenLifetimeMinutes: settings.ACCESS_TOKEN_LIFETIME_MINUTES,
+    hashCost: PRODUCTION_HASH_COST,
     mandateNoticeDays: settings.MANDATE_NOTICE_DAYS,
     encryptionKeys: settings.ENCRYPTION_KEYS,
     paymentEventSecret: settings.PAYMENT_EVENT_SECRET,

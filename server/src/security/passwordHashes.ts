@@ -1,20 +1,25 @@
 import { hash, verify } from '@node-rs/argon2';
 
+/** The argon2id parameters of new hashes. A stored hash carries its own. */
+export interface HashCost {
+  /** In KiB. */
+  memoryCost: number;
+  /** The iteration count. */
+  timeCost: number;
+}
+
+/** OWASP's recommendation. */
+export const PRODUCTION_HASH_COST: HashCost = { memoryCost: 19 * 1024, timeCost: 2 };
+
 // NFKC makes a password with accents match whichever way a keyboard composes them.
 function normalizePassword(password: string): string {
   return password.normalize('NFKC');
 }
 
-/** Uses the library's defaults, which are OWASP's: argon2id, 19 MiB, 2 iterations. */
-export function hashPassword(password: string): Promise<string> {
-  return hash(normalizePassword(password));
+export function hashPassword(password: string, hashCost: HashCost): Promise<string> {
+  return hash(normalizePassword(password), hashCost);
 }
 
-/** Without a `passwordHash` it returns false after the same work, so that timing does not reveal an unknown email. */
-export async function verifyPassword(passwordHash: string | undefined, password: string): Promise<boolean> {
-  if (passwordHash === undefined) {
-    await hashPassword(password);
-    return false;
-  }
+export function verifyPassword(passwordHash: string, password: string): Promise<boolean> {
   return verify(passwordHash, normalizePassword(password));
 }

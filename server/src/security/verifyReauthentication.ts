@@ -32,7 +32,7 @@ async function checkPassword(database: Database, memberId: string, password: str
     .select('passwordHash')
     .where('id', '=', memberId)
     .executeTakeFirst();
-  if (!(await verifyPassword(member?.passwordHash, password))) {
+  if (!member || !(await verifyPassword(member.passwordHash, password))) {
     throw new ApiError('password_incorrect', 'password is incorrect');
   }
 }

@@ -1,5 +1,6 @@
 import type { CodeSubmission } from '@tandem/core';
 import type { Database, DatabaseTransaction } from '../../db/Database';
+import type { Config } from '../../Dependencies';
 import { enqueueEmail } from '../../email/sendEmailJob';
 import { ApiError } from '../../http/ApiError';
 import { getRecipient } from '../notifications/getRecipient';
@@ -17,6 +18,7 @@ async function isEmailRegistered(transaction: DatabaseTransaction, email: string
 /** Returns a verification id, also for a registered email. Needs the owner role. */
 export async function startEmailChange(
   transaction: DatabaseTransaction,
+  config: Config,
   memberId: string,
   email: string,
   now: Date,
@@ -25,6 +27,7 @@ export async function startEmailChange(
   const isDecoy = await isEmailRegistered(transaction, email);
   return startVerification(
     transaction,
+    config,
     { purpose: 'emailChange', memberId, email, language, payload: {}, isDecoy },
     now,
   );

@@ -16,12 +16,12 @@ import { startEmailChange, verifyEmailChange } from './changeEmail';
 import { deleteAccount } from './deleteAccount';
 import { exportData } from './exportData';
 
-export function addAccountRoutes(router: Router, { database }: Dependencies): void {
+export function addAccountRoutes(router: Router, { database, config }: Dependencies): void {
   router.addMemberRoute(startEmailChangeEndpoint, async (request) => {
     const { session, body, now } = request;
     await verifyReauthentication(database, request);
     return runOwnerTransaction(database, async (transaction) => ({
-      verificationId: await startEmailChange(transaction, session.memberId, body.email, now),
+      verificationId: await startEmailChange(transaction, config, session.memberId, body.email, now),
     }));
   });
 

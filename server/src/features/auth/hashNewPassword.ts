@@ -1,6 +1,6 @@
 import { dictionary } from '@zxcvbn-ts/language-common';
 import { createFieldError } from '../../http/ApiError';
-import { hashPassword } from '../../security/passwordHashes';
+import { hashPassword, type HashCost } from '../../security/passwordHashes';
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
 
@@ -16,9 +16,9 @@ function isCommonPassword(password: string): boolean {
 }
 
 /** Hashes a password that a member chose. A common one is refused with an error on the field `fieldPath`. */
-export async function hashNewPassword(password: string, fieldPath: string): Promise<string> {
+export async function hashNewPassword(password: string, fieldPath: string, hashCost: HashCost): Promise<string> {
   if (isCommonPassword(password)) {
     throw createFieldError(fieldPath, 'password_too_common', `${fieldPath} is a common password`);
   }
-  return hashPassword(password);
+  return hashPassword(password, hashCost);
 }

@@ -20,14 +20,14 @@ import { signIn } from './signIn';
 import { startSignUp, verifySignUp } from './signUp';
 
 export function addAuthRoutes(router: Router, dependencies: Dependencies): void {
-  const { database } = dependencies;
+  const { database, config } = dependencies;
 
   router.addPublicRoute(signUpEndpoint, async ({ body, now }) => ({
-    verificationId: await startSignUp(database, body, now),
+    verificationId: await startSignUp(dependencies, body, now),
   }));
 
   router.addPublicRoute(resendCodeEndpoint, async ({ body, now }) => {
-    await runOwnerTransaction(database, (transaction) => resendCode(transaction, body.verificationId, now));
+    await runOwnerTransaction(database, (transaction) => resendCode(transaction, config, body.verificationId, now));
     return {};
   });
 

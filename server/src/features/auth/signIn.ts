@@ -3,7 +3,7 @@ import { runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import { limitFailedAttempts, type AttemptLimit } from '../../security/attemptLimits';
-import { verifyPassword } from '../../security/passwordHashes';
+import { hashPassword, verifyPassword } from '../../security/passwordHashes';
 import { openSession } from './sessions';
 
 export const PASSWORD_LIMIT: AttemptLimit = {
@@ -28,8 +28,11 @@ export function signIn(
         .where('email', '=', email)
         .forShare()
         .executeTakeFirst();
-      const isPasswordCorrect = await verifyPassword(member?.passwordHash, password);
-      if (!member || !isPasswordCorrect) {
+      if (!member) {
+        // Takes as long as a verification, so that timing does not reveal an unknown email.
+        await hashPassword(password, config.hashCost);
+      }
+      if (!member || !(await verifyPassword(member.passwordHash, password))) {
         throw new ApiError('credentials_invalid', 'email or password is incorrect');
       }
       return openSession(transaction, config, { memberId: member.id, deviceName }, now);

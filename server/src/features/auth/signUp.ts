@@ -6,7 +6,6 @@ import {
   type verifySignUpEndpoint,
 } from '@tandem/core';
 import * as v from 'valibot';
-import type { Database } from '../../db/Database';
 import { runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { TranslatedEmailContent } from '../../email/EmailContent';
@@ -38,11 +37,11 @@ const ALREADY_REGISTERED_EMAIL: TranslatedEmailContent = {
 
 /** Returns a verification id, also for a registered email. The member is created only by `verifySignUp`. */
 export async function startSignUp(
-  database: Database,
+  { database, config }: Dependencies,
   { email, password, language, terms }: EndpointRequest<typeof signUpEndpoint>['body'],
   now: Date,
 ): Promise<string> {
-  const payload = { passwordHash: await hashNewPassword(password, 'password'), terms };
+  const payload = { passwordHash: await hashNewPassword(password, 'password', config.hashCost), terms };
   return runOwnerTransaction(database, async (transaction) => {
     const member = await transaction
       .selectFrom('members')
@@ -55,6 +54,7 @@ export async function startSignUp(
     const isDecoy = member !== undefined;
     return startVerification(
       transaction,
+      config,
       { purpose: 'signUp', memberId: null, email, language, payload, isDecoy },
       now,
     );

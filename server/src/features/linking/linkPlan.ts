@@ -42,6 +42,7 @@ export function linkPlan(
       }
       const verificationId = await startVerification(
         transaction,
+        config,
         { purpose: 'link', memberId, email: plan.holderEmail, language, payload: numbers, isDecoy: false },
         now,
       );

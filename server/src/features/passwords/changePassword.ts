@@ -16,7 +16,7 @@ export async function changePassword(
   now: Date,
 ): Promise<Tokens> {
   await verifyMemberPassword(database, { memberId, password: currentPassword }, now);
-  const passwordHash = await hashNewPassword(newPassword, 'newPassword');
+  const passwordHash = await hashNewPassword(newPassword, 'newPassword', config.hashCost);
   return runOwnerTransaction(database, async (transaction) => {
     await savePasswordHash(transaction, memberId, passwordHash, now);
     const session = await transaction

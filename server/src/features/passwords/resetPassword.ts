@@ -1,6 +1,5 @@
 import type { EndpointRequest, startPasswordResetEndpoint, Tokens, verifyPasswordResetEndpoint } from '@tandem/core';
 import * as v from 'valibot';
-import type { Database } from '../../db/Database';
 import { runOwnerTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import { hashNewPassword } from '../auth/hashNewPassword';
@@ -13,11 +12,11 @@ const pendingResetSchema = v.object({ memberId: v.string(), payload: v.object({ 
 
 /** Returns a verification id, also for an unknown email. */
 export async function startPasswordReset(
-  database: Database,
+  { database, config }: Dependencies,
   { email, password }: EndpointRequest<typeof startPasswordResetEndpoint>['body'],
   now: Date,
 ): Promise<string> {
-  const payload = { passwordHash: await hashNewPassword(password, 'password') };
+  const payload = { passwordHash: await hashNewPassword(password, 'password', config.hashCost) };
   return runOwnerTransaction(database, async (transaction) => {
     const member = await transaction
       .selectFrom('members')
@@ -27,6 +26,7 @@ export async function startPasswordReset(
     const recipient = { email, language: member?.language ?? 'en', isDecoy: member === undefined };
     return startVerification(
       transaction,
+      config,
       { purpose: 'passwordReset', memberId: member?.id ?? null, payload, ...recipient },
       now,
     );

@@ -20,7 +20,7 @@ export function addPasswordRoutes(router: Router, dependencies: Dependencies): v
   );
 
   router.addPublicRoute(startPasswordResetEndpoint, async ({ body, now }) => ({
-    verificationId: await startPasswordReset(database, body, now),
+    verificationId: await startPasswordReset(dependencies, body, now),
   }));
 
   router.addPublicRoute(verifyPasswordResetEndpoint, ({ body, now }) => verifyPasswordReset(dependencies, body, now));

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Language } from '@tandem/core';
 import { DateTime } from 'luxon';
 import type { DatabaseTransaction } from '../../db/Database';
+import type { Config } from '../../Dependencies';
 import { enqueueEmail } from '../../email/sendEmailJob';
 import { recordAttempt, type AttemptLimit } from '../../security/attemptLimits';
 import { generateToken } from '../../security/generateToken';
@@ -35,6 +36,7 @@ export function getCodeExpiry(sentAt: Date): Date {
 /** Emails a new code and returns its hash, which is argon2 because a fast hash of six digits is easy to reverse. */
 export async function issueCode(
   transaction: DatabaseTransaction,
+  { hashCost }: Config,
   recipient: CodeRecipient,
   now: Date,
 ): Promise<string> {
@@ -42,9 +44,9 @@ export async function issueCode(
     await recordAttempt(transaction, limit, `${recipient.purpose}:${recipient.email}`, now);
   }
   if (recipient.isDecoy) {
-    return hashPassword(generateToken());
+    return hashPassword(generateToken(), hashCost);
   }
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await enqueueEmail(transaction, recipient, buildCodeEmail(recipient.purpose, code), getCodeExpiry(now));
-  return hashPassword(code);
+  return hashPassword(code, hashCost);
 }

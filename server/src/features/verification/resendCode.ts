@@ -1,11 +1,17 @@
 import { RESEND_DELAY_SECONDS } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
+import type { Config } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import { issueCode } from './issueCode';
 import { isVerificationPurpose } from './verificationEmails';
 
 /** Replaces the code of a verification of any purpose. Needs the owner role. */
-export async function resendCode(transaction: DatabaseTransaction, verificationId: string, now: Date): Promise<void> {
+export async function resendCode(
+  transaction: DatabaseTransaction,
+  config: Config,
+  verificationId: string,
+  now: Date,
+): Promise<void> {
   const verification = await transaction
     .selectFrom('verifications')
     .select(['purpose', 'email', 'language', 'isDecoy', 'sentAt'])
@@ -20,7 +26,7 @@ export async function resendCode(transaction: DatabaseTransaction, verificationI
     const message = `the last code is less than ${RESEND_DELAY_SECONDS} seconds old`;
     throw new ApiError('resend_too_early', message, { retryAfterSeconds });
   }
-  const codeHash = await issueCode(transaction, { ...verification, purpose: verification.purpose }, now);
+  const codeHash = await issueCode(transaction, config, { ...verification, purpose: verification.purpose }, now);
   await transaction
     .updateTable('verifications')
     .set({ codeHash, attemptCount: 0, sentAt: now })

@@ -1,4 +1,5 @@
 import type { DatabaseTransaction } from '../../db/Database';
+import type { Config } from '../../Dependencies';
 import { issueCode, type CodeRecipient } from './issueCode';
 
 interface NewVerification extends CodeRecipient {
@@ -11,10 +12,11 @@ interface NewVerification extends CodeRecipient {
 /** Emails a code and returns the id of its verification. Needs the owner role. */
 export async function startVerification(
   transaction: DatabaseTransaction,
+  config: Config,
   verification: NewVerification,
   now: Date,
 ): Promise<string> {
-  const codeHash = await issueCode(transaction, verification, now);
+  const codeHash = await issueCode(transaction, config, verification, now);
   const { id } = await transaction
     .insertInto('verifications')
     .values({ ...verification, payload: JSON.stringify(verification.payload), codeHash, sentAt: now })
