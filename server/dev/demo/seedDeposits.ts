@@ -1,7 +1,7 @@
 import { saveDepositAccountEndpoint } from '@tandem/core';
 import { runOwnerTransaction } from '../../src/db/transactions';
 import { exportPayouts } from '../../src/features/payouts/exportPayouts';
-import { settlePayout } from '../../src/features/payouts/settlePayout';
+import { settlePayouts } from '../../src/features/payouts/settlePayouts';
 import { buildDepositAccountRequest } from '../depositRequests';
 import type { DemoContext } from './DemoContext';
 
@@ -14,8 +14,11 @@ export async function seedDepositAccount({ member }: DemoContext, planId: string
 export function settlePendingPayouts({ api }: DemoContext): Promise<void> {
   const { database, config, clock } = api.dependencies;
   return runOwnerTransaction(database, async (transaction) => {
-    for (const payout of await exportPayouts(transaction, config.encryptionKeys, clock.now())) {
-      await settlePayout(transaction, payout.id, clock.now());
-    }
+    const payouts = await exportPayouts(transaction, config.encryptionKeys, clock.now());
+    await settlePayouts(
+      transaction,
+      payouts.map(({ id }) => id),
+      clock.now(),
+    );
   });
 }

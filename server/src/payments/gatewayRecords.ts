@@ -1,17 +1,18 @@
 import type { MandateStatus } from '@tandem/core';
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/Database';
 
 // These keep the production gateway's tables in step with events. Another gateway has no row there to update.
 
 export async function recordPaymentStatus(
   transaction: DatabaseTransaction,
-  paymentId: string,
+  paymentIds: string[],
   status: 'Settled' | 'Failed',
 ): Promise<void> {
   await transaction
     .updateTable('gatewayPayments')
     .set({ status })
-    .where('id', '=', paymentId)
+    .where(sql<boolean>`id = ANY (${paymentIds}::text[])`)
     .where('status', '<>', 'Failed')
     .execute();
 }

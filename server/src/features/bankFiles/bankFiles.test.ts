@@ -225,6 +225,15 @@ describe('POST /back-office/bank-files/:bankFileId/result', () => {
     });
   });
 
+  it('settles each of 501 debits of one plan, which span two chunks', async () => {
+    const member = await createContributingMember(server);
+    await copyContribution(await submitContribution(member, 2500), 500);
+
+    await postResult(await createBankFile());
+
+    expect(await getHomeSavingsPlan(member)).toMatchObject({ balanceCents: 1_252_500 });
+  });
+
   it('changes the balance once when it is posted twice concurrently', async () => {
     const member = await createContributingMember(server);
     await submitContribution(member, 5000);

@@ -1,15 +1,16 @@
 import type { DatabaseTransaction } from '../../db/Database';
 import type { PaymentEvent } from '../../payments/PaymentEvent';
-import { confirmPayment, failPayment } from './paymentOutcomes';
+import { confirmPayments } from './confirmPayments';
+import { failPayments } from './failPayments';
 import { updateMandateStatus } from './updateMandateStatus';
 
 /** Each handler decides from the current status, so a repeated or late event needs no record of earlier ones. */
 export function handlePaymentEvent(transaction: DatabaseTransaction, event: PaymentEvent, now: Date): Promise<void> {
   switch (event.type) {
     case 'payment.confirmed':
-      return confirmPayment(transaction, event.data.paymentId, now);
+      return confirmPayments(transaction, [event.data.paymentId], now);
     case 'payment.failed':
-      return failPayment(transaction, event.data.paymentId, now);
+      return failPayments(transaction, [event.data.paymentId], now);
     case 'mandate.activated':
       return updateMandateStatus(transaction, event.data.mandateId, 'Active', now);
     case 'mandate.cancelled':

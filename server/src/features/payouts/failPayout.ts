@@ -1,17 +1,25 @@
 import type { DatabaseTransaction } from '../../db/Database';
+import { ApiError } from '../../http/ApiError';
 import { clearDepositAccount } from '../deposits/clearDepositAccount';
 import { findDepositAccount } from '../deposits/getPlanDeposits';
 import { notifyPlanMember } from '../notifications/notifyMember';
-import { getExportedPayoutForUpdate } from './getExportedPayoutForUpdate';
-import { updateWithdrawalStatus } from './updateWithdrawalStatus';
+import { lockPlan } from '../plans/lockPlan';
 
 /** Records that the bank returned a payout, which can follow its settlement, and replaces it once. */
 export async function failPayout(transaction: DatabaseTransaction, payoutId: string, now: Date): Promise<void> {
-  const payout = await getExportedPayoutForUpdate(transaction, payoutId);
+  const query = transaction
+    .selectFrom('payouts')
+    .selectAll()
+    .where('id', '=', payoutId)
+    .where('status', '<>', 'Pending');
+  const { planId, claimId, withdrawalId, amountCents } = await query.executeTakeFirstOrThrow(
+    () => new ApiError('not_found', `payout ${payoutId} does not exist or has not been exported`),
+  );
+  await lockPlan(transaction, planId);
+  const payout = await query.executeTakeFirstOrThrow();
   if (payout.status === 'Failed') {
     return;
   }
-  const { planId, claimId, withdrawalId, amountCents } = payout;
   await transaction
     .updateTable('payouts')
     .set({ status: 'Failed', closedAt: now })
@@ -21,7 +29,9 @@ export async function failPayout(transaction: DatabaseTransaction, payoutId: str
     .insertInto('payouts')
     .values({ planId, claimId, withdrawalId, amountCents, createdAt: now })
     .execute();
-  await updateWithdrawalStatus(transaction, withdrawalId, 'Pending');
+  if (withdrawalId !== null) {
+    await transaction.updateTable('transactions').set({ status: 'Pending' }).where('id', '=', withdrawalId).execute();
+  }
 
   // The member may have entered another account since the export, and the bank has not refused that one.
   const account = await findDepositAccount(transaction, planId);

@@ -5,11 +5,12 @@ import { describe, expect, it } from 'vitest';
 import { buildDepositAccountRequest } from '../../../dev/depositRequests';
 import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
 import { createTestServer, TEST_TODAY } from '../../../test/createTestServer';
+import { countEmails } from '../../../test/savingsPayments';
 import { createClaimInReview, createDecidedClaim } from '../../../test/testClaims';
 import { runOwnerTransaction } from '../../db/transactions';
 import { exportPayouts } from './exportPayouts';
 import { failPayout } from './failPayout';
-import { settlePayout } from './settlePayout';
+import { settlePayouts } from './settlePayouts';
 
 const server = await createTestServer();
 const { database, config } = server.dependencies;
@@ -26,8 +27,12 @@ async function exportPlanPayouts({ planId }: InsuredMember) {
   return payouts.filter((payout) => payout.planId === planId);
 }
 
-function recordResult(operation: typeof settlePayout, payoutId: string) {
-  return runOwnerTransaction(database, (transaction) => operation(transaction, payoutId, server.clock.now()));
+function recordSettlement(payoutId: string) {
+  return runOwnerTransaction(database, (transaction) => settlePayouts(transaction, [payoutId], server.clock.now()));
+}
+
+function recordReturn(payoutId: string) {
+  return runOwnerTransaction(database, (transaction) => failPayout(transaction, payoutId, server.clock.now()));
 }
 
 async function getPayout(member: InsuredMember, claimId: string) {
@@ -38,11 +43,6 @@ async function getPayout(member: InsuredMember, claimId: string) {
 async function getPlan(member: InsuredMember) {
   const { insurancePlans } = await member.client.call(getHomeEndpoint, {});
   return insurancePlans[0];
-}
-
-async function countEmails(member: InsuredMember, subject: string) {
-  const emails = await server.listEmails(member.email);
-  return emails.filter((email) => email.subject === subject).length;
 }
 
 /** A $72 payout to the account ending in 4821. */
@@ -81,13 +81,13 @@ describe('a claim decision', () => {
 
     await createDecidedClaim(server, member);
 
-    expect(await countEmails(member, 'Tell us where to deposit your money')).toBe(1);
+    expect(await countEmails(server, member, 'Tell us where to deposit your money')).toBe(1);
   });
 
   it('does not ask for an account when the plan has one', async () => {
     const { member } = await createPendingPayout();
 
-    expect(await countEmails(member, 'Tell us where to deposit your money')).toBe(0);
+    expect(await countEmails(server, member, 'Tell us where to deposit your money')).toBe(0);
   });
 
   it.each([
@@ -160,34 +160,34 @@ describe('exportPayouts', () => {
   });
 });
 
-describe('settlePayout', () => {
+describe('settlePayouts', () => {
   it('settles an Exported payout', async () => {
     const { member, claimId, payoutId } = await createExportedPayout();
 
-    await recordResult(settlePayout, payoutId);
+    await recordSettlement(payoutId);
 
     expect(await getPayout(member, claimId)).toEqual({ status: 'Settled', accountLast4: '4821' });
   });
 
   it('ignores a payout that has failed', async () => {
     const { member, claimId, payoutId } = await createExportedPayout();
-    await recordResult(failPayout, payoutId);
+    await recordReturn(payoutId);
 
-    await recordResult(settlePayout, payoutId);
+    await recordSettlement(payoutId);
 
     expect(await getPayout(member, claimId)).toEqual({ status: 'Pending', accountLast4: null });
-  });
-
-  it('refuses an unknown payout', async () => {
-    await expect(recordResult(settlePayout, randomUUID())).rejects.toMatchObject({ code: 'not_found' });
   });
 });
 
 describe('failPayout', () => {
+  it('refuses an unknown payout', async () => {
+    await expect(recordReturn(randomUUID())).rejects.toMatchObject({ code: 'not_found' });
+  });
+
   it('clears the account that the bank refused', async () => {
     const { member, payoutId } = await createExportedPayout();
 
-    await recordResult(failPayout, payoutId);
+    await recordReturn(payoutId);
 
     expect(await getPlan(member)).toMatchObject({ depositAccount: null });
   });
@@ -196,7 +196,7 @@ describe('failPayout', () => {
     const { member, payoutId } = await createExportedPayout();
     await saveAccount(member, OTHER_ACCOUNT);
 
-    await recordResult(failPayout, payoutId);
+    await recordReturn(payoutId);
 
     expect(await getPlan(member)).toMatchObject({ depositAccount: { accountLast4: '0099' } });
   });
@@ -204,16 +204,16 @@ describe('failPayout', () => {
   it('replaces the payout and notifies the member once when the return is repeated', async () => {
     const { member, payoutId } = await createExportedPayout();
 
-    await Promise.all([recordResult(failPayout, payoutId), recordResult(failPayout, payoutId)]);
+    await Promise.all([recordReturn(payoutId), recordReturn(payoutId)]);
 
     expect(await getPlan(member)).toMatchObject({ pendingPayoutCents: 7200 });
-    expect(await countEmails(member, 'Your bank returned a deposit')).toBe(1);
+    expect(await countEmails(server, member, 'Your bank returned a deposit')).toBe(1);
   });
 
   it('pays a payout that was returned after it settled to the next account', async () => {
     const { member, claimId, payoutId } = await createExportedPayout();
-    await recordResult(settlePayout, payoutId);
-    await recordResult(failPayout, payoutId);
+    await recordSettlement(payoutId);
+    await recordReturn(payoutId);
     await saveAccount(member, OTHER_ACCOUNT);
 
     const payouts = await exportPlanPayouts(member);

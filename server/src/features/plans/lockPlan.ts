@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
 
@@ -12,4 +13,9 @@ export async function lockPlan(transaction: DatabaseTransaction, planId: string)
   if (!plan) {
     throw new ApiError('not_found', `plan ${planId} does not exist`);
   }
+}
+
+/** Locks in the order of the ids, as every transaction that locks several plans must, to prevent a deadlock. */
+export async function lockPlans(transaction: DatabaseTransaction, planIds: string[]): Promise<void> {
+  await sql`SELECT FROM plans WHERE id = ANY (${planIds}::uuid[]) ORDER BY id FOR NO KEY UPDATE`.execute(transaction);
 }

@@ -13,7 +13,7 @@ import {
 import { runMemberTransaction, runOwnerTransaction } from '../../db/transactions';
 import { exportPayouts } from '../payouts/exportPayouts';
 import { failPayout } from '../payouts/failPayout';
-import { settlePayout } from '../payouts/settlePayout';
+import { settlePayouts } from '../payouts/settlePayouts';
 import { createWithdrawal } from './createWithdrawal';
 
 const server = await createTestServer();
@@ -165,7 +165,7 @@ describe("a withdrawal's payout", () => {
       exportPayouts(transaction, config.encryptionKeys, server.clock.now()),
     );
     const payoutId = payouts.find(({ withdrawalId }) => withdrawalId === id)?.id ?? '';
-    await runOwnerTransaction(database, (transaction) => settlePayout(transaction, payoutId, server.clock.now()));
+    await runOwnerTransaction(database, (transaction) => settlePayouts(transaction, [payoutId], server.clock.now()));
     return { member, id, payoutId };
   }
 
