@@ -15,6 +15,7 @@ import { authenticateMember } from '../../http/authentication';
 import type { Router } from '../../http/Router';
 import { sendFile } from '../../http/sendFile';
 import { toRouteOptions } from '../../http/toRouteOptions';
+import { limitUploadsInProgress } from './limitUploadsInProgress';
 import { readFile } from './readFile';
 import { uploadFile } from './uploadFile';
 
@@ -40,6 +41,7 @@ export function addFileRoutes(router: Router, dependencies: Dependencies): void 
     uploadApp.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, next) => next(null, body));
     // Refuses an anonymous request before its body is buffered.
     uploadApp.addHook('onRequest', (request) => authenticateMember(database, request, clock.now()));
+    limitUploadsInProgress(uploadApp);
 
     uploadApp.route({
       ...toRouteOptions(uploadFileEndpoint),
