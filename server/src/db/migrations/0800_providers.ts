@@ -54,6 +54,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   // Building an index after the rows is faster than updating it for each.
   await sql`
     CREATE INDEX ON providers (specialty, lat, lng);
-    CREATE INDEX ON providers (province, search_text, id);
+
+    -- One row for each word of each distinct name: the name from that word on. An import refreshes it.
+    CREATE MATERIALIZED VIEW provider_name_suffixes AS
+      SELECT province, word_start = 1 AS is_first_word, substr(search_text, word_start) AS suffix, search_text, provider_id
+      FROM (SELECT province, search_text, min(id) AS provider_id FROM providers GROUP BY province, search_text) AS names,
+        generate_series(1, length(search_text)) AS word_start
+      WHERE word_start = 1 OR substr(search_text, word_start - 1, 1) IN (' ', '-', '''', '/', '(');
+    CREATE UNIQUE INDEX ON provider_name_suffixes (province, is_first_word, suffix, search_text) INCLUDE (provider_id);
+    GRANT SELECT ON provider_name_suffixes TO app_member;
   `.execute(database);
 }

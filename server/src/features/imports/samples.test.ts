@@ -6,6 +6,7 @@ import {
   getPostalAreaEndpoint,
   linkPlanEndpoint,
   searchProvidersEndpoint,
+  suggestProvidersEndpoint,
   type InsurancePlan,
 } from '@tandem/core';
 import {
@@ -177,6 +178,14 @@ describe('the directory', () => {
     expect(await member.client.call(searchProvidersEndpoint, { query })).toMatchObject({
       isSampleData: false,
       providers: [{ name: 'Physio de l’Érable', phone: '418 555-0126', acceptsCard: true }],
+    });
+  });
+
+  it('suggests an imported provider by a word that follows an apostrophe', async () => {
+    const query = { planId: (await getHomeInsurancePlan()).id, name: 'erable' };
+
+    expect(await member.client.call(suggestProvidersEndpoint, { query })).toMatchObject({
+      providers: [{ name: 'Physio de l’Érable' }],
     });
   });
 

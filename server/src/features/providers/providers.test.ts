@@ -171,6 +171,10 @@ describe('GET /providers/suggestions', () => {
     expect(names).toEqual(['Dentaire Harfang', 'Centre dentaire Harfang', 'Clinique dentaire Harfang']);
   });
 
+  it('does not match the middle of a word', async () => {
+    expect(await suggestNames('arfang')).toEqual([]);
+  });
+
   it('treats SQL wildcards as text', async () => {
     expect(await suggestNames('%_')).toEqual([]);
   });

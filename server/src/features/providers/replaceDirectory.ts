@@ -40,6 +40,7 @@ export async function replaceProviders(
     },
     providers.map((provider) => ({ searchText: toSearchText(provider.name), isSample: false, ...provider })),
   );
+  await sql`REFRESH MATERIALIZED VIEW CONCURRENTLY provider_name_suffixes`.execute(transaction);
   return { recordedCount: changedIds.length, removedCount: Number(numDeletedRows) };
 }
 

@@ -1,7 +1,6 @@
 import type { ProviderList, Province } from '@tandem/core';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
-import type { DB } from '../../db/schema';
 import { toSearchText } from '../../db/toSearchText';
 import { getPlanWithFeature } from '../insurance/findPlanWithFeature';
 import { isSampleDirectory, PROVIDER_COLUMNS } from './providerDirectory';
@@ -10,57 +9,52 @@ const MAX_SUGGESTION_COUNT = 5;
 /** Sorts after every character of a search text, which is ASCII. */
 const LAST_ASCII_CHARACTER = '\x7f';
 
-type Matches = SelectQueryBuilder<DB, 'providers', { id: string; searchText: string }>;
-
-/** Selects one provider of each name that contains every word, in the order of the index that it reads. */
-function selectMatches(transaction: DatabaseTransaction, province: Province, words: string[]): Matches {
-  return transaction
-    .selectFrom('providers')
-    .select(['id', 'searchText'])
-    .distinctOn('searchText')
-    .where('province', '=', province)
-    .where((expression) => expression.and(words.map((word) => sql<boolean>`strpos(search_text, ${word}) > 0`)))
-    .orderBy('searchText')
-    .orderBy('id');
+interface NameSearch {
+  province: Province;
+  /** The first must start a word of the name, and the name must contain the others. */
+  words: string[];
+  /** Whether the word that `words[0]` starts is the name's first. */
+  isFirstWord: boolean;
 }
 
-function listBestMatches(
+/** Reads one range of an index and stops at the last match, so its cost does not grow with the directory. */
+function listMatches(
   transaction: DatabaseTransaction,
-  matches: Matches,
-  firstWord: string,
+  { province, words, isFirstWord }: NameSearch,
 ): Promise<ProviderList['providers']> {
-  const order = sql`strpos(search_text, ${firstWord}), search_text`;
-  const bestMatches = transaction
-    .selectFrom(matches.as('matches'))
-    .select('id')
-    .orderBy(order)
+  const [prefix = '', ...otherWords] = words;
+  const matches = transaction
+    .selectFrom('providerNameSuffixes')
+    .select(['providerId', 'suffix', 'searchText'])
+    .where('province', '=', province)
+    .where('isFirstWord', '=', isFirstWord)
+    .where('suffix', '>=', prefix)
+    .where('suffix', '<', prefix + LAST_ASCII_CHARACTER)
+    .where((expression) => expression.and(otherWords.map((word) => sql<boolean>`strpos(search_text, ${word}) > 0`)))
+    .orderBy('suffix')
+    .orderBy('searchText')
     .limit(sql.lit(MAX_SUGGESTION_COUNT));
   return transaction
-    .selectFrom('providers')
+    .selectFrom(matches.as('matches'))
+    .innerJoin('providers', 'providers.id', 'matches.providerId')
     .select(PROVIDER_COLUMNS)
-    .where('id', 'in', bestMatches)
-    .orderBy(order)
+    .orderBy('matches.suffix')
+    .orderBy('matches.searchText')
     .execute();
 }
 
-/** Returns each name once, starting with the names in which the first word of `name` comes earliest. */
+/** Returns each name once. The names that start with the first word of `name` come first. */
 export async function suggestProviders(
   transaction: DatabaseTransaction,
   { planId, name }: { planId: string; name: string },
 ): Promise<ProviderList> {
-  const [{ province }, isSampleData] = await Promise.all([
-    getPlanWithFeature(transaction, 'providerSearch', planId),
+  const { province } = await getPlanWithFeature(transaction, 'providerSearch', planId);
+  const words = toSearchText(name).split(/\s+/);
+  const [firstWordMatches, laterWordMatches, isSampleData] = await Promise.all([
+    listMatches(transaction, { province, words, isFirstWord: true }),
+    listMatches(transaction, { province, words, isFirstWord: false }),
     isSampleDirectory(transaction),
   ]);
-  const words = toSearchText(name).split(/\s+/);
-  const [firstWord = ''] = words;
-  const matches = selectMatches(transaction, province, words);
-  // The names that start with firstWord rank first and are one range of the index, so they often make a scan needless.
-  const prefixMatches = matches
-    .where('searchText', '>=', firstWord)
-    .where('searchText', '<', firstWord + LAST_ASCII_CHARACTER)
-    .limit(sql.lit(MAX_SUGGESTION_COUNT));
-  const providers = await listBestMatches(transaction, prefixMatches, firstWord);
-  const isComplete = providers.length === MAX_SUGGESTION_COUNT;
-  return { providers: isComplete ? providers : await listBestMatches(transaction, matches, firstWord), isSampleData };
+  const providersById = new Map([...firstWordMatches, ...laterWordMatches].map((provider) => [provider.id, provider]));
+  return { providers: [...providersById.values()].slice(0, MAX_SUGGESTION_COUNT), isSampleData };
 }
