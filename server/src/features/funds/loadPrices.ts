@@ -11,19 +11,23 @@ export async function loadPrices(
   fundIds: string[],
   dates: IsoDate[],
 ): Promise<PriceLookup> {
-  const { rows } = await sql<{ fundId: string; date: IsoDate; unitPrice: string }>`
-    SELECT fund.id AS fund_id, date, unit_price
+  const distinctDates = [...new Set(dates)];
+  // One row per fund, because parsing a row costs more than finding its price.
+  const { rows } = await sql<{ fundId: string; unitPrices: (string | null)[] }>`
+    SELECT fund.id AS fund_id, to_json(ARRAY(
+      SELECT (
+        SELECT unit_price::text FROM fund_prices
+        WHERE fund_id = fund.id AND priced_on <= date ORDER BY priced_on DESC LIMIT 1
+      )
+      FROM unnest(${distinctDates}::date[]) WITH ORDINALITY AS dates (date, date_index) ORDER BY date_index
+    )) AS unit_prices
     FROM unnest(${[...new Set(fundIds)]}::text[]) AS fund (id)
-    CROSS JOIN unnest(${[...new Set(dates)]}::date[]) AS date
-    CROSS JOIN LATERAL (
-      SELECT unit_price FROM fund_prices WHERE fund_id = fund.id AND priced_on <= date ORDER BY priced_on DESC LIMIT 1
-    ) price
   `.execute(transaction);
-  const prices = new Map(rows.map(({ fundId, date, unitPrice }) => [`${fundId}/${date}`, unitPrice]));
+  const unitPricesByFundId = new Map(rows.map(({ fundId, unitPrices }) => [fundId, unitPrices]));
 
   return (fundId, date) => {
-    const unitPrice = prices.get(`${fundId}/${date}`);
-    if (unitPrice === undefined) {
+    const unitPrice = unitPricesByFundId.get(fundId)?.[distinctDates.indexOf(date)];
+    if (!unitPrice) {
       throw new RangeError(`fund ${fundId} has no price on or before ${date}`);
     }
     return unitPrice;

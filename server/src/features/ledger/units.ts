@@ -20,8 +20,9 @@ export interface Position {
 
 /** `decimal` has at most six fraction digits. A chart takes hundreds of sums, and bigint is faster than Decimal. */
 function parseMillionths(decimal: string): bigint {
-  const [integerDigits = '', fractionDigits = ''] = decimal.split('.');
-  return BigInt(integerDigits + fractionDigits.padEnd(UNIT_FRACTION_DIGITS, '0'));
+  const pointIndex = decimal.indexOf('.');
+  const fractionDigitCount = pointIndex === -1 ? 0 : decimal.length - pointIndex - 1;
+  return BigInt(decimal.replace('.', '') + '0'.repeat(UNIT_FRACTION_DIGITS - fractionDigitCount));
 }
 
 export function addUnits(first: Units, second: Units): Units {

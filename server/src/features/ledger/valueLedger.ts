@@ -50,9 +50,9 @@ export function valueLedger(lines: LedgerLine[], dates: IsoDate[], getUnitPrice:
 
     const holdings = [...unitsByHolding.values()]
       .filter(({ units }) => units !== ZERO_UNITS)
-      .map((holding) => {
-        const unitPrice = getUnitPrice(holding.fundId, date);
-        return { ...holding, unitPrice, valueCents: calculateValueCents({ units: holding.units, unitPrice }) };
+      .map(({ accountId, fundId, units }) => {
+        const unitPrice = getUnitPrice(fundId, date);
+        return { accountId, fundId, units, unitPrice, valueCents: calculateValueCents({ units, unitPrice }) };
       });
     return { date, holdings, balanceCents: sumCents(holdings.map(({ valueCents }) => valueCents)), netDepositCents };
   });
