@@ -6,13 +6,14 @@ import { createLogger } from '../../src/logging/createLogger';
 import { PAYMENT_EVENT_PATH, type PaymentEvent } from '../../src/payments/PaymentEvent';
 import { saveBackOfficeKey } from '../../src/security/backOfficeKeys';
 import { DEV_BACK_OFFICE_KEY } from '../backOfficeKey';
+import { DEV_CONFIG } from '../createLocalDependencies';
 import { dropDatabase, generateDatabaseUrl } from '../databases';
 import { prepareDatabase } from '../prepareDatabase';
 import { signPaymentEvent } from '../signPaymentEvent';
 import { SmtpInbox } from '../SmtpInbox';
 import { createFileVolume, type FileVolume } from './createFileVolume';
 import { createServerBuild } from './createServerBuild';
-import { PAYMENT_EVENT_SECRET, startServerProcess, type ServerProcess } from './startServerProcess';
+import { startServerProcess, type ServerProcess } from './startServerProcess';
 import { startSmtpRelay, type SmtpRelay } from './startSmtpRelay';
 
 const OBSERVER_NAME = 'tandem_observer';
@@ -52,13 +53,8 @@ export async function startProductionStack(): Promise<ProductionStack> {
   const smtpRelay = await startSmtpRelay(await inbox.start());
   const fileVolume = await createFileVolume();
   const build = await createServerBuild();
-  const locations = {
-    mainPath: build.mainPath,
-    databaseUrl,
-    smtpUrl: smtpRelay.url,
-    fileDirectory: fileVolume.directory,
-  };
-  let server = await startServerProcess(locations);
+  const resources = { databaseUrl, smtpUrl: smtpRelay.url, fileDirectory: fileVolume.directory };
+  let server = await startServerProcess(build.mainPath, resources);
 
   return {
     database,
@@ -67,12 +63,12 @@ export async function startProductionStack(): Promise<ProductionStack> {
     fileVolume,
     getServer: () => server,
     async sendPaymentEvent(event) {
-      const request = signPaymentEvent(event, PAYMENT_EVENT_SECRET);
+      const request = signPaymentEvent(event, DEV_CONFIG.paymentEventSecret);
       await (await fetch(server.url + PAYMENT_EVENT_PATH, { method: 'POST', ...request })).arrayBuffer();
     },
     async restartServer() {
       await server.kill();
-      server = await startServerProcess(locations);
+      server = await startServerProcess(build.mainPath, resources);
     },
     async cutDatabaseConnections() {
       await sql`

@@ -1,16 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-
-export const PAYMENT_EVENT_SECRET = `whsec_${Buffer.alloc(32, 'process').toString('base64')}`;
-
-export interface ServerLocations {
-  /** From `createServerBuild`. */
-  mainPath: string;
-  databaseUrl: string;
-  smtpUrl: string;
-  fileDirectory: string;
-}
+import { buildServerEnvironment, type ServerResources } from './buildServerEnvironment';
 
 export interface ServerProcess {
   url: string;
@@ -21,35 +12,10 @@ export interface ServerProcess {
   kill(): Promise<void>;
 }
 
-function buildEnvironment({ databaseUrl, smtpUrl, fileDirectory }: ServerLocations): NodeJS.ProcessEnv {
-  return {
-    DATABASE_URL: databaseUrl,
-    SMTP_URL: smtpUrl,
-    FILE_DIRECTORY: fileDirectory,
-    EMAIL_FROM: 'tandem@example.com',
-    ENCRYPTION_KEYS: `process:${Buffer.alloc(32, 'process').toString('base64')}`,
-    PAYMENT_EVENT_SECRET,
-    INSURER_NAME: 'Tandem Life',
-    INSURER_PHONE: '1-800-555-0142',
-    PRIVACY_EMAIL: 'privacy@example.com',
-    BANK_ORIGINATOR_ID: '0000001234',
-    BANK_ORIGINATOR_SHORT_NAME: 'Tandem',
-    BANK_DATA_CENTRE: '81510',
-    BANK_RETURN_INSTITUTION: '815',
-    BANK_RETURN_TRANSIT: '00001',
-    BANK_RETURN_ACCOUNT: '1000001',
-    PORT: '0',
-    MANDATE_NOTICE_DAYS: '0',
-    // Every request comes from one address.
-    REQUESTS_PER_MINUTE: '1000000',
-    AUTH_REQUESTS_PER_10_MINUTES: '1000000',
-  };
-}
-
-/** Runs the production build on a free port of 127.0.0.1. The database must be migrated. */
-export async function startServerProcess(locations: ServerLocations): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [locations.mainPath], {
-    env: buildEnvironment(locations),
+/** Runs the build at `mainPath` on a free port of 127.0.0.1. The database must be migrated. */
+export async function startServerProcess(mainPath: string, resources: ServerResources): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [mainPath], {
+    env: { ...buildServerEnvironment(resources), PORT: '0', MANDATE_NOTICE_DAYS: '0' },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let errorOutput = '';

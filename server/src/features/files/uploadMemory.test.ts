@@ -21,8 +21,7 @@ const testServer = await createTestServer();
 const member = await createTestMember(testServer);
 const fileVolume = await createFileVolume();
 const build = await createServerBuild();
-const server = await startServerProcess({
-  mainPath: build.mainPath,
+const server = await startServerProcess(build.mainPath, {
   databaseUrl: testServer.dependencies.database.ownerPool.options.connectionString ?? '',
   smtpUrl: testServer.inbox.url,
   fileDirectory: fileVolume.directory,
