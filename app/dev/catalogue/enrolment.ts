@@ -44,7 +44,7 @@ function arrangeSavedSteps(stepCount: number): (context: EntryContext) => Promis
 }
 
 /** An entry that opens the enrolment after `stepCount` saved steps, then runs `continueSteps`. */
-function buildStepEntry(
+function defineStepEntry(
   name: string,
   stepCount: number,
   continueSteps?: (app: AppDriver) => Promise<void>,
@@ -76,25 +76,25 @@ export const enrolmentEntries: CatalogueEntry[] = [
     arrange: arrangeSavedSteps(2),
     steps: ({ app }) => app.press('tabs.savings'),
   },
-  { ...buildStepEntry('enrolment-personal-info', 0), isFullest: true },
-  buildStepEntry('enrolment-personal-info-invalid', 0, async (app) => {
+  { ...defineStepEntry('enrolment-personal-info', 0), isFullest: true },
+  defineStepEntry('enrolment-personal-info-invalid', 0, async (app) => {
     await app.fill('enrolment.sin', '123 456 789');
     await app.press('common.continue');
   }),
-  buildStepEntry('enrolment-goal', 1),
-  buildStepEntry('enrolment-beneficiaries', 2),
-  buildStepEntry('enrolment-investments-question', 3),
-  buildStepEntry('enrolment-investments', 3, async (app) => {
+  defineStepEntry('enrolment-goal', 1),
+  defineStepEntry('enrolment-beneficiaries', 2),
+  defineStepEntry('enrolment-investments-question', 3),
+  defineStepEntry('enrolment-investments', 3, async (app) => {
     await app.press('investments.modes.custom');
     const percentInputs = await app.page.locator('input:visible').all();
     for (const [index, input] of percentInputs.entries()) {
       await input.fill(String([0, 20, 45, 25][index]));
     }
   }),
-  buildStepEntry('enrolment-rate', 4),
-  { ...buildStepEntry('enrolment-confirm', 5), isFullest: true },
-  buildStepEntry('enrolment-success', 5, (app) => app.press('enrolment.confirm')),
-  buildStepEntry('enrolment-step-offline', 2, (app) => app.controlDevice('setOnline', false)),
+  defineStepEntry('enrolment-rate', 4),
+  { ...defineStepEntry('enrolment-confirm', 5), isFullest: true },
+  defineStepEntry('enrolment-success', 5, (app) => app.press('enrolment.confirm')),
+  defineStepEntry('enrolment-step-offline', 2, (app) => app.controlDevice('setOnline', false)),
   {
     name: 'enrolment-offline',
     route: 'Enrolment',

@@ -23,7 +23,7 @@ export interface RemotePdf {
   sharedFileName: string;
 }
 
-/** A code that is on its way to `email`. */
+/** A code that was sent to `email`. */
 interface PendingVerification {
   verificationId: string;
   email: string;

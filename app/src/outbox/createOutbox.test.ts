@@ -62,7 +62,7 @@ it('keeps a claim whose 200 response is not that claim', async () => {
   expect(await enqueueClaim('claim')).toMatchObject({ wasSent: true, refusal: null });
 });
 
-it('keeps a claim waiting and editable while the upload quota is used up', async () => {
+it('keeps a claim waiting and editable while the upload quota is exhausted', async () => {
   const { api, enqueueClaim } = await createTestOutbox();
   api.uploadFile.mockRejectedValue(createApiError('rate_limited', 'test'));
 
@@ -105,7 +105,7 @@ it('keeps sending after the storage failed to save a refusal', async () => {
   expect(await enqueueClaim('second')).toBeUndefined();
 });
 
-it("does not bring back an entry that the next session's outbox deleted", async () => {
+it("does not restore an entry that the next session's outbox deleted", async () => {
   const { api, storage, enqueueClaim } = await createTestOutbox();
   api.sendRequest.mockImplementationOnce(() => {
     outbox.stop();

@@ -2,7 +2,7 @@ import type { Endpoint, EndpointInput } from '@tandem/core';
 import { useDevice } from '../device/DeviceContext';
 import { useSession } from '../session/SessionContext';
 
-/** Marks the entries that hold no work of the member's, so that signing out does not warn about them. */
+/** Marks the entries that hold no typed input, so that signing out does not warn about them. */
 export const SETTINGS_RESOURCE_KEY = 'settings';
 
 type EnqueueSetting = <E extends Endpoint>(

@@ -12,7 +12,7 @@ interface QueryPlaceholderProps {
   skeleton: ReactNode;
 }
 
-/** Stands in for a query that has no data. */
+/** The skeleton or the failure of a query that has no data. */
 export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

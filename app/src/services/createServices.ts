@@ -9,7 +9,7 @@ import { createPasswordVerifier } from '../session/createPasswordVerifier';
 import { createSessionManager, type SessionManager } from '../session/createSessionManager';
 import { createPersistentStore } from '../storage/createPersistentStore';
 
-/** What the phone remembers whether or not a member is signed in. */
+/** What the phone stores whether or not a member is signed in. */
 const preferencesSchema = v.object({
   /** Absent until the member chooses; the device's language applies until then. */
   language: v.optional(languageSchema),

@@ -8,7 +8,7 @@ const verifierSchema = v.object({ salt: v.string(), key: v.string(), attemptCoun
 
 type Verifier = v.InferOutput<typeof verifierSchema>;
 
-/** `unavailable`: there is no verifier, or its attempts are used up. */
+/** `unavailable`: there is no verifier, or its attempts are exhausted. */
 type VerifierResult = 'match' | 'mismatch' | 'unavailable';
 
 /** A salted slow hash of the password in the keychain, which unlocks the app when the server does not respond. */

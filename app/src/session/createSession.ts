@@ -24,6 +24,8 @@ export interface Session {
   passwordVerifier: PasswordVerifier;
   /** The member's unsent input, such as a half-filled form. Like the outbox, it survives an expired session. */
   draftStorage: KeyValueStore;
+  /** The ids of online requests whose outcome the member has not seen, so that a repetition uses the same id. */
+  requestIdStorage: KeyValueStore;
   /** The member's choices that only this phone knows. */
   preferenceStorage: KeyValueStore;
   /** Receipts that are not sent yet. */
@@ -63,7 +65,7 @@ export function createSession(
   let isDeleted = false;
   const memberScope = `members/${memberId}`;
   const scopedStorage = createScopedStorage(storage, memberScope);
-  // A screen that saves its input as it unmounts must not bring deleted data back.
+  // A screen that saves its input as it unmounts must not restore deleted data.
   const memberStorage: KeyValueStore = {
     ...scopedStorage,
     set: (key, value) => (isDeleted ? undefined : scopedStorage.set(key, value)),
@@ -99,6 +101,7 @@ export function createSession(
     passwordVerifier,
     biometricKey: createBiometricKey(device.biometrics, memberStorage),
     draftStorage: createScopedStorage(memberStorage, 'drafts'),
+    requestIdStorage: createScopedStorage(memberStorage, 'requestIds'),
     preferenceStorage: createScopedStorage(memberStorage, 'preferences'),
     uploadDirectory: `${memberScope}/uploads`,
     cacheStorage,

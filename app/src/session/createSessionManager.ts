@@ -17,7 +17,7 @@ export interface BiometricOffer {
 
 interface SessionState {
   session: Session | undefined;
-  /** How the current state came about; it decides the first screen. */
+  /** The event that led to the current state; it decides the first screen. */
   lastEvent: 'launch' | StartEvent | EndEvent;
   biometricOffer?: BiometricOffer;
 }

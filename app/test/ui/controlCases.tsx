@@ -35,7 +35,12 @@ export const PRESSABLE_CASES: [string, string, string, ReactElement][] = [
   ['the close button of Screen', 'button', 'Close', <ui.Screen title="Claim" header="close" />],
   ['the clear button of SearchInput', 'button', 'Clear search', searchInput],
   ['the reveal button of PasswordField', 'button', 'Show password', passwordField],
-  ['DateField', 'button', 'Date', <TestForm>{(field) => <ui.DateField {...field} label="Date" />}</TestForm>],
+  [
+    'DateField',
+    'button',
+    'Date',
+    <TestForm>{(field) => <ui.DateField {...field} today="2027-01-10" label="Date" />}</TestForm>,
+  ],
   ['ChipField', 'radio', 'Noor', <TestForm>{(field) => <ui.ChipField {...field} {...choice} />}</TestForm>],
   ['SelectField', 'button', 'Person', <TestForm>{(field) => <ui.SelectField {...field} {...choice} />}</TestForm>],
 ];

@@ -191,7 +191,9 @@ describe('fields', () => {
   });
 
   it('chooses a birth date by year, month and day', async () => {
-    renderUi(<TestForm>{(field) => <ui.DateField {...field} label="Birth date" isYearFirst />}</TestForm>);
+    renderUi(
+      <TestForm>{(field) => <ui.DateField {...field} today="2027-01-10" label="Birth date" isYearFirst />}</TestForm>,
+    );
 
     await pressButton('Birth date');
     await pressButton('Earlier years');
@@ -203,7 +205,11 @@ describe('fields', () => {
   });
 
   it('disables the days after maxDate', async () => {
-    renderUi(<TestForm>{(field) => <ui.DateField {...field} label="Service date" maxDate="2027-01-10" />}</TestForm>);
+    renderUi(
+      <TestForm>
+        {(field) => <ui.DateField {...field} today="2027-01-10" label="Service date" maxDate="2027-01-10" />}
+      </TestForm>,
+    );
 
     await pressButton('Service date');
 

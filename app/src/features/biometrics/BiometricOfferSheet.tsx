@@ -2,7 +2,7 @@ import { enableBiometricsEndpoint, getHomeEndpoint } from '@tandem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useErrorMessage } from '../../api/useErrorMessage';
+import { ErrorBanner } from '../../api/ErrorBanner';
 import { useDevice } from '../../device/DeviceContext';
 import { useAsyncAction } from '../../forms/useAsyncAction';
 import { useApiMutation } from '../../query/useApiMutation';
@@ -18,7 +18,6 @@ export function BiometricOfferSheet(): ReactElement | null {
   const { sessionManager } = useServices();
   const { biometricKey } = useSession();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const offer = useStore(sessionManager.state, (state) => state.biometricOffer);
   const registerKey = useApiMutation(enableBiometricsEndpoint, [getHomeEndpoint]);
   const enable = useAsyncAction(async ({ type, password }: BiometricOffer) => {
@@ -40,7 +39,6 @@ export function BiometricOfferSheet(): ReactElement | null {
       confirmLabel={t('biometrics.turnOn')}
       cancelLabel={t('biometrics.notNow')}
       isLoading={enable.isPending}
-      errorText={enable.error && getErrorMessage(enable.error)}
       onConfirm={() => enable.run(offer)}
       onClose={() => sessionManager.closeBiometricOffer()}
     >
@@ -51,6 +49,7 @@ export function BiometricOfferSheet(): ReactElement | null {
           subtitle={t('biometrics.warning')}
         />
       </RowGroup>
+      <ErrorBanner error={enable.error} />
     </ConfirmSheet>
   );
 }

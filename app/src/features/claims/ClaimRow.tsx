@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ListRow } from '../../ui';
-import { getServiceIcon, getStatusBadge } from './claimLabels';
+import { getServiceIcon, getClaimBadge } from './claimLabels';
 import type { ListedClaim } from './mergeOutbox';
 import { UploadProgress } from './UploadProgress';
 import { useClaimCaption } from './useClaimCaption';
@@ -27,7 +27,7 @@ export function ClaimRow({ plan, claim }: ClaimRowProps): ReactElement {
       title={claim.providerName}
       subtitle={caption}
       value={formatAmount(claim.paidCents ?? claim.amountCents)}
-      badge={getStatusBadge(t, claim)}
+      badge={getClaimBadge(t, claim)}
       onPress={() => navigation.push('ClaimDetail', { claimId: claim.id })}
     >
       {claim.isDraft && <UploadProgress entryId={claim.id} />}

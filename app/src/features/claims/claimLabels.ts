@@ -52,7 +52,7 @@ export function getPatientName(plan: InsurancePlan, patientId: string | null): s
   return plan.dependants.find(({ id }) => id === patientId)?.firstName ?? plan.holderFirstName;
 }
 
-export function getStatusBadge(t: TFunction, claim: ListedClaim): StatusBadgeProps {
+export function getClaimBadge(t: TFunction, claim: ListedClaim): StatusBadgeProps {
   if (claim.isDraft) {
     return claim.outboxEntry?.refusal
       ? { label: t('states.refusedBadge'), tone: 'error' }

@@ -9,29 +9,30 @@ import {
   type ClaimRequest,
 } from '@tandem/core';
 import type { Mutation } from '../../outbox/createOutbox';
-import { buildClaimResourceKey } from './mergeOutbox';
+import { getClaimResourceKey } from './mergeOutbox';
 import { listUploads, type Receipt } from './receipts/Receipt';
 
-export const CLAIM_QUERY_ENDPOINTS = [getHomeEndpoint, listClaimsEndpoint, getClaimEndpoint];
+/** The reads that a change to a claim invalidates. */
+export const CLAIM_ENDPOINTS = [getHomeEndpoint, listClaimsEndpoint, getClaimEndpoint];
 
 export function buildSubmitMutation(request: ClaimRequest, receipts: Receipt[]): Mutation<typeof submitClaimEndpoint> {
   return {
     id: request.id,
-    resourceKey: buildClaimResourceKey(request.id),
+    resourceKey: getClaimResourceKey(request.id),
     endpoint: submitClaimEndpoint,
     input: { body: request },
     uploads: listUploads(receipts),
-    invalidatedEndpoints: CLAIM_QUERY_ENDPOINTS,
+    invalidatedEndpoints: CLAIM_ENDPOINTS,
   };
 }
 
 export function buildWithdrawMutation(claimId: string): Mutation<typeof withdrawClaimEndpoint> {
   return {
     id: `withdraw-${claimId}`,
-    resourceKey: buildClaimResourceKey(claimId),
+    resourceKey: getClaimResourceKey(claimId),
     endpoint: withdrawClaimEndpoint,
     input: { params: { claimId } },
-    invalidatedEndpoints: CLAIM_QUERY_ENDPOINTS,
+    invalidatedEndpoints: CLAIM_ENDPOINTS,
   };
 }
 
@@ -41,10 +42,10 @@ export function buildRemainderMutation(
 ): Mutation<typeof claimRemainderEndpoint> {
   return {
     id: remainderClaimId,
-    resourceKey: buildClaimResourceKey(claimId),
+    resourceKey: getClaimResourceKey(claimId),
     endpoint: claimRemainderEndpoint,
     input: { params: { claimId }, body: { id: remainderClaimId } },
-    invalidatedEndpoints: CLAIM_QUERY_ENDPOINTS,
+    invalidatedEndpoints: CLAIM_ENDPOINTS,
   };
 }
 
@@ -55,13 +56,13 @@ export function buildDocumentsMutation(
 ): Mutation<typeof addClaimDocumentsEndpoint> {
   return {
     id: documentRequestId,
-    resourceKey: buildClaimResourceKey(claimId),
+    resourceKey: getClaimResourceKey(claimId),
     endpoint: addClaimDocumentsEndpoint,
     input: {
       params: { claimId },
       body: { documentRequestId, attachmentKeys: receipts.map(({ storageKey }) => storageKey) },
     },
     uploads: listUploads(receipts),
-    invalidatedEndpoints: CLAIM_QUERY_ENDPOINTS,
+    invalidatedEndpoints: CLAIM_ENDPOINTS,
   };
 }

@@ -27,7 +27,7 @@ export interface MergedPlan extends InsurancePlan {
 
 type DraftFields = Omit<ClaimRequest, 'attachmentKeys'> & Pick<ClaimSummary, 'originalClaimId'>;
 
-export function buildClaimResourceKey(claimId: string): string {
+export function getClaimResourceKey(claimId: string): string {
   return `claims/${claimId}`;
 }
 
@@ -77,7 +77,7 @@ function applyEntry(plan: MergedPlan, entry: OutboxEntry, now: Date): MergedPlan
     const request = v.parse(claimRequestSchema, entry.request.body);
     return request.planId === plan.id ? addDraft(plan, entry, { ...request, originalClaimId: null }, now) : plan;
   }
-  const claim = plan.listedClaims.find(({ id }) => buildClaimResourceKey(id) === entry.resourceKey);
+  const claim = plan.listedClaims.find(({ id }) => getClaimResourceKey(id) === entry.resourceKey);
   if (claim && entry.endpointKey === getEndpointKey(withdrawClaimEndpoint)) {
     const isWithdrawn = claim.status === 'Submitted' && !entry.refusal;
     return updateClaim(plan, { ...claim, status: isWithdrawn ? 'Withdrawn' : claim.status, outboxEntry: entry });

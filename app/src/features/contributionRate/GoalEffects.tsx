@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { Card, Divider, SectionHeader } from '../../ui';
 import { usePlanToday } from '../plans/queries';
 import { AssumptionsLink } from '../projection/AssumptionsLink';
-import { getStatusBadge } from '../projection/getStatusBadge';
+import { getGoalBadge } from '../projection/getGoalBadge';
 import { GoalHeading } from '../projection/GoalHeading';
 import { ProjectedRange } from '../projection/ProjectedRange';
 
@@ -29,7 +29,7 @@ export function GoalEffects({ plan, ratePct }: { plan: SavingsPlan; ratePct: num
           <GoalHeading
             name={projection.name}
             caption={t('contributionRate.goalTarget', { amount: formatShortAmount(projection.targetCents) })}
-            badge={getStatusBadge(t, projection.status)}
+            badge={getGoalBadge(t, projection.status)}
           />
           <Divider />
           <ProjectedRange projection={projection} />

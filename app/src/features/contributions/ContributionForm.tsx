@@ -15,12 +15,14 @@ import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { enqueueFormMutation } from '../../outbox/enqueueFormMutation';
+import { useSession } from '../../session/SessionContext';
 import { Button, HeroAmountField, ListRow, RowGroup, Screen } from '../../ui';
 import { AccountPickerRow } from '../savings/AccountPickerRow';
 import { useAmountForm } from '../savings/useAmountForm';
+import { buildContributionMutation } from './buildContributionMutation';
 import { ContributionAdvice } from './ContributionAdvice';
 import { QuickAmounts } from './QuickAmounts';
-import { useEnqueueContribution } from './useEnqueueContribution';
 
 interface ContributionFormProps {
   id: string;
@@ -45,12 +47,12 @@ export function ContributionForm({
   const { formatShortAmount } = useFormat();
   const language = useLanguage();
   const navigation = useStackNavigation();
-  const enqueueContribution = useEnqueueContribution();
+  const { outbox } = useSession();
   const [accountId, setAccountId] = useState(initialAccount.id);
   const account = accounts.find((candidate) => candidate.id === accountId) ?? initialAccount;
   const { form, amountCents, errorCode } = useAmountForm(contributionAmountSchema, initialCents);
   const submit = useFormSubmit(form, async ({ amount }) => {
-    await enqueueContribution({ id, accountId: account.id, amountCents: amount });
+    await enqueueFormMutation(outbox, buildContributionMutation({ id, accountId: account.id, amountCents: amount }));
     onSubmitted(amount);
   });
   // Once submitted, the contribution is in the outbox, so leaving loses nothing.

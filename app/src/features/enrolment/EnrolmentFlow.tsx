@@ -47,12 +47,11 @@ export function EnrolmentFlow({ plan, initialEnrolment, onConfirmed }: Enrolment
   const personalInfoForm = usePersonalInfoForm(plan, enrolment.personalInfo);
   const goalForm = useGoalForm(enrolment.goal ?? undefined, today);
   const [drafts, setDrafts] = useState<Drafts>({});
-  const hasChanges = [
-    personalInfoForm.formState.isDirty,
-    goalForm.formState.isDirty,
-    Object.values(drafts).some((draft) => draft !== undefined),
-  ].includes(true);
-  const { leaveSheet } = useLeaveGuard(hasChanges);
+  const hasDrafts = Object.values(drafts).some((draft) => draft !== undefined);
+  // `formState` subscribes only to what a render reads, so both forms are read before the `||`.
+  const { isDirty: hasPersonalInfoChanges } = personalInfoForm.formState;
+  const { isDirty: hasGoalChanges } = goalForm.formState;
+  const { leaveSheet } = useLeaveGuard(hasDrafts || hasPersonalInfoChanges || hasGoalChanges);
 
   async function saveStep(body: EnrolmentStepRequest): Promise<void> {
     setEnrolment(await saveEnrolmentStep({ params: { planId: plan.id }, body }));

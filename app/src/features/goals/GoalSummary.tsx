@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { getEntryBadge } from '../../outbox/getEntryBadge';
 import { ProgressBar } from '../../ui';
-import { getStatusBadge } from '../projection/getStatusBadge';
+import { getGoalBadge } from '../projection/getGoalBadge';
 import { GoalHeading } from '../projection/GoalHeading';
 import type { GoalItem } from './queries';
 
@@ -25,7 +25,7 @@ export function GoalSummary({ item: { goal, entry, isDeleting, projection } }: {
       <GoalHeading
         name={goal.name}
         caption={t('goals.progress', { ...target, saved })}
-        badge={entryBadge ?? getStatusBadge(t, projection.status)}
+        badge={entryBadge ?? getGoalBadge(t, projection.status)}
       />
       <ProgressBar
         label={t('goals.progressLabel', { name: goal.name })}

@@ -12,7 +12,7 @@ import { DirectDepositRow } from '../deposits/DirectDepositRow';
 import { HsaRow } from '../hsa/HsaRow';
 import { usePlanToday } from '../plans/queries';
 import { FindProviderRow } from '../providers/FindProviderRow';
-import { YearlySummariesLink } from '../statements/YearlySummariesLink';
+import { YearlySummariesRow } from '../statements/YearlySummariesRow';
 import { CoveragePeriodBanner } from './CoveragePeriodBanner';
 
 export function InsuranceOverview({ plan: serverPlan }: { plan: InsurancePlan }): ReactElement {
@@ -58,7 +58,7 @@ export function InsuranceOverview({ plan: serverPlan }: { plan: InsurancePlan })
         {plan.features.includes('hsa') && <HsaRow plan={plan} />}
         {plan.features.includes('providerSearch') && <FindProviderRow plan={plan} />}
         {plan.features.includes('directDeposit') && <DirectDepositRow plan={plan} />}
-        <YearlySummariesLink />
+        <YearlySummariesRow />
       </RowGroup>
     </>
   );

@@ -1,7 +1,7 @@
 import { getHomeEndpoint, unlinkPlanEndpoint, type PlanType } from '@tandem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../api/useErrorMessage';
+import { ErrorBanner } from '../../api/ErrorBanner';
 import { useAsyncAction } from '../../forms/useAsyncAction';
 import { useApiMutation } from '../../query/useApiMutation';
 import { ConfirmSheet, ListRow, useToast } from '../../ui';
@@ -11,7 +11,6 @@ import { PLAN_TYPE_ICONS } from './PlanTypeRows';
 export function LinkedPlanRow({ type, plan }: { type: PlanType; plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const unlinkPlan = useApiMutation(unlinkPlanEndpoint, [getHomeEndpoint]);
   const unlink = useAsyncAction(async () => {
@@ -37,10 +36,11 @@ export function LinkedPlanRow({ type, plan }: { type: PlanType; plan: Plan }): R
         message={t(`plans.${type}.unlinkMessage`, { groupName: plan.groupName })}
         confirmLabel={t('plans.unlinkThisPlan')}
         isLoading={unlink.isPending}
-        errorText={unlink.error && getErrorMessage(unlink.error)}
         onConfirm={unlink.run}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <ErrorBanner error={unlink.error} />
+      </ConfirmSheet>
     </>
   );
 }

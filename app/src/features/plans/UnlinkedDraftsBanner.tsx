@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/SessionContext';
 import { Banner, ConfirmSheet } from '../../ui';
-import { useUnlinkedPlanEntries } from './useUnlinkedPlanEntries';
+import { useResendOnRelink, useUnlinkedPlanEntries } from './unlinkedPlanEntries';
 
 /** Says that refused claims or contributions wait for a plan that is no longer linked. */
 export function UnlinkedDraftsBanner({ home }: { home: Home }): ReactElement | null {
@@ -13,6 +13,7 @@ export function UnlinkedDraftsBanner({ home }: { home: Home }): ReactElement | n
   const entries = useUnlinkedPlanEntries(home).filter(({ refusal }) => refusal);
   const [isConfirming, setIsConfirming] = useState(false);
   const count = entries.length;
+  useResendOnRelink(home);
 
   function discardEntries(): void {
     setIsConfirming(false);

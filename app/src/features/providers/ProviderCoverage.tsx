@@ -1,4 +1,4 @@
-import { BENEFIT_BY_SPECIALTY, isWithinPeriod, type InsurancePlan, type Provider } from '@tandem/core';
+import { BENEFIT_BY_SPECIALTY, findBenefit, isWithinPeriod, type InsurancePlan, type Provider } from '@tandem/core';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -17,7 +17,7 @@ export function ProviderCoverage({ plan, provider }: { plan: InsurancePlan; prov
   const navigation = useStackNavigation();
   const today = usePlanToday(plan);
   const planId = plan.id;
-  const benefit = plan.benefits.find(({ code }) => code === BENEFIT_BY_SPECIALTY[provider.specialty]);
+  const benefit = findBenefit(plan, BENEFIT_BY_SPECIALTY[provider.specialty]);
 
   if (!benefit || !isWithinPeriod(today, plan)) {
     return <Banner tone="neutral" icon={ShieldOff} message={t('errors.benefit_not_covered')} />;

@@ -3,7 +3,7 @@ import { QueryPlaceholder } from '../../query/QueryPlaceholder';
 import type { QueryState } from '../../query/QueryState';
 import { Screen, Skeleton, SkeletonRows } from '../../ui';
 
-/** Stands in for Contribute or Withdraw until `query` has data. */
+/** Replaces Contribute or Withdraw until `query` has data. */
 export function AmountScreenPlaceholder({ title, query }: { title: string; query: QueryState<unknown> }): ReactElement {
   const skeleton = (
     <>

@@ -8,9 +8,9 @@ import { DirectDepositRow } from '../deposits/DirectDepositRow';
 import { EnrolmentInvitation } from '../enrolment/EnrolmentInvitation';
 import { GoalsSection } from '../goals/GoalsSection';
 import { InvestmentsRow } from '../investments/InvestmentsRow';
-import { MandateLink } from '../mandates/MandateLink';
+import { MandateRow } from '../mandates/MandateRow';
 import { usePlanToday } from '../plans/queries';
-import { StatementsLink } from '../statements/StatementsLink';
+import { StatementsRow } from '../statements/StatementsRow';
 import { OpenTransactions } from '../transactions/OpenTransactions';
 import { AccountRow } from './AccountRow';
 import { NotEnrolledState } from './NotEnrolledState';
@@ -46,8 +46,8 @@ export function SavingsOverview({ plan }: { plan: SavingsPlan }): ReactElement {
         {canManage('investments') && <InvestmentsRow plan={plan} />}
         {canManage('beneficiaries') && <BeneficiariesRow plan={plan} />}
         {canChangeRate && <ContributionRateRow plan={plan} />}
-        {plan.features.includes('statements') && <StatementsLink plan={plan} />}
-        {(canContribute || plan.mandate?.status === 'Active') && <MandateLink mandate={plan.mandate} />}
+        {plan.features.includes('statements') && <StatementsRow plan={plan} />}
+        {(canContribute || plan.mandate?.status === 'Active') && <MandateRow mandate={plan.mandate} />}
         {plan.withdrawalsAllowed && <DirectDepositRow plan={plan} tone="savings" />}
       </RowGroup>
       {canEnrol && <EnrolmentInvitation plan={plan} />}

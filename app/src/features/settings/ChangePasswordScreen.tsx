@@ -6,7 +6,7 @@ import { useFormSubmit } from '../../forms/useFormSubmit';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
 import type { StackScreenProps } from '../../navigation/routes';
-import { getQueryKey } from '../../query/getQueryKey';
+import { invalidateEndpoints } from '../../query/invalidateEndpoints';
 import { useSession } from '../../session/SessionContext';
 import { Button, Intro, PasswordField, Screen, useToast } from '../../ui';
 import { NewPasswordField } from '../auth/NewPasswordField';
@@ -25,7 +25,7 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
       showIncorrectPassword(error, form, 'currentPassword');
       return;
     }
-    void session.queryClient.invalidateQueries({ queryKey: getQueryKey(getHomeEndpoint) });
+    void invalidateEndpoints(session.queryClient, [getHomeEndpoint]);
     showToast(t('account.passwordChanged'));
     allowLeaving();
     navigation.goBack();

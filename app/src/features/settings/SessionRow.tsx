@@ -2,7 +2,7 @@ import { getHomeEndpoint, listSessionsEndpoint, revokeSessionEndpoint, type Sess
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../api/useErrorMessage';
+import { ErrorBanner } from '../../api/ErrorBanner';
 import { useAsyncAction } from '../../forms/useAsyncAction';
 import { useFormat } from '../../i18n/useFormat';
 import { useApiMutation } from '../../query/useApiMutation';
@@ -12,7 +12,6 @@ export function SessionRow({ session }: { session: SessionSummary }): ReactEleme
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const revokeSession = useApiMutation(revokeSessionEndpoint, [listSessionsEndpoint, getHomeEndpoint]);
   const revoke = useAsyncAction(async () => {
@@ -42,10 +41,11 @@ export function SessionRow({ session }: { session: SessionSummary }): ReactEleme
         message={t('sessions.revokeMessage', { name, date: formatDateTime(session.createdAt) })}
         confirmLabel={t('sessions.confirmRevoke')}
         isLoading={revoke.isPending}
-        errorText={revoke.error && getErrorMessage(revoke.error)}
         onConfirm={revoke.run}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <ErrorBanner error={revoke.error} />
+      </ConfirmSheet>
     </>
   );
 }

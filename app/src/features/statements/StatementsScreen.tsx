@@ -8,7 +8,7 @@ import { StaleDataBanner } from '../../query/StaleDataBanner';
 import { useApiQuery } from '../../query/useApiQuery';
 import { EmptyState, ListScreen, RowGroup, SkeletonRows } from '../../ui';
 import { StatementRow } from './StatementRow';
-import { YearlySummariesLink } from './YearlySummariesLink';
+import { YearlySummariesRow } from './YearlySummariesRow';
 
 export function StatementsScreen({ route }: StackScreenProps<'Statements'>): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function StatementsScreen({ route }: StackScreenProps<'Statements'>): Rea
     >
       <StaleDataBanner query={query} />
       <RowGroup>
-        <YearlySummariesLink />
+        <YearlySummariesRow />
       </RowGroup>
     </ListScreen>
   );

@@ -30,8 +30,8 @@ export interface Withdrawal {
  */
 export function useWithdrawal(planId: string): Withdrawal {
   const device = useDevice();
-  const { draftStorage, queryClient } = useSession();
-  const storedId = createStoredValue(draftStorage, `withdrawalId/${planId}`, v.string());
+  const { requestIdStorage, queryClient } = useSession();
+  const storedId = createStoredValue(requestIdStorage, `withdrawals/${planId}`, v.string());
   const [id] = useState(() => storedId.get() ?? device.createUuid());
   const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(() => storedId.get() !== undefined);
   const [response, setResponse] = useState<Transaction>();

@@ -59,7 +59,8 @@ export const errors = {
   mandate_already_exists: 'You already have a pre-authorized debit agreement. Cancel it to use another account.',
   mandate_agreement_outdated: 'The agreement has changed. Update the app to read the new one.',
   withdrawals_not_allowed: 'Your plan doesn’t allow withdrawals from this account.',
-  shortfall_outstanding: 'Your bank returned a contribution that is still owed. Call your insurer before you withdraw.',
+  shortfall_outstanding:
+    'A deposit to your savings was reversed, and you still owe money for it. Call your insurer before you withdraw.',
   available_balance_exceeded: 'You can withdraw up to {{remaining}}.',
   deposit_account_required: 'Add the bank account that should receive this money.',
 } satisfies Record<MemberErrorCode | 'unreachable', string>;

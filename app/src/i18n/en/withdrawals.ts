@@ -17,7 +17,7 @@ export const withdrawals = {
   blocks: {
     irrevocableBeneficiary:
       'You named an irrevocable beneficiary, who must consent to withdrawals. Call {{insurer}} to get the form.',
-    shortfall: 'Your bank returned a contribution that is still owed. Call {{insurer}} to settle it.',
+    shortfall: 'A deposit to your savings was reversed, and you still owe money for it. Call {{insurer}} to settle it.',
   },
   call: 'Call {{phone}}',
   emptyTitle: 'Nothing to withdraw yet',

@@ -60,7 +60,7 @@ export const errors: typeof en.errors = {
   mandate_agreement_outdated: 'L’accord a changé. Mettez l’application à jour pour lire la nouvelle version.',
   withdrawals_not_allowed: 'Votre régime ne permet pas les retraits de ce compte.',
   shortfall_outstanding:
-    'Votre institution a refusé une cotisation qui reste à rembourser. Appelez votre assureur avant de faire un retrait.',
+    'Un dépôt dans votre épargne a été annulé et une somme reste due. Appelez votre assureur avant de faire un retrait.',
   available_balance_exceeded: 'Vous pouvez retirer jusqu’à {{remaining}}.',
   deposit_account_required: 'Ajoutez le compte bancaire qui doit recevoir cet argent.',
 };

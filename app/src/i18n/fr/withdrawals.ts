@@ -20,7 +20,7 @@ export const withdrawals: typeof en.withdrawals = {
   blocks: {
     irrevocableBeneficiary:
       'Votre bénéficiaire irrévocable doit consentir aux retraits. Appelez {{insurer}} pour obtenir le formulaire.',
-    shortfall: 'Votre institution a retourné une cotisation qui reste due. Appelez {{insurer}} pour la régler.',
+    shortfall: 'Un dépôt dans votre épargne a été annulé et une somme reste due. Appelez {{insurer}} pour la régler.',
   },
   call: 'Appeler le {{phone}}',
   emptyTitle: 'Rien à retirer pour l’instant',

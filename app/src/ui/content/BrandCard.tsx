@@ -4,22 +4,16 @@ import { useTheme } from '../theme/useTheme';
 import { Card, type CardProps } from './Card';
 import { Logo } from './Logo';
 
-interface BrandCardProps extends CardProps {
+interface BrandCardProps extends Omit<CardProps, 'padding'> {
   hasWatermark?: boolean;
 }
 
 /** The green card. Its text takes the colours `onBrand` and `onBrandVariant`. */
-export function BrandCard({
-  hasWatermark = true,
-  padding = 'xl',
-  style,
-  children,
-  ...props
-}: BrandCardProps): ReactElement {
+export function BrandCard({ hasWatermark = true, style, children, ...props }: BrandCardProps): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <Card padding={padding} style={[styles.card, { backgroundColor: colors.brandSurface }, style]} {...props}>
+    <Card padding="xl" style={[styles.card, { backgroundColor: colors.brandSurface }, style]} {...props}>
       {hasWatermark && (
         <View style={styles.watermark}>
           <Logo width={150} variant="watermark" />

@@ -9,31 +9,22 @@ import { ROW_STYLE, RowContent, type RowContentProps } from './RowContent';
 
 interface ListRowProps extends RowContentProps {
   onPress?: PressHandler;
-  /** Names what `onPress` does, such as "Edit", in place of the chevron. */
+  /** Names what `onPress` does, such as "Edit", instead of the chevron. */
   actionLabel?: string;
   /** By default a pressable row has a chevron when nothing else is at its end. */
   hasChevron?: boolean;
   /** A control of its own at the end of the row, outside the row's touch target. */
   trailing?: ReactNode;
-  /** Replaces the row's text as the button's label. */
-  'aria-label'?: string;
 }
 
-export function ListRow({
-  onPress,
-  actionLabel,
-  hasChevron,
-  trailing,
-  'aria-label': accessibleName,
-  ...content
-}: ListRowProps): ReactElement {
+export function ListRow({ onPress, actionLabel, hasChevron, trailing, ...content }: ListRowProps): ReactElement {
   const isEndEmpty = !actionLabel && !trailing && content.value === undefined && !content.badge;
   const isChevronVisible = hasChevron ?? (isEndEmpty && !content.isDestructive);
 
   return (
     <Row>
       {onPress ? (
-        <Pressable aria-label={accessibleName} onPress={onPress} style={styles.content}>
+        <Pressable onPress={onPress} style={styles.content}>
           <RowContent {...content} />
           {actionLabel !== undefined && (
             <Text variant="secondaryStrong" color="primary">

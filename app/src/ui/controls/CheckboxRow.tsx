@@ -1,33 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FieldFrame } from '../inputs/FieldFrame';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { SPACING } from '../theme/metrics';
 import { SelectionMark } from './SelectionMark';
 import type { ToggleProps } from './Switch';
 
-interface CheckboxRowProps extends ToggleProps {
-  errorText?: string;
-}
-
-export function CheckboxRow({ label, value, onChange, isDisabled, errorText }: CheckboxRowProps): ReactElement {
+export function CheckboxRow({ label, value, onChange }: ToggleProps): ReactElement {
   return (
-    <FieldFrame errorText={errorText}>
-      <Pressable
-        role="checkbox"
-        aria-label={label}
-        aria-checked={value}
-        isDisabled={isDisabled}
-        onPress={() => onChange(!value)}
-        style={styles.row}
-      >
-        <SelectionMark shape="square" isSelected={value} />
-        <Text color={isDisabled ? 'onSurfaceVariant' : 'onSurface'} style={styles.label}>
-          {label}
-        </Text>
-      </Pressable>
-    </FieldFrame>
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <SelectionMark shape="square" isSelected={value} />
+      <Text style={styles.label}>{label}</Text>
+    </Pressable>
   );
 }
 

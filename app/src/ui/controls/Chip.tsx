@@ -8,7 +8,6 @@ import { useTheme } from '../theme/useTheme';
 
 interface ChipProps extends Action, Pick<ViewProps, 'onLayout'> {
   isSelected?: boolean;
-  icon?: IconComponent;
   trailingIcon?: IconComponent;
   role?: 'button' | 'radio';
   /** Defaults to `label`. */
@@ -19,7 +18,6 @@ export function Chip({
   label,
   onPress,
   isSelected = false,
-  icon,
   trailingIcon,
   role = 'button',
   'aria-label': accessibleName,
@@ -42,7 +40,6 @@ export function Chip({
       minSize={38}
       style={[styles.chip, colorStyle]}
     >
-      {icon && <Icon icon={icon} size={16} color={contentColor} />}
       <Text variant="secondaryStrong" color={contentColor} style={styles.label}>
         {label}
       </Text>

@@ -11,7 +11,6 @@ export interface ChipGroupProps<Value extends OptionValue> extends ChoiceProps<V
   isLabelHidden?: boolean;
   /** One line that scrolls to the edges of the screen, instead of wrapping. */
   isScrollable?: boolean;
-  hint?: string;
   errorText?: string;
   /** Precedes the chips, such as a `DropdownChip`. */
   leading?: ReactNode;
@@ -24,7 +23,6 @@ export function ChipGroup<Value extends OptionValue>({
   onChange,
   isLabelHidden = false,
   isScrollable = false,
-  hint,
   errorText,
   leading,
 }: ChipGroupProps<Value>): ReactElement {
@@ -51,7 +49,7 @@ export function ChipGroup<Value extends OptionValue>({
   );
 
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} errorText={errorText}>
+    <FieldFrame label={isLabelHidden ? undefined : label} errorText={errorText}>
       {isScrollable ? <ChipScrollView selectedCenterX={centerXByValue[String(value)]}>{chips}</ChipScrollView> : chips}
     </FieldFrame>
   );

@@ -19,24 +19,20 @@ interface StepperProps {
   label: string;
   valuePct: number;
   onChange: (valuePct: number) => void;
-  minPct?: number;
   maxPct?: number;
   stepPct?: number;
   /** Accepts up to two typed decimals. */
   hasDecimals?: boolean;
-  isDisabled?: boolean;
 }
 
-/** A percent that can be stepped or typed. `onChange` receives only values within the limits. */
+/** A percent that can be stepped or typed. `onChange` receives only values from 0 to `maxPct`. */
 export function Stepper({
   label,
   valuePct,
   onChange,
-  minPct = 0,
   maxPct = 100,
   stepPct = 5,
   hasDecimals = false,
-  isDisabled = false,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormat();
@@ -45,7 +41,7 @@ export function Stepper({
   const [typedText, setTypedText] = useState<string>();
 
   function clampPct(pct: number): number {
-    return Math.min(maxPct, Math.max(minPct, Math.round(pct * 100) / 100));
+    return Math.min(maxPct, Math.max(0, Math.round(pct * 100) / 100));
   }
 
   function stepBy(deltaPct: number): void {
@@ -59,7 +55,6 @@ export function Stepper({
     const numberText = text.replace(/[\s%]/g, '');
     if ((hasDecimals ? DECIMAL_PERCENT_TEXT : WHOLE_PERCENT_TEXT).test(numberText)) {
       const typedPct = Number(`0${numberText.replace(',', '.')}`);
-      // Text below minPct stays, because more digits may follow.
       setTypedText(typedPct > maxPct ? undefined : numberText);
       onChange(clampPct(typedPct));
     }
@@ -72,7 +67,7 @@ export function Stepper({
         label={t('controls.decrease', { label })}
         variant="neutral"
         size={BUTTON_SIZE}
-        isDisabled={isDisabled || valuePct <= minPct}
+        isDisabled={valuePct <= 0}
         onPress={() => stepBy(-stepPct)}
       />
       <AutoWidthInput
@@ -84,7 +79,6 @@ export function Stepper({
         inputMode={hasDecimals ? 'decimal' : 'numeric'}
         enterKeyHint="done"
         selectTextOnFocus
-        readOnly={isDisabled}
         onChangeText={changeText}
         onFocus={() => setFocusedField(frameRef.current)}
         onBlur={() => {
@@ -97,7 +91,7 @@ export function Stepper({
         label={t('controls.increase', { label })}
         variant="neutral"
         size={BUTTON_SIZE}
-        isDisabled={isDisabled || valuePct >= maxPct}
+        isDisabled={valuePct >= maxPct}
         onPress={() => stepBy(stepPct)}
       />
     </View>

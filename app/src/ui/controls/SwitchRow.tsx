@@ -7,19 +7,18 @@ import { SwitchTrack } from './SwitchTrack';
 type SwitchRowProps = Omit<ToggleProps, 'label'> & Pick<RowContentProps, 'title' | 'subtitle' | 'icon' | 'tone'>;
 
 /** A row of a `RowGroup` that toggles wherever it is pressed. */
-export function SwitchRow({ value, onChange, isDisabled = false, ...content }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
   return (
     <Pressable
       role="switch"
       aria-label={content.title}
       accessibilityHint={content.subtitle}
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       style={ROW_STYLE}
     >
       <RowContent {...content} />
-      <SwitchTrack isOn={value} isDisabled={isDisabled} />
+      <SwitchTrack isOn={value} />
     </Pressable>
   );
 }

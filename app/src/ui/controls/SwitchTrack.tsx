@@ -10,7 +10,7 @@ const SWITCH_WIDTH = 46;
 const THUMB_INSET = 3;
 
 /** The drawing of a switch. The control around it handles presses. */
-export function SwitchTrack({ isOn, isDisabled }: { isOn: boolean; isDisabled: boolean }): ReactElement {
+export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   const { colors } = useTheme();
   const transitionStyle = useTransitionStyle('transform');
   const thumbStyle = {
@@ -19,9 +19,7 @@ export function SwitchTrack({ isOn, isDisabled }: { isOn: boolean; isDisabled: b
   };
 
   return (
-    <View
-      style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.outline }, isDisabled && styles.disabled]}
-    >
+    <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.outline }]}>
       <Animated.View style={[styles.thumb, thumbStyle, transitionStyle]} />
     </View>
   );
@@ -30,5 +28,4 @@ export function SwitchTrack({ isOn, isDisabled }: { isOn: boolean; isDisabled: b
 const styles = StyleSheet.create({
   track: { width: SWITCH_WIDTH, height: SWITCH_HEIGHT, padding: THUMB_INSET, borderRadius: RADIUS.full },
   thumb: { width: SWITCH_HEIGHT - 2 * THUMB_INSET, height: SWITCH_HEIGHT - 2 * THUMB_INSET, borderRadius: RADIUS.full },
-  disabled: { opacity: 0.4 },
 });

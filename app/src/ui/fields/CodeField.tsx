@@ -14,7 +14,6 @@ const BOX_HEIGHT = 60;
 
 interface CodeFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   label: string;
-  hint?: string;
   autoFocus?: boolean;
   /** Called when the last digit is typed or a whole code is pasted. */
   onComplete?: () => unknown;
@@ -22,7 +21,6 @@ interface CodeFieldProps<Values extends FieldValues, Output> extends FieldProps<
 
 export function CodeField<Values extends FieldValues, Output>({
   label,
-  hint,
   autoFocus,
   onComplete,
   ...field
@@ -40,7 +38,7 @@ export function CodeField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame ref={frameRef} label={label} hint={hint} errorText={errorText}>
+    <FieldFrame ref={frameRef} label={label} errorText={errorText}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -57,7 +55,7 @@ export function CodeField<Values extends FieldValues, Output>({
         <BareInput
           ref={inputRef}
           aria-label={label}
-          accessibilityHint={errorText ?? hint}
+          accessibilityHint={errorText}
           value={text}
           onChangeText={changeText}
           inputMode="numeric"

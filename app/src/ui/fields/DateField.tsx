@@ -1,10 +1,8 @@
 import { isValidDate, type IsoDate } from '@tandem/core';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../device/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { Calendar } from '../calendar/Calendar';
 import { PickerInput, type PickerAppearance } from '../inputs/PickerInput';
@@ -14,8 +12,8 @@ import { useField, type FieldProps } from './useField';
 interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output>, PickerAppearance {
   minDate?: IsoDate;
   maxDate?: IsoDate;
-  /** Defaults to the phone's date. Pass `getToday(province, now)` where a plan decides. */
-  today?: IsoDate;
+  /** The plan's date, which can differ from the phone's. */
+  today: IsoDate;
   /** Asks for the year, then the month, then the day: for a birth date or a distant goal. */
   isYearFirst?: boolean;
 }
@@ -26,16 +24,14 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   minDate = '1900-01-01',
   maxDate = '2199-12-31',
-  today: planToday,
+  today,
   isYearFirst = false,
   ...appearance
 }: DateFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const { formatDate } = useFormat();
   const { text, errorText, onChange, onBlur } = useField({ control, name, errorText: appearance.errorText });
   const [isOpen, setIsOpen] = useState(false);
-  const today = planToday ?? DateTime.fromJSDate(now).toISODate() ?? minDate;
   const date = isValidDate(text) ? text : undefined;
 
   function closeCalendar(): void {

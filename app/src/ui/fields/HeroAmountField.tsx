@@ -1,3 +1,4 @@
+import { formatShortAmount, getLocale, parseAmountCents, type Locale } from '@tandem/core';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -21,24 +22,30 @@ interface HeroAmountFieldProps<Values extends FieldValues, Output> extends Field
   label: string;
   /** Below the amount, such as the available balance. */
   hint?: string;
-  /** Shows the amount in the error colour when a `Banner`, rather than `errorText`, explains the error. */
-  isInvalid?: boolean;
   autoFocus?: boolean;
 }
 
-/** The large centred amount of a screen, typed in place. It holds text, like `AmountField`. */
+/** Returns the amount in `text` with its thousands separators and no currency sign, or `text` when it is invalid. */
+function groupThousands(text: string, locale: Locale): string {
+  const amountCents = parseAmountCents(text, locale);
+  return amountCents === null ? text : formatShortAmount(amountCents, locale).replace('$', '').trim();
+}
+
+/** The large centred amount of a screen, typed directly. It holds text, like `AmountField`. */
 export function HeroAmountField<Values extends FieldValues, Output>({
   label,
   hint,
-  isInvalid = false,
   autoFocus,
   ...field
 }: HeroAmountFieldProps<Values, Output>): ReactElement {
   const { text, errorText, onChange, onBlur, handleRef } = useField(field);
-  const { frameRef, inputRef, focusProps } = useInputFocus({ ref: handleRef, onBlur });
-  const isSignFirst = useLanguage() === 'en';
+  const { frameRef, inputRef, isFocused, focusProps } = useInputFocus({ ref: handleRef, onBlur });
+  const language = useLanguage();
+  const isSignFirst = language === 'en';
+  // Separators that appeared during typing would move the caret.
+  const shownText = isFocused ? text : groupThousands(text, getLocale(language));
   const availableWidth = useWindowDimensions().width - 2 * SPACING.xl;
-  const fontSize = Math.min(MAX_FONT_SIZE, availableWidth / ((text.length + SIGN_LENGTH) * DIGIT_WIDTH));
+  const fontSize = Math.min(MAX_FONT_SIZE, availableWidth / ((shownText.length + SIGN_LENGTH) * DIGIT_WIDTH));
 
   return (
     <View style={styles.field}>
@@ -47,13 +54,13 @@ export function HeroAmountField<Values extends FieldValues, Output>({
           ref={inputRef}
           aria-label={label}
           accessibilityHint={errorText ?? hint}
-          value={text}
+          value={shownText}
           onChangeText={(typedText) => onChange(typedText.replace('$', ''))}
           placeholder="0"
           prefix={isSignFirst ? '$' : ''}
           suffix={isSignFirst ? '' : '\u00A0$'}
           font={{ fontFamily: FONTS.serif, fontSize }}
-          color={isInvalid || errorText ? 'error' : 'onSurface'}
+          color={errorText ? 'error' : 'onSurface'}
           maxFontSizeMultiplier={1}
           maxLength={MAX_TEXT_LENGTH}
           inputMode="decimal"

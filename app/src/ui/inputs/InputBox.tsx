@@ -8,13 +8,12 @@ const INPUT_PADDING = 15;
 interface InputBoxProps {
   isFocused: boolean;
   isInvalid: boolean;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The outlined box of every input. */
-export function InputBox({ isFocused, isInvalid, isDisabled = false, style, children }: InputBoxProps): ReactElement {
+export function InputBox({ isFocused, isInvalid, style, children }: InputBoxProps): ReactElement {
   const { colors } = useTheme();
   const validColor = isFocused ? colors.primary : colors.outline;
   const borderStyle = {
@@ -24,8 +23,8 @@ export function InputBox({ isFocused, isInvalid, isDisabled = false, style, chil
 
   // The border is a layer of its own, so that a change of its width does not move the content.
   return (
-    <View style={[styles.box, { backgroundColor: isDisabled ? colors.surfaceVariant : colors.surface }, style]}>
-      {!isDisabled && <View style={[StyleSheet.absoluteFill, styles.border, borderStyle]} />}
+    <View style={[styles.box, { backgroundColor: colors.surface }, style]}>
+      <View style={[StyleSheet.absoluteFill, styles.border, borderStyle]} />
       {children}
     </View>
   );

@@ -10,9 +10,7 @@ import { InputBox } from './InputBox';
 export interface PickerAppearance {
   label: string;
   placeholder?: string;
-  hint?: string;
   errorText?: string;
-  isDisabled?: boolean;
 }
 
 interface PickerInputProps extends PickerAppearance {
@@ -26,25 +24,22 @@ interface PickerInputProps extends PickerAppearance {
 export function PickerInput({
   label,
   placeholder,
-  hint,
   errorText,
-  isDisabled,
   valueText,
   icon,
   isOpen,
   onOpen,
 }: PickerInputProps): ReactElement {
   return (
-    <FieldFrame label={label} hint={hint} errorText={errorText}>
+    <FieldFrame label={label} errorText={errorText}>
       <Pressable
         aria-label={label}
         aria-valuetext={valueText}
         aria-expanded={isOpen}
-        accessibilityHint={errorText ?? hint}
-        isDisabled={isDisabled}
+        accessibilityHint={errorText}
         onPress={onOpen}
       >
-        <InputBox isFocused={isOpen} isInvalid={Boolean(errorText)} isDisabled={isDisabled}>
+        <InputBox isFocused={isOpen} isInvalid={Boolean(errorText)}>
           <Text
             color={valueText === undefined ? 'onSurfaceVariant' : 'onSurface'}
             numberOfLines={2}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
 import { Icon, type IconComponent } from '../primitives/Icon';
-import { CONTROL_HEIGHT, SPACING } from '../theme/metrics';
+import { CONTROL_HEIGHT } from '../theme/metrics';
 import { BareInput } from './BareInput';
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
@@ -41,14 +41,14 @@ export function TextInput({
 
   return (
     <FieldFrame ref={frameRef} label={isLabelHidden ? undefined : label} hint={hint} errorText={errorText}>
-      <InputBox isFocused={isFocused} isInvalid={isInvalid || Boolean(errorText)} isDisabled={input.readOnly}>
+      <InputBox isFocused={isFocused} isInvalid={isInvalid || Boolean(errorText)}>
         {icon && <Icon icon={icon} />}
         {leading}
         <BareInput
           ref={inputRef}
           aria-label={label}
           accessibilityHint={errorText ?? hint}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          style={[styles.input, style]}
           {...focusProps}
           {...input}
         />
@@ -60,5 +60,4 @@ export function TextInput({
 
 const styles = StyleSheet.create({
   input: { flex: 1, minHeight: CONTROL_HEIGHT },
-  multiline: { minHeight: 2 * CONTROL_HEIGHT, paddingVertical: SPACING.lg, textAlignVertical: 'top' },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../content/Banner';
 import { Button } from '../controls/Button';
 import type { PressHandler } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -16,7 +15,6 @@ interface ConfirmSheetProps extends Omit<BottomSheetProps, 'footer'> {
   isDestructive?: boolean;
   /** The sheet cannot be closed while it is loading. */
   isLoading?: boolean;
-  errorText?: string;
 }
 
 export function ConfirmSheet({
@@ -29,7 +27,6 @@ export function ConfirmSheet({
   cancelLabel,
   isDestructive = false,
   isLoading = false,
-  errorText,
   children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +53,6 @@ export function ConfirmSheet({
     <BottomSheet isOpen={isOpen} title={title} onClose={closeUnlessLoading} footer={footer}>
       <Text color="onSurfaceVariant">{message}</Text>
       {children}
-      {errorText !== undefined && <Banner tone="error" message={errorText} />}
     </BottomSheet>
   );
 }

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 
 /** Extends its children over the page margins, as for a chart. */
-export function FullBleed({ style, ...props }: ViewProps): ReactElement {
-  return <View style={[styles.fullBleed, style]} {...props} />;
+export function FullBleed({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.fullBleed}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

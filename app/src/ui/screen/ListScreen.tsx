@@ -3,13 +3,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Column } from '../primitives/Column';
 import { Spinner } from '../primitives/Spinner';
 import { SPACING } from '../theme/metrics';
-import { LargeTitle } from './LargeTitle';
 import { ListCell } from './ListCell';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
-interface ListScreenProps<Item> extends ScreenFrameProps {
+interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'header'> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Usually returns a `ListRow`. */
@@ -67,12 +66,7 @@ export function ListScreen<Item>({
             </ListCell>
           );
         }}
-        ListHeaderComponent={
-          <Column style={(Boolean(children) || frame.header === 'large') && styles.header}>
-            {frame.header === 'large' && <LargeTitle title={frame.title} action={frame.action} />}
-            {children}
-          </Column>
-        }
+        ListHeaderComponent={<Column style={Boolean(children) && styles.header}>{children}</Column>}
         ListEmptyComponent={<Column style={styles.header}>{placeholder}</Column>}
         ListFooterComponent={
           <Column>

@@ -15,7 +15,7 @@ import { useStackNavigation } from '../../../navigation/useStackNavigation';
 import { useSession } from '../../../session/SessionContext';
 import { ListRow, RowGroup, Text } from '../../../ui';
 import { usePlanToday } from '../../plans/queries';
-import { getStatusBadge } from '../claimLabels';
+import { getClaimBadge } from '../claimLabels';
 import { buildRemainderMutation } from '../claimMutations';
 import { ReceiptsRow } from '../receipts/ReceiptsRow';
 import { buildCorrectionPrefill, buildRepeatPrefill, listClaimReceipts } from './claimPrefills';
@@ -67,7 +67,7 @@ export function ClaimActions(detail: ClaimDetail): ReactElement {
             icon={Wallet}
             title={t('claimDetail.remainderClaim')}
             value={formatAmount(remainderClaim.paidCents ?? remainderClaim.amountCents)}
-            badge={getStatusBadge(t, remainderClaim)}
+            badge={getClaimBadge(t, remainderClaim)}
             onPress={() => navigation.push('ClaimDetail', { claimId: remainderClaim.id })}
           />
         )}

@@ -14,7 +14,7 @@ import { ClaimNotices } from './ClaimNotices';
 import { ClaimTimeline } from './ClaimTimeline';
 import { hasExplanation, useExplanationPdf } from './explanationPdf';
 import { useClaimDetailQuery } from './useClaimDetailQuery';
-import { WithdrawButton } from './WithdrawButton';
+import { WithdrawClaimButton } from './WithdrawClaimButton';
 
 const SKELETON = (
   <>
@@ -45,7 +45,9 @@ export function ClaimDetailScreen({ route }: StackScreenProps<'ClaimDetail'>): R
       key={claimId}
       title={t('claimDetail.title')}
       action={detail && hasExplanation(detail.claim) ? shareAction : undefined}
-      footer={detail?.claim.status === 'Submitted' && !detail.claim.isDraft && <WithdrawButton claimId={claimId} />}
+      footer={
+        detail?.claim.status === 'Submitted' && !detail.claim.isDraft && <WithdrawClaimButton claimId={claimId} />
+      }
       onRefresh={detailQuery.refetch}
     >
       {detail ? (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 import { HeroAmount } from '../../../ui';
-import { getStatusBadge } from '../claimLabels';
+import { getClaimBadge } from '../claimLabels';
 import { useClaimCaption } from '../useClaimCaption';
 import type { ClaimDetail } from './useClaimDetailQuery';
 
@@ -14,7 +14,7 @@ export function ClaimHero({ plan, claim }: ClaimDetail): ReactElement {
 
   return (
     <HeroAmount
-      badge={{ ...getStatusBadge(t, claim), icon: claim.status === 'Paid' ? Check : undefined }}
+      badge={{ ...getClaimBadge(t, claim), icon: claim.status === 'Paid' ? Check : undefined }}
       amount={formatAmount(claim.paidCents ?? claim.amountCents)}
       captionBelow={`${claim.providerName} · ${caption}`}
     />

@@ -6,7 +6,7 @@ import { DocumentRequestCard } from './DocumentRequestCard';
 import { DraftNotice } from './DraftNotice';
 import { RejectionCard } from './RejectionCard';
 import type { ClaimDetail } from './useClaimDetailQuery';
-import { WithdrawalNotice } from './WithdrawalNotice';
+import { ClaimWithdrawalNotice } from './ClaimWithdrawalNotice';
 
 interface ClaimNoticesProps {
   detail: ClaimDetail;
@@ -26,7 +26,7 @@ export function ClaimNotices({ detail, isJustSubmitted }: ClaimNoticesProps): Re
       {isJustSubmitted && claim.status === 'Submitted' && (
         <Banner tone="success" lead={t('claimDetail.submitted')} message={t('claimDetail.submittedMessage')} />
       )}
-      {claim.outboxEntry && <WithdrawalNotice claim={claim} entry={claim.outboxEntry} />}
+      {claim.outboxEntry && <ClaimWithdrawalNotice claim={claim} entry={claim.outboxEntry} />}
       <DocumentRequestCard {...detail} />
       <DepositAccountRequest {...detail} />
       {claim.status === 'Rejected' && <RejectionCard {...detail} />}

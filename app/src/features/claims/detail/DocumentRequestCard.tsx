@@ -6,7 +6,7 @@ import { useStackNavigation } from '../../../navigation/useStackNavigation';
 import { OutboxEntryNotice } from '../../../outbox/OutboxEntryNotice';
 import { useQueuedMutations } from '../../../outbox/useQueuedMutations';
 import { Button, Card, Column, Text } from '../../../ui';
-import { buildClaimResourceKey } from '../mergeOutbox';
+import { getClaimResourceKey } from '../mergeOutbox';
 import { UploadProgress } from '../UploadProgress';
 import type { ClaimDetail } from './useClaimDetailQuery';
 
@@ -16,7 +16,7 @@ export function DocumentRequestCard({ claim, record }: ClaimDetail): ReactNode {
   const navigation = useStackNavigation();
   const entries = useQueuedMutations(addClaimDocumentsEndpoint)
     .map(({ entry }) => entry)
-    .filter(({ resourceKey }) => resourceKey === buildClaimResourceKey(claim.id));
+    .filter(({ resourceKey }) => resourceKey === getClaimResourceKey(claim.id));
   const openRequests = record?.documentRequests.filter(({ fulfilledAt }) => fulfilledAt === null) ?? [];
 
   // An answer that arrived after the decision stays visible, so that the member can discard its files.

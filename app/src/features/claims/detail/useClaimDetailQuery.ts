@@ -5,7 +5,7 @@ import type { QueryState } from '../../../query/QueryState';
 import { useApiQuery } from '../../../query/useApiQuery';
 import { useSession } from '../../../session/SessionContext';
 import { useHomeQuery } from '../../plans/queries';
-import { CLAIM_QUERY_ENDPOINTS } from '../claimMutations';
+import { CLAIM_ENDPOINTS } from '../claimMutations';
 import type { ListedClaim, MergedPlan } from '../mergeOutbox';
 import { useMergedPlans } from '../useMergedPlan';
 
@@ -43,8 +43,8 @@ export function useClaimDetailQuery(claimId: string): QueryState<ClaimDetail> {
   const isInconsistent = Boolean(plan && record && listedClaim && hasDiverged(record, listedClaim, plan));
   useEffect(() => {
     if (isInconsistent) {
-      // A request that is already under way brings the newer copy, so it is not restarted.
-      void invalidateEndpoints(queryClient, CLAIM_QUERY_ENDPOINTS, { cancelRefetch: false });
+      // A request that is already in flight returns the newer copy, so it is not restarted.
+      void invalidateEndpoints(queryClient, CLAIM_ENDPOINTS, { cancelRefetch: false });
     }
   }, [isInconsistent, queryClient]);
 

@@ -13,7 +13,7 @@ import { discardStoredClaimForm, getClaimFormStorage, isBlankClaimForm, type Sto
 
 interface InitialClaimForm {
   initialForm: StoredClaimForm;
-  /** Whether `initialForm` is an unfinished form from an earlier process, in place of the requested one. */
+  /** Whether `initialForm` is an unfinished form from an earlier process, instead of the requested one. */
   isRestored: boolean;
   /** Replaces the restored form with the requested one. */
   startOver: () => void;

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
-import { QueryPlaceholder } from '../../../query/QueryPlaceholder';
+import { QueryScreen } from '../../../query/QueryScreen';
 import { StaleDataBanner } from '../../../query/StaleDataBanner';
 import { useSearchTerm } from '../../../query/useSearchTerm';
-import { EmptyState, ListScreen, Screen, SearchInput, Skeleton, SkeletonRows } from '../../../ui';
+import { EmptyState, ListScreen, SearchInput, Skeleton, SkeletonRows } from '../../../ui';
 import { useInsurancePlanQuery, usePlanToday } from '../../plans/queries';
 import { ClaimRow } from '../ClaimRow';
 import { isRefusedDraft } from '../mergeOutbox';
@@ -30,12 +30,10 @@ export function ClaimsScreen({ route }: StackScreenProps<'Claims'>): ReactElemen
   const { t } = useTranslation();
   const planQuery = useInsurancePlanQuery(route.params.planId);
 
-  return planQuery.data ? (
-    <ClaimList plan={planQuery.data} />
-  ) : (
-    <Screen title={t('claims.title')}>
-      <QueryPlaceholder query={planQuery} skeleton={SKELETON} />
-    </Screen>
+  return (
+    <QueryScreen title={t('claims.title')} query={planQuery} skeleton={SKELETON}>
+      {(plan) => <ClaimList plan={plan} />}
+    </QueryScreen>
   );
 }
 

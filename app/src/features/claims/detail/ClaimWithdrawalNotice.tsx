@@ -8,7 +8,13 @@ import { useSession } from '../../../session/SessionContext';
 import { Banner } from '../../../ui';
 
 /** Says that a withdrawal is waiting in the outbox, or why it was refused. */
-export function WithdrawalNotice({ claim, entry }: { claim: ClaimSummary; entry: OutboxEntry }): ReactElement | null {
+export function ClaimWithdrawalNotice({
+  claim,
+  entry,
+}: {
+  claim: ClaimSummary;
+  entry: OutboxEntry;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { outbox } = useSession();
 

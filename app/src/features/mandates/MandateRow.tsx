@@ -8,7 +8,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ListRow } from '../../ui';
 
 /** Opens the member's open mandate, or starts a new one. */
-export function MandateLink({ mandate }: { mandate: Mandate | null }): ReactElement {
+export function MandateRow({ mandate }: { mandate: Mandate | null }): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
   const language = useLanguage();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ListRow } from '../../ui';
 
-export function StatementsLink({ plan }: { plan: SavingsPlan }): ReactElement {
+export function StatementsRow({ plan }: { plan: SavingsPlan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
 

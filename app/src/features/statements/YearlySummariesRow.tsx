@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ListRow } from '../../ui';
 
-export function YearlySummariesLink(): ReactElement {
+export function YearlySummariesRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
 

@@ -6,7 +6,7 @@ import { useSession } from '../../../session/SessionContext';
 import { Button, ConfirmSheet } from '../../../ui';
 import { buildWithdrawMutation } from '../claimMutations';
 
-export function WithdrawButton({ claimId }: { claimId: string }): ReactElement {
+export function WithdrawClaimButton({ claimId }: { claimId: string }): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);

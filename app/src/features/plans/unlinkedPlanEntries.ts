@@ -20,15 +20,21 @@ function listTargetIds({ insurancePlans, savingsPlans }: Home): string[] {
   return [...insurancePlans, ...savingsPlans.flatMap(({ accounts }) => accounts)].map(({ id }) => id);
 }
 
-/**
- * Returns the queued claims and contributions of plans that `home` does not list, which no other screen shows. Sends
- * them again when their plan is linked: the refusal does not tell whether an earlier attempt was committed.
- */
+/** Returns the queued claims and contributions of plans that `home` does not list, which no other screen shows. */
 export function useUnlinkedPlanEntries(home: Home): OutboxEntry[] {
-  const { outbox } = useSession();
   const targetIds = listTargetIds(home);
+
+  return useOutboxEntries().filter((entry) => {
+    const targetId = findTargetId(entry);
+    return targetId !== undefined && !targetIds.includes(targetId);
+  });
+}
+
+/** Sends such an entry again once its plan is linked: the refusal does not tell whether an earlier attempt committed. */
+export function useResendOnRelink(home: Home): void {
+  const { outbox } = useSession();
   // A string, so that the effect runs when the plans change and not on each refresh of `home`.
-  const targetIdsText = targetIds.join();
+  const targetIdsText = listTargetIds(home).join();
 
   useEffect(() => {
     for (const entry of outbox.state.getState().entries) {
@@ -38,9 +44,4 @@ export function useUnlinkedPlanEntries(home: Home): OutboxEntry[] {
       }
     }
   }, [outbox, targetIdsText]);
-
-  return useOutboxEntries().filter((entry) => {
-    const targetId = findTargetId(entry);
-    return targetId !== undefined && !targetIds.includes(targetId);
-  });
 }

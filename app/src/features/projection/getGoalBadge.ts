@@ -2,7 +2,7 @@ import type { GoalStatus } from '@tandem/core';
 import type { TFunction } from 'i18next';
 import type { StatusBadgeProps } from '../../ui';
 
-export function getStatusBadge(t: TFunction, status: GoalStatus): StatusBadgeProps | undefined {
+export function getGoalBadge(t: TFunction, status: GoalStatus): StatusBadgeProps | undefined {
   if (status === 'unknown') {
     return undefined;
   }
