@@ -6,6 +6,10 @@ import { fillField, pressButton, pressControl } from './interactions';
 
 type InsuredMember = Awaited<ReturnType<typeof createInsuredMember>>;
 
+export const SUBMITTED_MESSAGE = /We have your claim\./;
+/** The caption of the claim's row on Home, where an action item can also name the provider. */
+export const CLAIM_ROW_NAME = /^Physiotherapy · /;
+
 /** From Home to a complete form with one camera receipt. */
 export async function fillClaimForm({ type = 'Dental', provider = 'Dentaire Cartier', amount = '200' } = {}) {
   await pressButton('Claim');

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 type Name = string | RegExp;
@@ -11,6 +11,16 @@ export async function pressControl(role: 'button' | 'tab' | 'radio' | 'switch' |
 
 export function pressButton(name: Name) {
   return pressControl('button', name);
+}
+
+/** Both presses arrive before the next render. */
+export async function pressButtonTwice(name: Name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+    return Promise.resolve();
+  });
 }
 
 export async function fillField(label: Name, text: string) {

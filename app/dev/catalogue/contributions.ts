@@ -1,4 +1,5 @@
 import { listOpenPaymentsEndpoint, sendMandateEventEndpoint } from '@tandem/server/dev/paymentEndpoints';
+import { arrangeReversal } from '../api/arrangeReversal';
 import { arrangeSavings } from '../api/arrangeSavings';
 import type { CatalogueEntry, EntryContext } from './CatalogueEntry';
 
@@ -101,7 +102,7 @@ export const contributionEntries: CatalogueEntry[] = [
     },
   },
   {
-    name: 'transaction-reversed',
+    name: 'transaction-returned-by-bank',
     route: 'TransactionDetail',
     start: 'newMember',
     arrange: async ({ api, member }) => {
@@ -114,6 +115,17 @@ export const contributionEntries: CatalogueEntry[] = [
       await app.press('tabs.savings');
       await app.press('savings.accountNames.RRSP');
       await app.press('transactions.statuses.Failed');
+    },
+  },
+  {
+    name: 'transaction-reversed-by-insurer',
+    route: 'TransactionDetail',
+    start: 'newMember',
+    arrange: ({ api, member }) => arrangeReversal(api, member),
+    steps: async ({ app }) => {
+      await app.press('tabs.savings');
+      await app.press('savings.accountNames.RRSP');
+      await app.press('transactions.types.payroll');
     },
   },
 ];

@@ -1,4 +1,5 @@
 import { saveBeneficiariesEndpoint } from '@tandem/core';
+import { arrangeReversal } from '../api/arrangeReversal';
 import { arrangeSavings } from '../api/arrangeSavings';
 import type { CatalogueEntry, EntryContext } from './CatalogueEntry';
 import { confirmWithPassword } from './confirmWithPassword';
@@ -69,6 +70,13 @@ export const withdrawalEntries: CatalogueEntry[] = [
     route: 'Withdraw',
     start: 'newMember',
     arrange: saveIrrevocableBeneficiary,
+    steps: openWithdraw,
+  },
+  {
+    name: 'withdraw-shortfall',
+    route: 'Withdraw',
+    start: 'newMember',
+    arrange: ({ api, member }) => arrangeReversal(api, member),
     steps: openWithdraw,
   },
   {

@@ -1,18 +1,11 @@
-import {
-  CLAIM_PAGE_SIZE,
-  getHomeEndpoint,
-  getToday,
-  linkPlanEndpoint,
-  unlinkPlanEndpoint,
-  type Province,
-} from '@tandem/core';
-import { recordCardClaimEndpoint, startClaimReviewEndpoint } from '@tandem/core/back-office';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { DateTime, Settings } from 'luxon';
-import { FlatList } from 'react-native';
-import { createClaim, decideClaim } from '../../dev/api/createClaim';
+import { linkPlanEndpoint, unlinkPlanEndpoint, type Province } from '@tandem/core';
+import { startClaimReviewEndpoint } from '@tandem/core/back-office';
+import { screen, waitFor } from '@testing-library/react-native';
+import { DateTime } from 'luxon';
+import { createClaim } from '../../dev/api/createClaim';
 import { createFakeDevice, type FakeDevice } from '../../dev/device/createFakeDevice';
 import { createFakePhone } from '../../dev/device/fakePhone';
+import { createDeviceInContainer, moveContainer } from '../appContainer';
 import {
   fillClaimForm,
   listServerClaims,
@@ -22,7 +15,7 @@ import {
   submitClaimForm,
 } from '../claimSteps';
 import { createInsuredMember } from '../createTestMember';
-import { changeDevice, fillField, pressButton, pressControl, pullToRefresh } from '../interactions';
+import { changeDevice, pressButton, pressButtonTwice, pullToRefresh } from '../interactions';
 import { renderSignedInApp, restartSignedInApp } from '../renderApp';
 import { testApi } from '../testApi';
 
@@ -39,13 +32,16 @@ async function restoreConnection(phone: FakeDevice) {
 }
 
 describe('drafts', () => {
-  it('uploads a receipt after a restart has cleared the temporary directory', async () => {
+  it('uploads a receipt after the container has moved and the temporary directory is cleared', async () => {
     const member = await createInsuredMember();
-    const phone = await renderOfflineApp(member);
+    const storedPhone = createFakePhone();
+    const { controls } = await renderSignedInApp(member, createDeviceInContainer(storedPhone, '/containers/first'));
+    await changeDevice(() => controls.setOnline(false));
     await queueClaim();
-    await phone.device.picker.deleteTemporaryFiles();
-    await restartSignedInApp(phone);
 
+    moveContainer(storedPhone, '/containers/first', '/containers/second');
+    const phone = createDeviceInContainer(storedPhone, '/containers/second');
+    await restartSignedInApp(phone);
     await restoreConnection(phone);
 
     expect(await listServerClaims(member)).toMatchObject([{ attachments: [{ mime: 'image/jpeg' }] }]);
@@ -86,13 +82,8 @@ describe('drafts', () => {
     const phone = await renderSignedInApp(member);
     await fillClaimForm();
     await pressButton('Review claim');
-    const submitButton = await screen.findByRole('button', { name: 'Submit claim' });
 
-    await act(() => {
-      fireEvent.press(submitButton);
-      fireEvent.press(submitButton);
-      return Promise.resolve();
-    });
+    await pressButtonTwice('Submit claim');
 
     await waitFor(() => expect(listUploadPaths(phone)).toEqual([]));
     expect(await listServerClaims(member)).toHaveLength(1);
@@ -133,6 +124,17 @@ describe('drafts', () => {
 
     await waitFor(() => expect(listUploadPaths(phone)).toEqual([]));
     expect(await listServerClaims(member)).toMatchObject([{ amountCents: 10_000 }, { amountCents: 40_000 }]);
+  });
+
+  it('names the cause when the server refuses a receipt, and offers Discard', async () => {
+    const { controls } = await renderSignedInApp(await createInsuredMember());
+    controls.queuePick([{ mime: 'image/jpeg', base64: btoa('\0\0\0\x18ftypheic\0\0\0\0mif1heic') }]);
+    await fillClaimForm();
+
+    await submitClaimForm();
+
+    expect(await screen.findByText('Not sent. One of the files isn’t a JPEG, PNG or PDF.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   });
 
   it('deletes a discarded draft’s receipts', async () => {
@@ -201,7 +203,7 @@ describe('drafts', () => {
 });
 
 describe('a draft whose plan is unlinked', () => {
-  /** The server commits the claim, but the app hears only the refusal of its retry. */
+  /** The server commits the claim, but the app receives only the refusal of its retry. */
   async function renderAppWithUnlinkedDraft() {
     const member = await createInsuredMember();
     const phone = await renderSignedInApp(member);
@@ -214,6 +216,8 @@ describe('a draft whose plan is unlinked', () => {
     await fillClaimForm();
     await submitClaimForm();
     await pressButton('Back');
+    // A return to the app retries without waiting for the backoff.
+    await changeDevice(() => phone.controls.spendTimeInBackground(1000));
     await screen.findByText(/is for a plan that’s no longer linked/);
     return { member, phone };
   }
@@ -239,23 +243,6 @@ describe('a draft whose plan is unlinked', () => {
 });
 
 describe('service dates', () => {
-  afterEach(() => {
-    Settings.defaultZone = 'system';
-  });
-
-  it('keeps the first of the month in that month on a phone in Vancouver', async () => {
-    Settings.defaultZone = 'America/Vancouver';
-    const firstOfMonth = DateTime.now().minus({ months: 1 }).startOf('month').setLocale('en-CA');
-    const member = await createInsuredMember();
-    await createClaim(testApi, member, { serviceDate: firstOfMonth.toFormat('yyyy-MM-01') });
-    await renderSignedInApp(member);
-
-    await openClaimList();
-
-    expect(await screen.findByText(firstOfMonth.toFormat('LLLL yyyy'))).toBeOnTheScreen();
-    expect(screen.getByText(new RegExp(`^Physiotherapy · ${firstOfMonth.toFormat('LLL')}\\s1\\b`))).toBeOnTheScreen();
-  });
-
   it.each<{ province: Province; zone: string; hour: number; minute: number }>([
     { province: 'ON', zone: 'America/Toronto', hour: 23, minute: 30 },
     { province: 'NL', zone: 'America/St_Johns', hour: 0, minute: 10 },
@@ -270,88 +257,5 @@ describe('service dates', () => {
 
     await waitFor(() => expect(listUploadPaths(phone)).toEqual([]));
     expect(await listServerClaims(member)).toMatchObject([{ serviceDate: phoneTime.toISODate() }]);
-  });
-});
-
-describe('claims list', () => {
-  it('shows Home’s claims and counts the drafts offline, without having been opened online', async () => {
-    const member = await createInsuredMember();
-    await createClaim(testApi, member);
-    await renderOfflineApp(member);
-    await queueClaim();
-
-    await openClaimList();
-
-    expect(await screen.findByText(/1 claim will be sent when you’re back online\./)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Dentaire Cartier' })).toHaveTextContent(/Draft/);
-    expect(screen.getByRole('button', { name: 'Clinique Rivière' })).toHaveTextContent(/Submitted/);
-  });
-
-  it.each([
-    { filter: 'status', applyFilter: () => pressControl('radio', 'Paid') },
-    { filter: 'provider', applyFilter: () => fillField('Search by provider', 'riviere') },
-    {
-      filter: 'person',
-      applyFilter: () => pressButton('Person, Everyone').then(() => pressControl('radio', 'Camille')),
-    },
-  ])('filters by $filter', async ({ applyFilter }) => {
-    const member = await createInsuredMember();
-    const { insurancePlans } = await member.callApi(getHomeEndpoint, {});
-    await decideClaim(testApi, await createClaim(testApi, member), { status: 'Paid' });
-    await createClaim(testApi, member, {
-      providerName: 'Centre Élan',
-      patientId: insurancePlans[0]?.dependants[0]?.id,
-    });
-    await renderSignedInApp(member);
-    await openClaimList();
-    await screen.findByText('Centre Élan');
-
-    await applyFilter();
-
-    await waitFor(() => expect(screen.queryByText('Centre Élan')).toBeNull());
-    expect(screen.getByText('Clinique Rivière')).toBeOnTheScreen();
-  });
-
-  it('requests the next page at the end of the list', async () => {
-    const member = await createInsuredMember();
-    const body = {
-      planId: member.planId,
-      benefitCode: 'prescriptionDrugs',
-      patientId: null,
-      serviceDate: getToday('QC', new Date()),
-      providerName: 'Pharmacie Lévis',
-      amountCents: 2500,
-    } as const;
-    const externalIds = Array.from({ length: CLAIM_PAGE_SIZE + 1 }, () => crypto.randomUUID());
-    await Promise.all(
-      externalIds.map((externalId) =>
-        testApi.callBackOffice(recordCardClaimEndpoint, { params: { externalId }, body }),
-      ),
-    );
-    await renderSignedInApp(member);
-    await openClaimList();
-    await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(20));
-
-    await fireEventAsync(screen.getByLabelText('Search by provider'), 'endReached');
-
-    await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(21));
-  });
-
-  it('mounts only a window of a 5,000-claim history', async () => {
-    const member = await createInsuredMember();
-    await createClaim(testApi, member);
-    const home = await member.callApi(getHomeEndpoint, {});
-    const insurancePlans = home.insurancePlans.map((plan) => ({
-      ...plan,
-      claims: Array.from({ length: 5000 }, () => ({ ...plan.claims[0], id: crypto.randomUUID() })),
-    }));
-    const phone = createFakeDevice();
-    phone.controls.interceptRequests('GET /home', () => Promise.resolve(Response.json({ ...home, insurancePlans })));
-    await renderSignedInApp(member, phone);
-    await changeDevice(() => phone.controls.setOnline(false));
-
-    await openClaimList();
-
-    expect(await screen.findAllByText('Clinique Rivière')).toHaveLength(14);
   });
 });

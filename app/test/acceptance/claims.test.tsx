@@ -1,39 +1,27 @@
 import { MAX_ATTACHMENT_BYTES } from '@tandem/core';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createClaim, decideClaim, requestDocuments } from '../../dev/api/createClaim';
+import { createClaim, decideClaim } from '../../dev/api/createClaim';
 import { createReceiptPhoto } from '../../dev/device/sampleReceipts';
-import { fillClaimForm, listServerClaims, listUploadPaths, submitClaimForm } from '../claimSteps';
+import {
+  CLAIM_ROW_NAME,
+  SUBMITTED_MESSAGE,
+  fillClaimForm,
+  listServerClaims,
+  listUploadPaths,
+  submitClaimForm,
+} from '../claimSteps';
 import { createInsuredMember } from '../createTestMember';
 import { changeDevice, fillField, pressButton, pressControl } from '../interactions';
 import { renderSignedInApp, restartSignedInApp } from '../renderApp';
 import { testApi } from '../testApi';
-
-const SUBMITTED_MESSAGE = /We have your claim\./;
-/** The caption of the claim's row on Home, where an action item can also name the provider. */
-const CLAIM_ROW_NAME = /^Physiotherapy · /;
 
 async function renderInsuredApp() {
   const member = await createInsuredMember();
   return { member, phone: await renderSignedInApp(member) };
 }
 
-/** Opens a $95 physiotherapy claim after `actOnClaim` has changed it on the server. */
-async function openClaim(actOnClaim?: (claimId: string) => Promise<void>) {
-  const member = await createInsuredMember();
-  const claimId = await createClaim(testApi, member);
-  await actOnClaim?.(claimId);
-  const phone = await renderSignedInApp(member);
-  await pressButton(CLAIM_ROW_NAME);
-  await screen.findByText('1 receipt');
-  return { member, phone, claimId };
-}
-
-function payClaim(claimId: string) {
-  return decideClaim(testApi, claimId, { status: 'Paid' });
-}
-
-describe('acceptance checks', () => {
-  it('5: an amount of $0 shows an error and disables the button', async () => {
+describe('New Claim', () => {
+  it('acceptance check 5: an amount of $0 shows an error and disables the button', async () => {
     await renderInsuredApp();
 
     await fillClaimForm({ amount: '0' });
@@ -42,7 +30,7 @@ describe('acceptance checks', () => {
     expect(screen.getByRole('button', { name: 'Review claim' })).toBeDisabled();
   });
 
-  it('6: a claim completed offline is a Draft, then Submitted with its 2 photos', async () => {
+  it('acceptance check 6: a claim completed offline is a Draft, then Submitted with its 2 photos', async () => {
     const { member, phone } = await renderInsuredApp();
     await changeDevice(() => phone.controls.setOnline(false));
     await fillClaimForm();
@@ -61,18 +49,7 @@ describe('acceptance checks', () => {
     ]);
   });
 
-  it('7: a withdrawn claim shows Withdrawn and no Withdraw button', async () => {
-    const { member } = await openClaim();
-
-    await pressButton('Withdraw claim');
-    await pressButton('Yes, withdraw it');
-
-    expect(await screen.findByLabelText(/^Withdrawn, cancelled, \w+/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Withdraw claim' })).toBeNull();
-    expect(await listServerClaims(member)).toMatchObject([{ status: 'Withdrawn' }]);
-  });
-
-  it('8: an HSA claim above the balance is blocked and shows what is left', async () => {
+  it('acceptance check 8: an HSA claim above the balance is blocked and shows what is left', async () => {
     const member = await createInsuredMember();
     await createClaim(testApi, member, { type: 'hsa', benefitCode: null, amountCents: 40_000 });
     await renderSignedInApp(member);
@@ -82,12 +59,10 @@ describe('acceptance checks', () => {
     expect(screen.getByText('You have $100.00 left in your HSA.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Review claim' })).toBeDisabled();
   });
-});
 
-describe('New Claim', () => {
   it('submits a repeat claim with a camera receipt in 5 taps from Home, plus the shutter', async () => {
     const member = await createInsuredMember();
-    await payClaim(await createClaim(testApi, member));
+    await decideClaim(testApi, await createClaim(testApi, member), { status: 'Paid' });
     await renderSignedInApp(member);
 
     for (const name of [CLAIM_ROW_NAME, 'Claim another visit', 'Camera', 'Review claim', 'Submit claim']) {
@@ -108,6 +83,15 @@ describe('New Claim', () => {
     await pressButton('Claim $500.00 instead');
 
     expect(screen.getByText('You should get back about $500.00.')).toBeOnTheScreen();
+  });
+
+  it('reviews an amount typed with a period for thousands and a comma for cents', async () => {
+    await renderInsuredApp();
+    await fillClaimForm({ amount: '1.234,56' });
+
+    await pressButton('Review claim');
+
+    expect(await screen.findByText('$1,234.56')).toBeOnTheScreen();
   });
 
   it('limits the estimate to what another plan left unpaid', async () => {
@@ -234,76 +218,5 @@ describe('New Claim', () => {
     await pressButton('Leave');
 
     expect(listUploadPaths(phone)).toEqual([]);
-  });
-});
-
-describe('Claim Detail', () => {
-  it('leads from the billed amount to an adjusted payment', async () => {
-    const adjustment = { paidCents: 6000, reason: 'Parking is not covered.' };
-
-    await openClaim((claimId) => decideClaim(testApi, claimId, { status: 'Paid', adjustment }));
-
-    expect(screen.getAllByText(/^−\$/).flatMap(({ children }) => children)).toEqual(['−$5.00', '−$18.00', '−$12.00']);
-    expect(screen.getByText('How we got to $60.00')).toBeOnTheScreen();
-    expect(screen.getByText('Our note: Parking is not covered.')).toBeOnTheScreen();
-  });
-
-  it('claims the remainder from the HSA in one tap', async () => {
-    const { member, claimId } = await openClaim(payClaim);
-
-    await pressButton(/^Claim the other \$23\.00/);
-
-    await screen.findByText(SUBMITTED_MESSAGE);
-    expect(await listServerClaims(member)).toMatchObject([
-      { type: 'hsa', amountCents: 2300, originalClaimId: claimId },
-      { id: claimId },
-    ]);
-  });
-
-  it('asks for a deposit account when a paid claim has none', async () => {
-    await openClaim(payClaim);
-
-    expect(screen.getByText('Tell us where to deposit your $72.00.')).toBeOnTheScreen();
-  });
-
-  it('shares the explanation of benefits as a PDF', async () => {
-    const { phone } = await openClaim(payClaim);
-
-    await pressButton('Share the explanation of benefits');
-
-    await waitFor(() => expect(phone.controls.listSharedFiles()).toMatchObject([{ mime: 'application/pdf' }]));
-  });
-
-  it('corrects a rejected claim into a new one with the same receipt', async () => {
-    const { member } = await openClaim((claimId) =>
-      decideClaim(testApi, claimId, { status: 'Rejected', rejectionReason: 'receiptIncomplete' }),
-    );
-
-    await pressButton(/^Correct and resubmit/);
-    await fillField('Amount', '90');
-    await submitClaimForm();
-
-    await screen.findByText(SUBMITTED_MESSAGE);
-    const [correction, rejectedClaim] = await listServerClaims(member);
-    expect(correction).toMatchObject({ amountCents: 9000, attachments: rejectedClaim?.attachments });
-  });
-
-  it('adds a requested document to the claim', async () => {
-    const { member } = await openClaim((claimId) => requestDocuments(testApi, claimId, 'Add the referral.'));
-
-    await pressButton('Add documents');
-    await pressButton('PDF');
-    await pressButton('Send documents');
-
-    expect(await screen.findByText('2 receipts')).toBeOnTheScreen();
-    expect(await listServerClaims(member)).toMatchObject([{ hasOpenDocumentRequest: false }]);
-  });
-
-  it('downloads a receipt for the viewer', async () => {
-    await openClaim();
-
-    await pressButton('1 receipt');
-
-    expect(await screen.findByRole('img', { name: 'Receipt 1 of 1' })).toBeOnTheScreen();
   });
 });

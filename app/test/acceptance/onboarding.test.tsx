@@ -114,6 +114,16 @@ describe('linking', () => {
   });
 });
 
+it('sends Retry’s request while connectivity is wrongly reported as down', async () => {
+  const { controls } = await renderSignedInApp(await createTestMember());
+  await changeDevice(() => controls.setReportedConnected(false));
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(screen.queryByText(/offline/i)).toBeNull());
+  expect(controls.listRequests('GET /home')).toHaveLength(2);
+});
+
 describe('payment card', () => {
   it('acceptance check 4: shows the cached card with its date in airplane mode', async () => {
     const phone = await renderSignedInApp(await createInsuredMember());

@@ -6,14 +6,16 @@ import {
   listTransactionsEndpoint,
 } from '@tandem/core';
 import { DEMO_MEMBER } from '@tandem/server/dev/demo/demoAccounts';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 // The app imports it lazily. Loading it here keeps its compilation out of a test's timeout.
 import 'react-native-wagmi-charts';
+import { arrangeReversal } from '../../dev/api/arrangeReversal';
 import { arrangeSavings, type SavingsArrangement } from '../../dev/api/arrangeSavings';
 import { createTestMember } from '../createTestMember';
-import { changeDevice, fillField, pressButton, pressControl, waitUntilLoaded } from '../interactions';
+import { changeDevice, fillField, pressButton, pressButtonTwice, pressControl, waitUntilLoaded } from '../interactions';
 import { renderSignedInApp, restartSignedInApp } from '../renderApp';
+import { confirmWithPassword, openMoreRow } from '../securitySteps';
 import { testApi } from '../testApi';
 
 // react-native-wagmi-charts passes dependency arrays to Reanimated's hooks, which ignore them with a warning.
@@ -22,7 +24,7 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 const WITHDRAWABLE = { balanceCents: 500_000, hasDepositAccount: true };
 
 /** Signs in a new member with one savings plan and opens the Savings tab. */
-async function openSavings(arrangement?: SavingsArrangement) {
+async function openArrangedSavings(arrangement?: SavingsArrangement) {
   const member = await createTestMember();
   const savings = await arrangeSavings(testApi, member, arrangement);
   const phone = await renderSignedInApp(member);
@@ -45,28 +47,14 @@ async function contribute50() {
   await pressButton('Contribute $50');
 }
 
-async function confirmPassword(password: string) {
-  await fillField('Password', password);
-  await pressButton('Confirm');
-}
-
 async function confirmWithdrawal(password: string) {
   await pressButton('Confirm withdrawal');
-  await confirmPassword(password);
-}
-
-async function pressButtonTwice(name: string) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-    return Promise.resolve();
-  });
+  await confirmWithPassword(password);
 }
 
 describe('contributions', () => {
   it('acceptance check 11: a $50 contribution is Pending, then Settled after the payment event', async () => {
-    const { phone, listTransactions, sendPaymentEvent } = await openSavings({ mandateStatus: 'Active' });
+    const { phone, listTransactions, sendPaymentEvent } = await openArrangedSavings({ mandateStatus: 'Active' });
 
     await contribute50();
     await pressButton('View the transaction');
@@ -80,7 +68,7 @@ describe('contributions', () => {
   });
 
   it('makes one contribution for a double tap', async () => {
-    const { listTransactions } = await openSavings({ mandateStatus: 'Active' });
+    const { listTransactions } = await openArrangedSavings({ mandateStatus: 'Active' });
     await enterAmount('Contribute', '50');
 
     await pressButtonTwice('Contribute $50');
@@ -90,7 +78,7 @@ describe('contributions', () => {
   });
 
   it('shows an offline contribution as waiting and sends it on reconnection', async () => {
-    const { phone, listTransactions } = await openSavings({ mandateStatus: 'Active' });
+    const { phone, listTransactions } = await openArrangedSavings({ mandateStatus: 'Active' });
     await changeDevice(() => phone.controls.setOnline(false));
     await contribute50();
     await pressButton('Done');
@@ -103,7 +91,7 @@ describe('contributions', () => {
   });
 
   it('lets the member discard a contribution made offline', async () => {
-    const { phone } = await openSavings({ mandateStatus: 'Active' });
+    const { phone } = await openArrangedSavings({ mandateStatus: 'Active' });
     await changeDevice(() => phone.controls.setOnline(false));
     await contribute50();
 
@@ -113,7 +101,7 @@ describe('contributions', () => {
   });
 
   it('leads to the mandate flow when the server refuses because the mandate was cancelled', async () => {
-    const { member, mandateId } = await openSavings({ mandateStatus: 'Active' });
+    const { member, mandateId } = await openArrangedSavings({ mandateStatus: 'Active' });
     await member.callApi(cancelMandateEndpoint, { params: { mandateId } });
 
     await contribute50();
@@ -122,7 +110,7 @@ describe('contributions', () => {
   });
 
   it('disables Contribute below the minimum', async () => {
-    await openSavings({ mandateStatus: 'Active' });
+    await openArrangedSavings({ mandateStatus: 'Active' });
 
     await enterAmount('Contribute', '24.99');
 
@@ -133,7 +121,7 @@ describe('contributions', () => {
 
 describe('mandate', () => {
   it('leads from Contribute through the agreement to the activation date', async () => {
-    const { member } = await openSavings();
+    const { member } = await openArrangedSavings();
     await pressButton('Contribute');
     await pressButton('Set up pre-authorized debit');
     await fillField('Transit number', '20030');
@@ -143,14 +131,14 @@ describe('mandate', () => {
     await pressControl('checkbox', 'I have read and accept this agreement.');
 
     await pressButton('Authorize debits');
-    await confirmPassword(member.password);
+    await confirmWithPassword(member.password);
     await pressButton('Done');
 
     expect(await screen.findByText(/^You can contribute from \w+ \d+, \d{4}$/)).toBeOnTheScreen();
   });
 
   it('is cancelled after a confirmation', async () => {
-    await openSavings({ mandateStatus: 'Active' });
+    await openArrangedSavings({ mandateStatus: 'Active' });
     await pressButton(/Pre-authorized debit/);
     await pressButton('Cancel this agreement');
 
@@ -162,14 +150,14 @@ describe('mandate', () => {
 
 describe('withdrawals', () => {
   it('acceptance check 10: a plan that disallows withdrawals shows no Withdraw action', async () => {
-    await openSavings({ ...WITHDRAWABLE, plan: { withdrawalsAllowed: false } });
+    await openArrangedSavings({ ...WITHDRAWABLE, plan: { withdrawalsAllowed: false } });
 
     expect(await screen.findByRole('button', { name: 'Contribute' })).toBeOnTheScreen();
     expect(screen.queryByText(/Withdraw/)).toBeNull();
   });
 
   it('previews the tax on an RRSP withdrawal in Quebec', async () => {
-    await openSavings(WITHDRAWABLE);
+    await openArrangedSavings(WITHDRAWABLE);
 
     await enterAmount('Withdraw', '2,000');
 
@@ -179,7 +167,7 @@ describe('withdrawals', () => {
   });
 
   it('disables the confirmation above the available balance', async () => {
-    await openSavings(WITHDRAWABLE);
+    await openArrangedSavings(WITHDRAWABLE);
 
     await enterAmount('Withdraw', '5000.01');
 
@@ -188,7 +176,7 @@ describe('withdrawals', () => {
   });
 
   it('makes one withdrawal for a double tap', async () => {
-    const { member, listTransactions } = await openSavings(WITHDRAWABLE);
+    const { member, listTransactions } = await openArrangedSavings(WITHDRAWABLE);
     await enterAmount('Withdraw', '2000');
 
     await pressButtonTwice('Confirm withdrawal');
@@ -199,10 +187,24 @@ describe('withdrawals', () => {
     expect(await listTransactions('Withdrawal')).toMatchObject([{ amountCents: 200_000 }]);
   });
 
+  it('does not count an abandoned withdrawal as an unsent draft', async () => {
+    await openArrangedSavings(WITHDRAWABLE);
+    await enterAmount('Withdraw', '2000');
+    await pressButton('Confirm withdrawal');
+    await pressButton('Cancel');
+    await pressButton('Close');
+    await pressButton('Leave');
+
+    await openMoreRow('Sign out');
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
+    expect(screen.queryByText(/draft/)).toBeNull();
+  });
+
   describe('when the response is lost', () => {
     /** The server commits the withdrawal, and the app can learn of it only by sending the request again. */
     async function loseWithdrawalResponse() {
-      const context = await openSavings(WITHDRAWABLE);
+      const context = await openArrangedSavings(WITHDRAWABLE);
       context.phone.controls.dropNextResponse('POST /savings/withdrawals');
       const restoreLookup = context.phone.controls.failRequests('GET /savings/transactions/*');
       await enterAmount('Withdraw', '2000');
@@ -233,6 +235,33 @@ describe('withdrawals', () => {
   });
 });
 
+describe('a contribution that the insurer reversed after a withdrawal', () => {
+  async function openSavingsAfterReversal() {
+    const member = await createTestMember();
+    await arrangeReversal(testApi, member);
+    await renderSignedInApp(member);
+    await pressControl('tab', 'Savings');
+  }
+
+  it('shows the reversal and the shortfall', async () => {
+    await openSavingsAfterReversal();
+    await pressButton(/Group RRSP/);
+
+    await pressButton(/Payroll contribution/);
+
+    expect(await screen.findByText('This was recorded by mistake, so your insurer reversed it.')).toBeOnTheScreen();
+    expect(screen.getByText(/^You still owe \$200\.00/)).toBeOnTheScreen();
+  });
+
+  it('blocks withdrawals without blaming the bank', async () => {
+    await openSavingsAfterReversal();
+
+    await pressButton('Withdraw');
+
+    expect(screen.getByText(/^A deposit to your savings was reversed, and you still owe money/)).toBeOnTheScreen();
+  });
+});
+
 describe('accounts', () => {
   it('agrees to the cent on Home, the Savings tab, Account Detail and the last point of the chart', async () => {
     const callApi = await testApi.signIn(DEMO_MEMBER);
@@ -253,8 +282,11 @@ describe('accounts', () => {
     expect(screen.getByText(rrspBalance)).toBeOnTheScreen();
   });
 
-  it('shows an empty state instead of a chart for an account with no history', async () => {
-    await openSavings();
+  it.each([
+    ['no history', {}],
+    ['one data point', { balanceCents: 50_000 }],
+  ])('shows an empty state instead of a chart for an account with %s', async (_name, arrangement) => {
+    await openArrangedSavings(arrangement);
 
     await pressButton(/Group RRSP/);
 

@@ -182,6 +182,26 @@ describe('fields', () => {
     expect(screen.getByLabelText('Account number')).toHaveProp('enterKeyHint', 'done');
   });
 
+  it.each([
+    ['12500', '12,500'],
+    ['12500,5', '12,500.50'],
+    ['1.2.3', '1.2.3'],
+  ])('shows the large amount %s as %s after blur', async (typedText, expectedText) => {
+    renderUi(<TestForm>{(field) => <ui.HeroAmountField {...field} label="Amount" />}</TestForm>);
+
+    await userEvent.paste(screen.getByLabelText('Amount'), typedText);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue(expectedText);
+  });
+
+  it('shows the large amount as typed while it has the focus', async () => {
+    renderUi(<TestForm>{(field) => <ui.HeroAmountField {...field} label="Amount" />}</TestForm>);
+
+    await userEvent.type(screen.getByLabelText('Amount'), '12500', { skipBlur: true });
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12500');
+  });
+
   it('keeps the six digits of a pasted code', async () => {
     renderUi(<TestForm>{(field) => <ui.CodeField {...field} label="Code" />}</TestForm>);
 
