@@ -4,6 +4,7 @@ import { startClaimReviewEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
 import { createTestServer } from '../../../test/createTestServer';
+import { sendAgainstPlanLock } from '../../../test/sendAgainstPlanLock';
 import {
   buildClaimRequest,
   createClaimInReview,
@@ -184,7 +185,7 @@ describe('POST /claims/:claimId/withdraw', () => {
   it('succeeds or lets a concurrent review succeed, never both', async () => {
     const params = { claimId: (await submitTestClaim(sharedMember)).id };
 
-    const responses = await Promise.all([
+    const responses = await sendAgainstPlanLock(server, sharedMember.planId, () => [
       sharedMember.client.send(withdrawClaimEndpoint, { params }),
       server.backOffice.send(startClaimReviewEndpoint, { params }),
     ]);

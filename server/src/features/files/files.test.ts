@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as createHttpRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import {
   buildFilePath,
@@ -9,7 +11,7 @@ import {
 } from '@tandem/core';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { uploadReceipt } from '../../../dev/uploadReceipt';
 import { createInsuredMember } from '../../../test/createInsuredMember';
 import { createTestMember } from '../../../test/createTestMember';
@@ -122,6 +124,25 @@ describe('PUT /files/{key}', () => {
     await member.client.upload(storageKey, PDF);
 
     expect((await member.client.download(buildFilePath(storageKey))).rawPayload).toEqual(PDF);
+  });
+
+  it('stores a file whose first upload was disconnected in its body', async () => {
+    const storageKey = buildNewKey();
+    const { app } = server.restart().server;
+    onTestFinished(() => app.close());
+    const request = createHttpRequest((await app.listen({ host: '127.0.0.1', port: 0 })) + buildFilePath(storageKey), {
+      method: 'PUT',
+      headers: {
+        authorization: `Bearer ${member.accessToken}`,
+        'content-type': 'image/jpeg',
+        'content-length': JPEG.length,
+      },
+    });
+    request.write(JPEG.subarray(0, JPEG.length - 1));
+    await once(app.server, 'request');
+    await once(request.destroy(), 'error');
+
+    expect(await member.client.upload(storageKey, JPEG)).toMatchObject({ status: 200 });
   });
 
   it('never replaces the content of a key', async () => {

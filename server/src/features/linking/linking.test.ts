@@ -13,6 +13,7 @@ import { createInsuredMember, createTestInsurancePlan } from '../../../test/crea
 import { createTestSavingsPlan } from '../../../test/createSavingsMember';
 import { buildSignUpDetails, createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
+import { sendAgainstPlanLock } from '../../../test/sendAgainstPlanLock';
 
 const server = await createTestServer();
 
@@ -99,9 +100,11 @@ describe('POST /link', () => {
 
   it('links one of two members who send the same certificate at once', async () => {
     const members = [await createTestMember(server), await createTestMember(server)];
-    const { numbers } = await createTestInsurancePlan(server);
+    const { planId, numbers } = await createTestInsurancePlan(server);
 
-    const responses = await Promise.all(members.map(({ client }) => client.send(linkPlanEndpoint, { body: numbers })));
+    const responses = await sendAgainstPlanLock(server, planId, () =>
+      members.map(({ client }) => client.send(linkPlanEndpoint, { body: numbers })),
+    );
 
     expect(responses.toSorted((first, second) => first.status - second.status)).toMatchObject([
       { status: 200 },

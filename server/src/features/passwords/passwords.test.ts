@@ -52,6 +52,15 @@ describe.each([
     expect(await signIn(member.email, NEW_PASSWORD)).toMatchObject({ status: 200 });
   });
 
+  it('unlocks the app with only the new password', async () => {
+    const member = await createTestMember(server);
+
+    await replacePassword(member);
+
+    expect(await checkPassword(member.memberId, member.password)).toMatchObject({ status: 403 });
+    expect(await checkPassword(member.memberId, NEW_PASSWORD)).toMatchObject({ status: 200 });
+  });
+
   it("ends the caller's earlier tokens at once", async () => {
     const member = await createTestMember(server);
 

@@ -13,6 +13,7 @@ import {
   getMemberTransaction,
   sendWithdrawal,
 } from '../../../test/savingsPayments';
+import { sendAgainstPlanLock } from '../../../test/sendAgainstPlanLock';
 import { runOwnerTransaction } from '../../db/transactions';
 import { handlePaymentEvent } from './handlePaymentEvent';
 
@@ -35,7 +36,7 @@ describe.each([
   it('changes the balance once when payment.confirmed arrives twice concurrently', async () => {
     const { member, id } = await createPendingContribution();
 
-    await Promise.all([
+    await sendAgainstPlanLock(server, member.planId, () => [
       server.payments.sendPaymentEvent(id, 'confirmed'),
       server.payments.sendPaymentEvent(id, 'confirmed'),
     ]);
@@ -49,7 +50,10 @@ describe.each([
     const { member, id } = await createPendingContribution();
     await server.payments.sendPaymentEvent(id, 'confirmed');
 
-    await Promise.all([server.payments.sendPaymentEvent(id, 'failed'), server.payments.sendPaymentEvent(id, 'failed')]);
+    await sendAgainstPlanLock(server, member.planId, () => [
+      server.payments.sendPaymentEvent(id, 'failed'),
+      server.payments.sendPaymentEvent(id, 'failed'),
+    ]);
 
     expect(await getHomeSavingsPlan(member)).toMatchObject({ balanceCents: 10_000 });
     expect(await countEmails(server, member, FAILURE_SUBJECT)).toBe(1);
