@@ -7,7 +7,7 @@ import { signPaymentEvent } from './signPaymentEvent';
 
 const STATUS_BY_OUTCOME = { activated: 'Active', cancelled: 'Cancelled', failed: 'Failed' } as const;
 
-/** Plays the bank: it decides an outcome and posts the signed event to the server's own endpoint. */
+/** Simulates the bank: it decides an outcome and posts the signed event to the server's own endpoint. */
 export class PaymentSimulator {
   constructor(
     private readonly app: FastifyInstance,

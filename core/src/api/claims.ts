@@ -56,7 +56,7 @@ export const claimSchema = v.object({
   closedAt: v.nullable(v.string()),
   /** The inputs of a Paid claim's calculation. `paidCents` differs from its result when the back office adjusted it. */
   breakdown: v.nullable(reimbursementInputsSchema),
-  /** The back office's words to the member about a rejection or an adjusted amount. */
+  /** The back office's message to the member about a rejection or an adjusted amount. */
   reason: v.nullable(v.string()),
   documentRequests: v.array(
     v.object({ id: v.string(), message: v.string(), requestedAt: v.string(), fulfilledAt: v.nullable(v.string()) }),

@@ -26,7 +26,7 @@ async function seedFeatures(context: DemoContext): Promise<void> {
   await seedSavings(context);
 }
 
-/** Leaves the inboxes of a member who has kept up: no old email, and only recent notifications unread. */
+/** Discards the emails that seeding caused, and marks all but the recent notifications as read. */
 async function clearInboxes(database: Database, inbox: SmtpInbox, now: Date): Promise<void> {
   await sql`
     SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs

@@ -10,7 +10,7 @@ export async function seedDepositAccount({ member }: DemoContext, planId: string
   await member.client.call(saveDepositAccountEndpoint, request);
 }
 
-/** Acts as the bank: every Pending payout is exported and settles at the clock's current time. */
+/** Simulates the bank: every Pending payout is exported and settles at the clock's current time. */
 export function settlePendingPayouts({ api }: DemoContext): Promise<void> {
   const { database, config, clock } = api.dependencies;
   return runOwnerTransaction(database, async (transaction) => {

@@ -3,7 +3,7 @@ import { parseCents, parseDecimal, parseDegrees, parsePercent } from './numberCe
 import { parseDate } from './parseDate';
 import { createChoiceParser, createListParser, parseIdentifier, parseText, parseYesNo } from './textCells';
 
-function expectProblem(result: unknown, reasonPart: string): void {
+function expectCellError(result: unknown, reasonPart: string): void {
   expect(result).toHaveProperty('reason', expect.stringContaining(reasonPart));
 }
 
@@ -35,7 +35,7 @@ describe('parseCents', () => {
     ['$', 'not a number'],
     ['5 €', 'not a number'],
   ])('refuses %s', (text, reasonPart) => {
-    expectProblem(parseCents(text, {}), reasonPart);
+    expectCellError(parseCents(text, {}), reasonPart);
   });
 });
 
@@ -68,7 +68,7 @@ describe('parsePercent', () => {
   });
 
   it('refuses what can be a fraction', () => {
-    expectProblem(parsePercent('0.04', {}), 'ambiguous');
+    expectCellError(parsePercent('0.04', {}), 'ambiguous');
   });
 });
 
@@ -100,7 +100,7 @@ describe('parseDate', () => {
     ['46067', 'serial number'],
     ['2026-02-30', 'not a date'],
   ])('refuses %s', (text, reasonPart) => {
-    expectProblem(parseDate(text, {}), reasonPart);
+    expectCellError(parseDate(text, {}), reasonPart);
   });
 });
 
@@ -110,7 +110,7 @@ describe('parseIdentifier', () => {
   });
 
   it.each(['1.23457E+11', '1,23457E+11', '1E+11'])('refuses %s', (text) => {
-    expectProblem(parseIdentifier(text), 'scientific notation');
+    expectCellError(parseIdentifier(text), 'scientific notation');
   });
 });
 

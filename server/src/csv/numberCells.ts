@@ -1,5 +1,5 @@
 import { parseAmountCents } from '@tandem/core';
-import { CellProblem, type CellFormat } from './Column';
+import { CellError, type CellFormat } from './Column';
 import { findScientificNotation } from './textCells';
 
 type DecimalSeparator = NonNullable<CellFormat['decimalSeparator']>;
@@ -24,49 +24,47 @@ function readNumber(text: string, separator: DecimalSeparator): string | undefin
 }
 
 /** Returns the number as `-1234.5`, with all its digits. */
-export function parseDecimal(cellText: string, { decimalSeparator }: CellFormat): string | CellProblem {
+export function parseDecimal(cellText: string, { decimalSeparator }: CellFormat): string | CellError {
   const text = cellText.replace(/\s+/g, ' ').replace('−', '-');
   const periodReading = decimalSeparator === 'comma' ? undefined : readNumber(text, 'period');
   const commaReading = decimalSeparator === 'period' ? undefined : readNumber(text, 'comma');
   if (periodReading !== undefined && commaReading !== undefined && periodReading !== commaReading) {
-    return new CellProblem(
+    return new CellError(
       `is ambiguous: pass decimalSeparator=period to read ${periodReading}, or decimalSeparator=comma to read ${commaReading}`,
     );
   }
   const condition = decimalSeparator === undefined ? '' : ` with decimalSeparator=${decimalSeparator}`;
-  return (
-    periodReading ?? commaReading ?? findScientificNotation(text) ?? new CellProblem(`is not a number${condition}`)
-  );
+  return periodReading ?? commaReading ?? findScientificNotation(text) ?? new CellError(`is not a number${condition}`);
 }
 
-export function parseNumber(text: string, format: CellFormat): number | CellProblem {
+export function parseNumber(text: string, format: CellFormat): number | CellError {
   const decimal = parseDecimal(text, format);
-  return decimal instanceof CellProblem ? decimal : Number(decimal);
+  return decimal instanceof CellError ? decimal : Number(decimal);
 }
 
-export function parseDollars(text: string, format: CellFormat): string | CellProblem {
+export function parseDollars(text: string, format: CellFormat): string | CellError {
   if (/^[^\d]*[-−(].*\d/.test(text)) {
-    return new CellProblem('is negative');
+    return new CellError('is negative');
   }
   return parseDecimal(text.replace(CURRENCY_SIGN, ''), format);
 }
 
-export function parseCents(text: string, format: CellFormat): number | CellProblem {
+export function parseCents(text: string, format: CellFormat): number | CellError {
   const dollars = parseDollars(text, format);
-  if (dollars instanceof CellProblem) {
+  if (dollars instanceof CellError) {
     return dollars;
   }
-  return parseAmountCents(dollars, 'en-CA') ?? new CellProblem('has more than two decimals or twelve digits');
+  return parseAmountCents(dollars, 'en-CA') ?? new CellError('has more than two decimals or twelve digits');
 }
 
 /** Excel writes 4% as 0.04 when the cell loses its percent format. */
-export function parsePercent(text: string, format: CellFormat): number | CellProblem {
+export function parsePercent(text: string, format: CellFormat): number | CellError {
   const pct = parseNumber(text.replace(/\s*%$/, ''), format);
   const isAmbiguous = typeof pct === 'number' && pct > 0 && pct < 1 && !text.endsWith('%');
-  return isAmbiguous ? new CellProblem('is ambiguous: it can be a fraction or a percent; write it with a % sign') : pct;
+  return isAmbiguous ? new CellError('is ambiguous: it can be a fraction or a percent; write it with a % sign') : pct;
 }
 
 /** No coordinate reaches 1,000, so a comma can only be its decimal separator. */
-export function parseDegrees(text: string): number | CellProblem {
+export function parseDegrees(text: string): number | CellError {
   return parseNumber(text.replace(',', '.'), {});
 }

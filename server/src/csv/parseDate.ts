@@ -1,6 +1,6 @@
 import { isValidDate, type IsoDate } from '@tandem/core';
 import { Info } from 'luxon';
-import { CellProblem, type CellFormat } from './Column';
+import { CellError, type CellFormat } from './Column';
 import { toMatchKey } from './toMatchKey';
 
 const MIDNIGHT = /[ T](?:0?0:00(?::00(?:\.0+)?)?|12:00(?::00)? ?AM)$/i;
@@ -46,14 +46,14 @@ function describeInvalidDate(text: string, { dateOrder }: CellFormat): string {
   return `is not a date${dateOrder === undefined ? '' : ` with dateOrder=${dateOrder}`}; expected YYYY-MM-DD`;
 }
 
-export function parseDate(cellText: string, format: CellFormat): IsoDate | CellProblem {
+export function parseDate(cellText: string, format: CellFormat): IsoDate | CellError {
   const text = cellText.replace(MIDNIGHT, '');
   const [date, otherDate] = new Set(listReadings(text, format).filter(isValidDate));
   if (date === undefined) {
-    return new CellProblem(describeInvalidDate(text, format));
+    return new CellError(describeInvalidDate(text, format));
   }
   if (otherDate !== undefined) {
-    return new CellProblem(`is ambiguous: it can be ${date} or ${otherDate}; pass dateOrder=dmy or dateOrder=mdy`);
+    return new CellError(`is ambiguous: it can be ${date} or ${otherDate}; pass dateOrder=dmy or dateOrder=mdy`);
   }
   return date;
 }

@@ -1,6 +1,6 @@
 import { toFieldErrorCode, type FieldErrorCode } from '@tandem/core';
 import * as v from 'valibot';
-import { CellProblem, type CellFormat, type Column, type Columns } from './Column';
+import { CellError, type CellFormat, type Column, type Columns } from './Column';
 
 const MAX_QUOTED_LENGTH = 40;
 const FORMULA_ERROR = /^#(?:N\/A|[A-Z\d/]+[!?]|#+)$/;
@@ -28,16 +28,16 @@ export type RowResult<Row> = { row: Row } | { messageByField: Map<string, string
 
 function parseCell(text: string, column: Column, format: CellFormat): unknown {
   if (FORMULA_ERROR.test(text)) {
-    return new CellProblem('is an Excel error value');
+    return new CellError('is an Excel error value');
   }
   if (text.includes('\uFFFD')) {
-    return new CellProblem('has a replacement character, left by an earlier conversion with the wrong encoding');
+    return new CellError('has a replacement character, left by an earlier conversion with the wrong encoding');
   }
   return text === '' ? undefined : column.parse(text, format);
 }
 
 function describeIssue({ input, message }: v.GenericIssue): string {
-  if (input instanceof CellProblem) {
+  if (input instanceof CellError) {
     return input.reason;
   }
   return REASON_BY_CODE[toFieldErrorCode(message)] ?? `is invalid (${message})`;
@@ -57,7 +57,7 @@ export function parseRow<Row>(
   for (const [field, column] of Object.entries(columns)) {
     input[field] = parseCell(getText(field), column, format);
   }
-  // No schema accepts a CellProblem, so each one comes back as the input of an issue.
+  // No schema accepts a CellError, so each one comes back as the input of an issue.
   const result = v.safeParse(rowSchema, input, { abortPipeEarly: true });
   if (result.success) {
     return { row: result.output };

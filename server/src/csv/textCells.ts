@@ -1,12 +1,12 @@
-import { CellProblem, type CellParser } from './Column';
+import { CellError, type CellParser } from './Column';
 import { toMatchKey } from './toMatchKey';
 
 const SCIENTIFIC_NOTATION = /^-?\d(?:[.,]\d+E[+-]?|E[+-])\d+$/i;
 
 /** Excel has already rounded such a number, so it cannot be converted back. */
-export function findScientificNotation(text: string): CellProblem | undefined {
+export function findScientificNotation(text: string): CellError | undefined {
   return SCIENTIFIC_NOTATION.test(text)
-    ? new CellProblem(
+    ? new CellError(
         'is in scientific notation, which has lost digits; format the column as Text and enter the value again',
       )
     : undefined;
@@ -17,7 +17,7 @@ export function parseText(text: string): string {
 }
 
 /** Accepts `="00123"` and `'00123`, the two ways to keep leading zeros in Excel. */
-export function parseIdentifier(text: string): string | CellProblem {
+export function parseIdentifier(text: string): string | CellError {
   return findScientificNotation(text) ?? text.replace(/^="(.*)"$|^'(.*)$/, '$1$2');
 }
 
@@ -25,11 +25,11 @@ export function parseIdentifier(text: string): string | CellProblem {
 export function createChoiceParser<Choice extends string | boolean>(
   choices: readonly Choice[],
   synonyms: Record<string, Choice> = {},
-): (text: string) => Choice | CellProblem {
+): (text: string) => Choice | CellError {
   const entries = [...choices.map((choice) => [String(choice), choice] as const), ...Object.entries(synonyms)];
   const choiceByKey = new Map(entries.map(([word, choice]) => [toMatchKey(word), choice]));
-  const problem = new CellProblem(`is not one of ${choices.join(', ')}`);
-  return (text) => choiceByKey.get(toMatchKey(text)) ?? problem;
+  const error = new CellError(`is not one of ${choices.join(', ')}`);
+  return (text) => choiceByKey.get(toMatchKey(text)) ?? error;
 }
 
 export const parseYesNo = createChoiceParser([true, false], {
@@ -41,6 +41,6 @@ export const parseYesNo = createChoiceParser([true, false], {
 export function createListParser(parseItem: CellParser): CellParser {
   return (text, format) => {
     const items = text.split(/[\s,;/|+]+/).map((item) => parseItem(item, format));
-    return items.find((item) => item instanceof CellProblem) ?? items;
+    return items.find((item) => item instanceof CellError) ?? items;
   };
 }

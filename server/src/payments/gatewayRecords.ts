@@ -2,7 +2,7 @@ import type { MandateStatus } from '@tandem/core';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/Database';
 
-// These keep the production gateway's tables in step with events. Another gateway has no row there to update.
+// These apply events to the production gateway's tables. Another gateway has no row there to update.
 
 export async function recordPaymentStatus(
   transaction: DatabaseTransaction,
@@ -25,7 +25,7 @@ export async function recordMandateStatus(
   await transaction.updateTable('gatewayMandates').set({ status }).where('id', '=', gatewayMandateId).execute();
 }
 
-/** Fails the mandate's payments that have not gone to the bank, and returns the ids of those that have. */
+/** Fails the mandate's payments that are not exported, and returns the ids of those that are. */
 export async function failUnexportedPayments(
   transaction: DatabaseTransaction,
   gatewayMandateId: string,

@@ -42,7 +42,7 @@ async function checkSignature(
   { session, rawRequest, now }: ReauthenticatedRequest,
   { challenge, signature }: { challenge: string; signature: string },
 ): Promise<void> {
-  // One statement uses the challenge up, so that neither a rollback nor a concurrent request can reuse it.
+  // One statement consumes the challenge, so that neither a rollback nor a concurrent request can reuse it.
   const signer = await database.owner
     .updateTable('sessions')
     .set({ challengeHash: null, challengeExpiresAt: null })

@@ -3,18 +3,7 @@ import { dateSchema, nameSchema } from '../../fields';
 import { assetMixSchema, MAX_FUND_RISK } from '../../savings/fund';
 import { hasAtMostTwoDecimals } from '../../savings/payroll';
 import { emptyResponseSchema, type Endpoint } from '../endpoint';
-
-const MAX_BATCH_ROW_COUNT = 5000;
-
-/** A batch is recorded whole or not at all. A refusal lists each bad field as `rows.<index>.<field>`. */
-export function createBatchSchema<Input, Output>(
-  rowSchema: v.GenericSchema<Input, Output>,
-): v.GenericSchema<{ rows: Input[] }, { rows: Output[] }> {
-  return v.object({ rows: v.pipe(v.array(rowSchema), v.maxLength(MAX_BATCH_ROW_COUNT, 'too_long')) });
-}
-
-/** A row that an earlier request recorded with the same content counts as repeated and changes nothing. */
-export const batchResultSchema = v.object({ recordedCount: v.number(), repeatedCount: v.number() });
+import { batchResultSchema, createBatchSchema } from './batches';
 
 export const fundIdSchema = v.pipe(v.string('required'), v.trim(), v.toUpperCase(), v.regex(/^[A-Z\d-]{1,40}$/));
 
@@ -40,7 +29,6 @@ export const fundPriceRowSchema = v.object({
   ),
 });
 
-export type BatchResult = v.InferOutput<typeof batchResultSchema>;
 export type FundRecord = v.InferOutput<typeof fundRecordSchema>;
 export type FundPriceRow = v.InferOutput<typeof fundPriceRowSchema>;
 

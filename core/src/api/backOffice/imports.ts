@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Endpoint } from '../endpoint';
-import { batchResultSchema } from './funds';
+import { batchResultSchema } from './batches';
 
 export const MAX_IMPORT_BYTES = 32 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 200_000;

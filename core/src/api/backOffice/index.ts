@@ -1,14 +1,13 @@
-export * from './claims';
-export * from './directory';
-export * from './imports';
-export * from './insurance';
-export * from './plans';
-
-export * from './funds';
-export * from './savings';
-export * from './transactions';
-
 export * from './audit';
 export * from './bankFiles';
+export * from './batches';
+export * from './claims';
+export * from './directory';
+export * from './funds';
+export * from './imports';
+export * from './insurance';
 export * from './members';
 export * from './payrollChanges';
+export * from './plans';
+export * from './savings';
+export * from './transactions';

@@ -4,7 +4,8 @@ import { SAVINGS_ACCOUNT_TYPES } from '../../savings/savingsAccount';
 import { transactionSummarySchema } from '../../savings/transaction';
 import { emptyResponseSchema, type Endpoint } from '../endpoint';
 import { groupNoSchema, memberNoSchema } from '../plans';
-import { batchResultSchema, createBatchSchema, fundIdSchema } from './funds';
+import { batchResultSchema, createBatchSchema } from './batches';
+import { fundIdSchema } from './funds';
 import { nextCursorSchema, serialIdSchema } from './pages';
 import { boundedCentsSchema } from './savings';
 

@@ -9,11 +9,7 @@ import { SECURITY_EMAILS } from '../notifications/securityEmails';
 import { completeVerification } from '../verification/completeVerification';
 import { deleteVerifications } from '../verification/deleteVerifications';
 import { startVerification } from '../verification/startVerification';
-
-async function isEmailRegistered(transaction: DatabaseTransaction, email: string): Promise<boolean> {
-  const member = await transaction.selectFrom('members').select('id').where('email', '=', email).executeTakeFirst();
-  return member !== undefined;
-}
+import { findMember } from './findMember';
 
 /** Returns a verification id, also for a registered email. Needs the owner role. */
 export async function startEmailChange(
@@ -24,7 +20,7 @@ export async function startEmailChange(
   now: Date,
 ): Promise<string> {
   const { language } = await getRecipient(transaction, memberId);
-  const isDecoy = await isEmailRegistered(transaction, email);
+  const isDecoy = (await findMember(transaction, email)) !== null;
   return startVerification(
     transaction,
     config,
@@ -42,7 +38,7 @@ export function verifyEmailChange(
 ): Promise<void> {
   const attempt = { purpose: 'emailChange', memberId, ...submission } as const;
   return completeVerification(database, attempt, now, async (transaction, { email }) => {
-    if (await isEmailRegistered(transaction, email)) {
+    if (await findMember(transaction, email)) {
       throw new ApiError('code_expired', `the email of verification ${submission.verificationId} was registered since`);
     }
     await notifySecurityChange(transaction, memberId, 'emailChanged', now);

@@ -1,6 +1,6 @@
 import type { DatabaseTransaction } from '../../db/Database';
 import { enqueueEmail } from '../../email/sendEmailJob';
-import { getRecipient } from '../notifications/getRecipient';
+import { ApiError } from '../../http/ApiError';
 import { buildSecurityEmail } from '../notifications/securityEmails';
 import { cancelOpenMandate } from '../payments/cancelMandate';
 
@@ -22,6 +22,11 @@ const ACCOUNT_DELETED_EMAIL = buildSecurityEmail({
  * first. Deposit accounts stay, so that payouts in progress complete. Needs the owner role.
  */
 export async function deleteAccount(transaction: DatabaseTransaction, memberId: string, now: Date): Promise<void> {
+  const recipient = await transaction
+    .selectFrom('members')
+    .select(['email', 'language'])
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `member ${memberId} does not exist`));
   // A contribution locks its plan and then the mandate; the same order here prevents a deadlock.
   await transaction
     .selectFrom('plans')
@@ -31,6 +36,6 @@ export async function deleteAccount(transaction: DatabaseTransaction, memberId: 
     .forNoKeyUpdate()
     .execute();
   await cancelOpenMandate(transaction, memberId, now);
-  await enqueueEmail(transaction, await getRecipient(transaction, memberId), ACCOUNT_DELETED_EMAIL);
+  await enqueueEmail(transaction, recipient, ACCOUNT_DELETED_EMAIL);
   await transaction.deleteFrom('members').where('id', '=', memberId).execute();
 }

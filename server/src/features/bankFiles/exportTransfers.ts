@@ -4,6 +4,7 @@ import type { DatabaseTransaction } from '../../db/Database';
 import { decryptBankAccount } from '../../security/bankAccountEncryption';
 import type { EncryptionKeys } from '../../security/fieldEncryption';
 import { exportPayouts } from '../payouts/exportPayouts';
+import { HOLDER_NAME_SQL } from '../plans/holderNameSql';
 import type { BankTransfer } from './formatCpa005';
 import { buildReference } from './references';
 
@@ -35,7 +36,7 @@ async function exportDebits(
     .innerJoin('plans', 'plans.id', 'transactions.planId')
     .select(['payments.id', 'payments.amountCents', 'transactions.id as transactionId'])
     .select(['savingsAccounts.type as accountType', 'institution', 'transit', 'encryptedAccountNumber'])
-    .select(sql<string>`holder_first_name || ' ' || holder_last_name`.as('holderName'))
+    .select(HOLDER_NAME_SQL)
     .where('payments.status', '=', 'Pending')
     .orderBy('payments.createdAt')
     .forNoKeyUpdate('payments')

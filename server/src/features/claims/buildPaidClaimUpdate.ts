@@ -12,7 +12,7 @@ import { ApiError } from '../../http/ApiError';
 import type { ClaimUpdate } from './updateClaim';
 
 function buildBreakdown(plan: InsurancePlan, expense: Expense): ReimbursementInputs {
-  // Only Paid claims use up a limit here; an open claim gets what is left when its own turn comes.
+  // Only Paid claims consume a limit here; an open claim gets what remains at its own decision.
   const paidPlan = { ...plan, claims: plan.claims.filter(({ status }) => status === 'Paid') };
   const benefit = findBenefit(plan, expense.benefitCode);
   if (benefit) {

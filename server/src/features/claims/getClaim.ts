@@ -37,10 +37,7 @@ export async function getClaim(transaction: DatabaseTransaction, claimId: string
     .selectFrom('claims')
     .select([CLAIM_SUMMARY_SQL.as('summary'), 'reviewStartedAt', 'closedAt', 'breakdown', 'reason'])
     .where('id', '=', claimId)
-    .executeTakeFirst();
-  if (!row) {
-    throw new ApiError('not_found', `claim ${claimId} does not exist`);
-  }
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `claim ${claimId} does not exist`));
   return {
     ...row.summary,
     reviewStartedAt: row.reviewStartedAt?.toISOString() ?? null,

@@ -11,7 +11,7 @@ import { buildPaidClaimUpdate } from './buildPaidClaimUpdate';
 import { findRepeatedClaim, insertClaim } from './insertClaim';
 import { updateClaim } from './updateClaim';
 
-/** The insurer pays the provider, so the claim uses up coverage but creates no payout. */
+/** The insurer pays the provider, so the claim consumes coverage but creates no payout. */
 export async function recordCardClaim(
   transaction: DatabaseTransaction,
   request: CardClaim & { externalId: string },

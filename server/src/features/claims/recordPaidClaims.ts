@@ -42,7 +42,7 @@ async function insertPaidClaims(
 }
 
 /**
- * Records claims that the previous system paid, and returns the number of new ones. They use up maximums and the HSA,
+ * Records claims that the previous system paid, and returns the number of new ones. They consume maximums and the HSA,
  * even beyond their limits, so no balance is checked and no plan is locked. They create no payout or notification.
  */
 export async function recordPaidClaims(

@@ -47,7 +47,7 @@ export function addClaimRoutes(router: Router, { database, config }: Dependencie
   );
 
   router.addMemberFileRoute(downloadClaimExplanationEndpoint, ({ session, params, query, now }) =>
-    runMemberTransaction(database, session.memberId, (transaction) =>
+    runMemberRead(database, session.memberId, (transaction) =>
       renderExplanation(transaction, config, { ...params, ...query }, now),
     ),
   );

@@ -14,7 +14,7 @@ import { assertFeature, assertNotEnded, getPlanTermsForUpdate, type PlanTerms } 
 import { assertGoalDateAllowed } from '../savings/goals';
 import { assertFundsOffered } from '../savings/saveAllocation';
 
-function maskPersonalInfo(
+function validatePersonalInfo(
   { sin, ...personalInfo }: PersonalInfo,
   saved: Enrolment,
   today: IsoDate,
@@ -34,7 +34,7 @@ function maskPersonalInfo(
 }
 
 /** Applies the rules that depend on the plan, and returns the answer as it is stored. */
-async function checkAnswer(
+async function validateAnswer(
   transaction: DatabaseTransaction,
   plan: PlanTerms,
   saved: Enrolment,
@@ -42,7 +42,7 @@ async function checkAnswer(
 ): Promise<Partial<Enrolment>> {
   switch (request.step) {
     case 'personalInfo':
-      return { personalInfo: maskPersonalInfo(request.personalInfo, saved, plan.today) };
+      return { personalInfo: validatePersonalInfo(request.personalInfo, saved, plan.today) };
     case 'goal':
       if (request.goal) {
         assertGoalDateAllowed('goal.targetDate', request.goal.targetDate, plan.today);
@@ -77,7 +77,7 @@ export async function saveEnrolmentStep(
   const saved = await getEnrolment(transaction, planId);
   const enrolment: Enrolment = {
     ...saved,
-    ...(await checkAnswer(transaction, plan, saved, request)),
+    ...(await validateAnswer(transaction, plan, saved, request)),
     completedSteps: [...new Set([...saved.completedSteps, request.step])],
   };
 

@@ -13,9 +13,6 @@ export async function readFile(
     .selectFrom('files')
     .select('mime')
     .where('storageKey', '=', storageKey)
-    .executeTakeFirst();
-  if (!file) {
-    throw new ApiError('not_found', `file ${storageKey} does not exist`);
-  }
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `file ${storageKey} does not exist`));
   return { content: await fileStore.read(storageKey), mime: file.mime };
 }

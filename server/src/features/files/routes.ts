@@ -8,7 +8,7 @@ import {
 import { downloadAttachmentEndpoint } from '@tandem/core/back-office';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import { runMemberTransaction } from '../../db/transactions';
+import { runMemberRead } from '../../db/runMemberRead';
 import type { Dependencies } from '../../Dependencies';
 import { ApiError } from '../../http/ApiError';
 import { authenticateMember } from '../../http/authentication';
@@ -62,7 +62,7 @@ export function addFileRoutes(router: Router, dependencies: Dependencies): void 
     url: ANY_FILE_URL,
     async handler(request, reply) {
       const { memberId } = await authenticateMember(database, request, clock.now());
-      const file = await runMemberTransaction(database, memberId, (transaction) =>
+      const file = await runMemberRead(database, memberId, (transaction) =>
         readFile(transaction, fileStore, parseStorageKey(request)),
       );
       return sendFile(reply, file);

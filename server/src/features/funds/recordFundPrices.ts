@@ -7,15 +7,15 @@ import { acquireAdvisoryLock } from '../../db/transactions';
 import { upsertRows } from '../../db/upsertRows';
 import { assertNoRowErrors, flagDuplicates, type RowError } from '../../http/rowErrors';
 
-interface CheckedRow extends FundPriceRow {
+interface MatchedRow extends FundPriceRow {
   isFundKnown: boolean;
   latestPricedOn: IsoDate | null;
   /** `null` when the fund has no price on this date. */
   isSamePrice: boolean | null;
 }
 
-async function checkRows(transaction: DatabaseTransaction, rows: FundPriceRow[]): Promise<CheckedRow[]> {
-  const result = await sql<CheckedRow>`
+async function listMatches(transaction: DatabaseTransaction, rows: FundPriceRow[]): Promise<MatchedRow[]> {
+  const result = await sql<MatchedRow>`
     SELECT input.fund_id, input.priced_on, input.unit_price,
       funds.id IS NOT NULL AS is_fund_known,
       (SELECT max(priced_on) FROM fund_prices WHERE fund_id = input.fund_id) AS latest_priced_on,
@@ -29,7 +29,7 @@ async function checkRows(transaction: DatabaseTransaction, rows: FundPriceRow[])
   return result.rows;
 }
 
-function findRowError(row: CheckedRow, isDuplicate: boolean, today: IsoDate): RowError | undefined {
+function findRowError(row: MatchedRow, isDuplicate: boolean, today: IsoDate): RowError | undefined {
   const { fundId, pricedOn, latestPricedOn } = row;
   if (!row.isFundKnown) {
     return { field: 'fundId', code: 'invalid', message: `fund ${fundId} does not exist` };
@@ -57,13 +57,13 @@ export async function recordFundPrices(
   now: Date,
 ): Promise<BatchResult> {
   await acquireAdvisoryLock(transaction, 'fundPrices');
-  const checkedRows = await mapChunks(rows, (chunk) => checkRows(transaction, chunk));
+  const matchedRows = await mapChunks(rows, (chunk) => listMatches(transaction, chunk));
   const duplicateFlags = flagDuplicates(rows.map(({ fundId, pricedOn }) => `${fundId}/${pricedOn}`));
   // The date changes last in British Columbia, so no recorded price is in the future of any plan.
   const today = getToday('BC', now);
-  assertNoRowErrors(checkedRows.map((row, index) => findRowError(row, duplicateFlags[index] === true, today)));
+  assertNoRowErrors(matchedRows.map((row, index) => findRowError(row, duplicateFlags[index] === true, today)));
 
-  const newRows = checkedRows.filter(({ isSamePrice }) => isSamePrice === null);
+  const newRows = matchedRows.filter(({ isSamePrice }) => isSamePrice === null);
   await upsertRows(
     transaction,
     { table: 'fundPrices', keyColumns: ['fundId', 'pricedOn'], valueColumns: ['unitPrice'] },

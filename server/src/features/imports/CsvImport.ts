@@ -11,7 +11,7 @@ export interface CsvImport<Row extends ImportRow> extends CsvDefinition<Row> {
   storedNumbers: StoredNumber[];
   /** The number of the plans that the import creates, which has no stored number to be compared with. */
   createdNumber?: StoredNumber;
-  /** Throws a BatchError for the rows that break a rule. `recordedCount` leaves out the rows that changed nothing. */
+  /** Throws a BatchError for the rows that break a rule. `recordedCount` excludes the rows that changed nothing. */
   save: (
     transaction: DatabaseTransaction,
     rows: Row[],

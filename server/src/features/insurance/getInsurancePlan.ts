@@ -53,10 +53,7 @@ export async function getInsurancePlan(
     .select(['insurancePlans.contractNo', 'certificateNo', 'hsaAllotments'])
     .select(['groupName', 'benefitYearStartsOn', 'runOutDays', 'features', 'benefits'])
     .where('plans.id', '=', planId)
-    .executeTakeFirst();
-  if (!row) {
-    throw new ApiError('not_found', `insurance plan ${planId} does not exist`);
-  }
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `insurance plan ${planId} does not exist`));
   const { holderLastName, ...plan } = row;
   const hasHsa = plan.hsaAllotments.length > 0;
   const features = listAvailableFeatures(plan.features, plan.province).filter((feature) => feature !== 'hsa' || hasHsa);

@@ -1,4 +1,4 @@
-import { getToday, isWithinPeriod, type InsurancePlan } from '@tandem/core';
+import { getToday, listCoveredDependants, type InsurancePlan } from '@tandem/core';
 import type { DatabaseTransaction } from '../../db/Database';
 import { getInsurancePlan } from './getInsurancePlan';
 
@@ -18,8 +18,7 @@ export async function getInsurancePlanWithCard(
     .select(['drugCarrierCode', 'dentalCarrierCode'])
     .where('contractNo', '=', contractNo)
     .executeTakeFirstOrThrow();
-  const today = getToday(plan.province, now);
-  const dependants = plan.dependants.filter((dependant) => isWithinPeriod(today, dependant));
+  const dependants = listCoveredDependants(plan, getToday(plan.province, now));
   return {
     ...plan,
     card: { insurerName, groupName, holderName, contractNo, certificateNo, ...carrierCodes, dependants },

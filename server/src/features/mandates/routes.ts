@@ -16,7 +16,7 @@ export function addMandateRoutes(router: Router, dependencies: Dependencies): vo
       body,
       now,
     } = request;
-    const repeatedMandate = await runMemberTransaction(database, memberId, (transaction) =>
+    const repeatedMandate = await runMemberRead(database, memberId, (transaction) =>
       findRepeatedMandate(transaction, config.encryptionKeys, memberId, body),
     );
     if (repeatedMandate) {

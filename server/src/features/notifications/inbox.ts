@@ -6,6 +6,7 @@ import type {
 } from '@tandem/core';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
+import { buildPage } from '../../db/pages';
 
 // Each function takes a member transaction: row-level security selects the member's notifications.
 
@@ -27,10 +28,15 @@ export async function listNotifications(
     .orderBy('sequenceNo', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
-  const notifications = rows
-    .slice(0, PAGE_SIZE)
-    .map((row) => ({ ...row, createdAt: row.createdAt.toISOString(), isRead: row.readAt !== null }));
-  return { notifications, nextCursor: rows.length > PAGE_SIZE ? (notifications.at(-1)?.id ?? null) : null };
+  const page = buildPage(rows, ({ id }) => id, PAGE_SIZE);
+  return {
+    notifications: page.rows.map((row) => ({
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+      isRead: row.readAt !== null,
+    })),
+    nextCursor: page.nextCursor,
+  };
 }
 
 export async function countUnreadNotifications(transaction: DatabaseTransaction): Promise<number> {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
 import { decryptBankAccount } from '../../security/bankAccountEncryption';
 import type { EncryptionKeys } from '../../security/fieldEncryption';
+import { HOLDER_NAME_SQL } from '../plans/holderNameSql';
 
 export interface ExportedPayout {
   id: string;
@@ -41,7 +42,7 @@ export async function exportPayouts(
     .$if(payoutIds !== undefined, (query) => query.where(sql<boolean>`payouts.id = ANY (${payoutIds}::uuid[])`))
     .returning(['payouts.id', 'payouts.planId', 'claimId', 'withdrawalId', 'amountCents'])
     .returning(['account.institution', 'account.transit', 'account.encryptedAccountNumber'])
-    .returning(sql<string>`holder_first_name || ' ' || holder_last_name`.as('holderName'))
+    .returning(HOLDER_NAME_SQL)
     .execute();
   return rows.map(({ institution, transit, encryptedAccountNumber, ...payout }) => ({
     ...payout,

@@ -4,15 +4,12 @@ import { ApiError } from '../../http/ApiError';
 
 /** Serializes the transactions that check a balance of the plan. Take this lock before reading the balance. */
 export async function lockPlan(transaction: DatabaseTransaction, planId: string): Promise<void> {
-  const plan = await transaction
+  await transaction
     .selectFrom('plans')
     .select('id')
     .where('id', '=', planId)
     .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!plan) {
-    throw new ApiError('not_found', `plan ${planId} does not exist`);
-  }
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `plan ${planId} does not exist`));
 }
 
 /** Locks in the order of the ids, as every transaction that locks several plans must, to prevent a deadlock. */

@@ -1,11 +1,11 @@
 import { getToday, TIME_ZONE_BY_PROVINCE, type IsoDate, type SavingsFeature, type SavingsPlan } from '@tandem/core';
-import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
+import { HOLDER_NAME_SQL } from '../plans/holderNameSql';
 import { listAvailableFeatures } from '../plans/listAvailableFeatures';
 import { lockPlan } from '../plans/lockPlan';
 
-/** A savings plan without its money: what the insurer and the member agreed on. */
+/** The fields of a savings plan that need no ledger query. */
 export interface PlanTerms extends Pick<
   SavingsPlan,
   | 'id'
@@ -38,14 +38,11 @@ export async function getPlanTerms(transaction: DatabaseTransaction, planId: str
     .innerJoin('savingsGroups', 'savingsGroups.groupNo', 'savingsPlans.groupNo')
     .leftJoin('members', 'members.id', 'plans.memberId')
     .select(['plans.id', 'memberId', 'endsOn', 'plans.province as planProvince', 'members.province as memberProvince'])
-    .select(sql<string>`holder_first_name || ' ' || holder_last_name`.as('holderName'))
+    .select(HOLDER_NAME_SQL)
     .select(['savingsPlans.groupNo', 'memberNo', 'annualSalaryCents', 'paysPerYear', 'withdrawalsAllowed'])
     .select(['enrolledAt', 'contributionRatePct', 'groupName', 'features', 'matchFormula', 'payrollAccountType'])
     .where('plans.id', '=', planId)
-    .executeTakeFirst();
-  if (!row) {
-    throw new ApiError('not_found', `savings plan ${planId} does not exist`);
-  }
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `savings plan ${planId} does not exist`));
   const { planProvince, memberProvince, enrolledAt, ...plan } = row;
   const province = memberProvince ?? planProvince;
   const features = listAvailableFeatures(plan.features, province);

@@ -1,6 +1,5 @@
 import { downloadYearlySummaryEndpoint, listYearlySummariesEndpoint } from '@tandem/core';
 import { runMemberRead } from '../../db/runMemberRead';
-import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
 import { listYearlySummaries, renderYearlySummary } from './yearlySummaries';
@@ -11,7 +10,7 @@ export function addSummaryRoutes(router: Router, { database, config }: Dependenc
   }));
 
   router.addMemberFileRoute(downloadYearlySummaryEndpoint, ({ session, params, query, now }) =>
-    runMemberTransaction(database, session.memberId, (transaction) =>
+    runMemberRead(database, session.memberId, (transaction) =>
       renderYearlySummary(transaction, config, { ...params, ...query }, now),
     ),
   );

@@ -44,10 +44,7 @@ export async function renderYearlySummary(
     .selectFrom('plans')
     .select(['type', 'province'])
     .where('id', '=', planId)
-    .executeTakeFirst();
-  if (!plan) {
-    throw new ApiError('not_found', `plan ${planId} does not exist`);
-  }
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `plan ${planId} does not exist`));
   const { kind, loadSummaries } = SUMMARIES_BY_PLAN_TYPE[plan.type];
   const summary = (await loadSummaries(transaction, planId, now)).find((candidate) => candidate.year === year);
   if (!summary) {

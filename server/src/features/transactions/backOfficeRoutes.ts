@@ -12,8 +12,7 @@ import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
 import { exportTransactions } from './exportTransactions';
 import { listTransactionRecords } from './listTransactionRecords';
-import { recordBatch, recordPayrollContributions } from './recordBatch';
-import type { BatchRow } from './resolveBatchRows';
+import { recordDistributions, recordFees, recordPayrollContributions } from './recordBatch';
 import { reverseTransaction } from './reverseTransaction';
 import { listShortfalls, resolveShortfall } from './shortfalls';
 
@@ -22,15 +21,13 @@ export function addTransactionBackOfficeRoutes(router: Router, { database }: Dep
     recordPayrollContributions(transaction, body.rows, now),
   );
 
-  router.addBackOfficeRoute(recordFeesEndpoint, ({ transaction, body, now }) => {
-    const rows = body.rows.map((row): BatchRow => ({ ...row, kind: 'Fee', source: null, fundId: null }));
-    return recordBatch(transaction, rows, now);
-  });
+  router.addBackOfficeRoute(recordFeesEndpoint, ({ transaction, body, now }) =>
+    recordFees(transaction, body.rows, now),
+  );
 
-  router.addBackOfficeRoute(recordDistributionsEndpoint, ({ transaction, body, now }) => {
-    const rows = body.rows.map((row): BatchRow => ({ ...row, kind: 'Return', source: null }));
-    return recordBatch(transaction, rows, now);
-  });
+  router.addBackOfficeRoute(recordDistributionsEndpoint, ({ transaction, body, now }) =>
+    recordDistributions(transaction, body.rows, now),
+  );
 
   router.addBackOfficeRoute(listTransactionRecordsEndpoint, async ({ transaction, query }) => {
     const { rows, nextCursor } = await listTransactionRecords(transaction, query, query.cursor);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { BatchResult, OpeningHoldingRow, PayrollRow } from '@tandem/core/back-office';
+import type { BatchResult, OpeningHoldingRow, PayrollRow, TransactionRow } from '@tandem/core/back-office';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/Database';
 import { mapChunks } from '../../db/mapChunks';
@@ -60,7 +60,7 @@ function findAmountError({ amountCents }: ResolvedRow, movedCents = amountCents)
 }
 
 /** Settles `rows` in order, at the latest prices. The number of queries grows with chunks, not with rows. */
-export async function recordBatch(transaction: DatabaseTransaction, rows: BatchRow[], now: Date): Promise<BatchResult> {
+async function recordBatch(transaction: DatabaseTransaction, rows: BatchRow[], now: Date): Promise<BatchResult> {
   const resolvedRows = await resolveBatchRows(transaction, rows, now);
   const newRows = resolvedRows.filter(({ isRepeated }) => !isRepeated);
   const movedCents = await mapChunks(newRows, (chunk) => recordChunk(transaction, chunk, now));
@@ -77,6 +77,26 @@ export function recordPayrollContributions(
   return recordBatch(
     transaction,
     rows.map((row): BatchRow => ({ kind: 'Contribution', fundId: null, ...row })),
+    now,
+  );
+}
+
+export function recordFees(transaction: DatabaseTransaction, rows: TransactionRow[], now: Date): Promise<BatchResult> {
+  return recordBatch(
+    transaction,
+    rows.map((row): BatchRow => ({ kind: 'Fee', source: null, fundId: null, ...row })),
+    now,
+  );
+}
+
+export function recordDistributions(
+  transaction: DatabaseTransaction,
+  rows: (TransactionRow & { fundId: string })[],
+  now: Date,
+): Promise<BatchResult> {
+  return recordBatch(
+    transaction,
+    rows.map((row): BatchRow => ({ kind: 'Return', source: null, ...row })),
     now,
   );
 }

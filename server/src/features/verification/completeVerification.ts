@@ -40,7 +40,7 @@ async function checkCode(database: Database, submission: CodeAttempt, now: Date)
   }
 }
 
-/** Checks a code, then runs `complete` in the owner transaction that uses the code up. Call it outside any transaction. */
+/** Checks a code, then runs `complete` in the owner transaction that consumes the code. Call it outside any transaction. */
 export async function completeVerification<Result>(
   database: Database,
   submission: CodeAttempt,

@@ -17,7 +17,7 @@ import { getTransaction } from '../transactions/getTransaction';
 import { findRepeatedTransaction, insertMemberTransaction } from '../transactions/insertMemberTransaction';
 
 /** Returns the account of `request`, or throws the first rule that forbids the withdrawal. */
-function checkWithdrawal(plan: SavingsPlan, { accountId, amountCents }: WithdrawalRequest): SavingsAccount {
+function getWithdrawableAccount(plan: SavingsPlan, { accountId, amountCents }: WithdrawalRequest): SavingsAccount {
   const account = listWithdrawalAccounts(plan).find(({ id }) => id === accountId);
   if (!account) {
     throw new ApiError('withdrawals_not_allowed', `plan ${plan.id} allows no withdrawal from account ${accountId}`);
@@ -55,7 +55,7 @@ export async function createWithdrawal(
     return repeatedWithdrawal;
   }
   const plan = await getSavingsPlan(transaction, planId, now);
-  const account = checkWithdrawal(plan, request);
+  const account = getWithdrawableAccount(plan, request);
   const withholding = calculateWithholding({
     accountType: account.type,
     province: plan.province,

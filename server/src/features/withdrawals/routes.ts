@@ -1,4 +1,5 @@
 import { createWithdrawalEndpoint } from '@tandem/core';
+import { runMemberRead } from '../../db/runMemberRead';
 import { runMemberTransaction } from '../../db/transactions';
 import type { Dependencies } from '../../Dependencies';
 import type { Router } from '../../http/Router';
@@ -9,7 +10,7 @@ import { createWithdrawal } from './createWithdrawal';
 export function addWithdrawalRoutes(router: Router, { database }: Dependencies): void {
   router.addMemberRoute(createWithdrawalEndpoint, async (request) => {
     const { session, body, now } = request;
-    const repeatedWithdrawal = await runMemberTransaction(database, session.memberId, (transaction) =>
+    const repeatedWithdrawal = await runMemberRead(database, session.memberId, (transaction) =>
       findRepeatedTransaction(transaction, { ...body, kind: 'Withdrawal' }),
     );
     if (repeatedWithdrawal) {
