@@ -1,4 +1,4 @@
-import { linkPlanEndpoint } from '@tandem/core';
+import { getHomeEndpoint, linkPlanEndpoint, type InsurancePlan } from '@tandem/core';
 import { saveInsuranceContractEndpoint, saveInsurancePlanEndpoint } from '@tandem/core/back-office';
 import {
   buildInsuranceContractRequest,
@@ -42,4 +42,13 @@ export async function createInsuredMember(server: TestServer, overrides?: Insura
   const plan = await createTestInsurancePlan(server, overrides);
   await member.client.call(linkPlanEndpoint, { body: plan.numbers });
   return { ...member, ...plan };
+}
+
+/** Returns the member's first insurance plan, as Home shows it. */
+export async function getHomeInsurancePlan({ client }: SignedInMember): Promise<InsurancePlan> {
+  const [plan] = (await client.call(getHomeEndpoint, {})).insurancePlans;
+  if (!plan) {
+    throw new Error('the member has no insurance plan');
+  }
+  return plan;
 }

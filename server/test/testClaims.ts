@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getToday, submitClaimEndpoint, type Claim, type EndpointInput } from '@tandem/core';
 import { decideClaimEndpoint, startClaimReviewEndpoint, type ClaimDecision } from '@tandem/core/back-office';
 import sharp, { type Sharp } from 'sharp';
+import type { ApiResponse } from '../dev/ApiClient';
 import { uploadReceipt } from '../dev/uploadReceipt';
 import type { InsuredMember } from './createInsuredMember';
 import { TEST_TODAY, type TestServer } from './createTestServer';
@@ -37,6 +38,10 @@ export async function buildClaimRequest(
       ...overrides,
     },
   };
+}
+
+export async function sendClaim(member: InsuredMember, overrides: Partial<ClaimBody>): Promise<ApiResponse> {
+  return member.client.send(submitClaimEndpoint, await buildClaimRequest(member, overrides));
 }
 
 export async function submitTestClaim(member: InsuredMember, overrides?: Partial<ClaimBody>): Promise<Claim> {

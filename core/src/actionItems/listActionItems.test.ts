@@ -72,7 +72,7 @@ describe('expiring HSA credit', () => {
     expect(listInsuranceItems('hsaRunOutEnding', '2027-04-01', {})).toEqual([]);
   });
 
-  it('leaves out the credit that the listed remainder would use', () => {
+  it('excludes the credit that the listed remainder would use', () => {
     expect(listInsuranceItems('hsaExpiring', '2026-12-01', { claims: [PAID_CLAIM] })).toMatchObject([
       { amountCents: 48_000 },
     ]);

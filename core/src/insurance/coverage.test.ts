@@ -49,7 +49,7 @@ describe('calculateBenefitUsage', () => {
 });
 
 describe('getClaimHistoryStart', () => {
-  it('reaches the start of the 24-month period of the oldest claimable date', () => {
+  it('returns the start of the 24-month period of the oldest claimable date', () => {
     expect(getClaimHistoryStart('2020-01-01', '2026-06-15')).toBe('2024-01-01');
   });
 });

@@ -66,13 +66,13 @@ describe('listMedicalExpenses', () => {
     buildClaim({ status: 'InReview' }),
     buildClaim({ status: 'Withdrawn' }),
     buildClaim({ status: 'Rejected', rejectionReason: 'duplicate' }),
-  ])('leaves out a $status claim whose expense is not confirmed', (claim) => {
+  ])('excludes a $status claim whose expense is not confirmed', (claim) => {
     expect(listMedicalExpenses([claim])).toEqual([]);
   });
 });
 
 describe('findHighestExpensePeriod', () => {
-  it('reaches back into the previous year when that is higher', () => {
+  it('starts in the previous year when that total is higher', () => {
     const expenses = [
       buildExpense('2025-11-03', 90_000),
       buildExpense('2026-02-10', 40_000),

@@ -29,7 +29,7 @@ describe('getInvestorProfile', () => {
     [12, 'growth'],
     [5, 'balanced'],
     [2, 'secure'],
-  ])('limits the highest-risk answers with %i years ahead to %s', (horizonYears, profile) => {
+  ])('limits the highest-risk answers with a horizon of %i years to %s', (horizonYears, profile) => {
     expect(getInvestorProfile(horizonYears, { lossReaction: 'buy', priority: 'grow', experience: 'extensive' })).toBe(
       profile,
     );

@@ -138,7 +138,7 @@ describe('findRateIncrease', () => {
     expect(findRateIncrease(buildTerms({ goals: [goal] }), goal, TODAY)).toEqual({ ratePct, extraPerPayCents });
   });
 
-  it('returns undefined when the maximum rate falls short', () => {
+  it('returns undefined when the maximum rate is insufficient', () => {
     const goal = buildGoal(100_000_000);
 
     expect(findRateIncrease(buildTerms({ goals: [goal] }), goal, TODAY)).toBeUndefined();

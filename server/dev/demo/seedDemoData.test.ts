@@ -30,7 +30,7 @@ describe('seedDemoData', () => {
     expect(await readDemoHome()).toEqual(expectedHome);
   });
 
-  it.each(UNLINKED_INSURANCE_PLANS)('lets a newcomer link $certificateNo', async ({ contractNo, certificateNo }) => {
+  it.each(UNLINKED_INSURANCE_PLANS)('lets a new member link $certificateNo', async ({ contractNo, certificateNo }) => {
     const { client } = await createTestMember(server);
 
     const { card } = await client.call(linkPlanEndpoint, { body: { type: 'insurance', contractNo, certificateNo } });

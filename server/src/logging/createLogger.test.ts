@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createLogger } from './createLogger';
 
 describe('createLogger', () => {
-  it('leaves out the row values that a PostgreSQL error carries', () => {
+  it('omits the row values that a PostgreSQL error carries', () => {
     const lines: string[] = [];
     const logger = createLogger('info', { write: (line) => lines.push(line) });
     const error = Object.assign(new Error('check failed'), { code: '23514', detail: 'Failing row contains (7654321)' });

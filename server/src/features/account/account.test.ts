@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   acceptTermsEndpoint,
   buildFilePath,
@@ -14,6 +15,7 @@ import {
   verifyEmailChangeEndpoint,
   verifyPasswordResetEndpoint,
 } from '@tandem/core';
+import { deleteMemberEndpoint, findMemberEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import type { SignedInMember } from '../../../dev/LocalApi';
 import { createInsuredMember } from '../../../test/createInsuredMember';
@@ -64,7 +66,7 @@ describe('email change', () => {
     expect(tokens.memberId).toBe(member.memberId);
   });
 
-  it('tells the previous address', async () => {
+  it('emails the previous address', async () => {
     const member = await createTestMember(server);
 
     await changeEmail(member);
@@ -151,13 +153,13 @@ describe('deletion', () => {
     return { ...member, claim };
   }
 
-  it('ends the access token at once', async () => {
+  it('revokes the access token', async () => {
     const { client } = await createDeletedMember();
 
     expect(await client.send(getHomeEndpoint, {})).toMatchObject({ status: 401 });
   });
 
-  it('ends the refresh token at once', async () => {
+  it('revokes the refresh token', async () => {
     const { refreshToken } = await createDeletedMember();
 
     expect(await server.client.send(refreshTokensEndpoint, { body: { refreshToken } })).toMatchObject({ status: 401 });
@@ -187,5 +189,42 @@ describe('deletion', () => {
     const { attachments } = await client.call(getClaimEndpoint, { params: { claimId: claim.id } });
     const receipts = await Promise.all(attachments.map(({ storageKey }) => client.download(buildFilePath(storageKey))));
     expect(receipts).toMatchObject([{ statusCode: 200 }]);
+  });
+});
+
+describe('a deletion request without the app', () => {
+  it('finds the login by its email', async () => {
+    const { email, memberId } = await createTestMember(server);
+
+    expect(await server.backOffice.call(findMemberEndpoint, { query: { email } })).toMatchObject({
+      member: { memberId },
+    });
+  });
+
+  it('signs the member out once the back office deletes the login', async () => {
+    const { memberId, client } = await createTestMember(server);
+
+    await server.backOffice.call(deleteMemberEndpoint, { params: { memberId } });
+
+    expect(await client.send(getHomeEndpoint, {})).toMatchObject({ status: 401 });
+  });
+
+  it('returns 404 for an unknown login', async () => {
+    const response = await server.backOffice.send(deleteMemberEndpoint, { params: { memberId: randomUUID() } });
+
+    expect(response.status).toBe(404);
+  });
+
+  it.each(['Delete your Tandem account', 'Supprimer votre compte Tandem', 'mailto:privacy@example.com'])(
+    'is explained by a public page that contains "%s"',
+    async (text) => {
+      expect((await server.client.download('/account-deletion')).body).toContain(text);
+    },
+  );
+
+  it("shows the insurer's name as text", async () => {
+    const { client } = server.restart({ insurer: { name: '<b>x</b>', phone: '1-800-555-0142' } });
+
+    expect((await client.download('/account-deletion')).body).toContain('&#60;b&#62;x');
   });
 });

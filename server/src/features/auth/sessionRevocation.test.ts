@@ -35,7 +35,7 @@ describe('GET /auth/sessions', () => {
 });
 
 describe('DELETE /auth/sessions/:sessionId', () => {
-  it('ends both tokens at once', async () => {
+  it('revokes both tokens', async () => {
     const { member, secondPhone } = await createMemberWithSecondPhone();
 
     await member.client.call(revokeSessionEndpoint, { params: secondPhone.params });

@@ -84,7 +84,7 @@ describe('access tokens', () => {
     expect(await getHomeStatus(member)).toBe(401);
   });
 
-  it('stop working at once after sign-out', async () => {
+  it('are refused after sign-out', async () => {
     const member = await createTestMember(server);
 
     await member.client.call(signOutEndpoint, {});
@@ -92,7 +92,7 @@ describe('access tokens', () => {
     expect(await getHomeStatus(member)).toBe(401);
   });
 
-  it('stop working at once after sign-out on a pipelined route', async () => {
+  it('are refused after sign-out on a pipelined route', async () => {
     const member = await createTestMember(server);
     await member.client.call(listClaimsEndpoint, { query: {} });
 
@@ -101,7 +101,7 @@ describe('access tokens', () => {
     expect(await member.client.send(listClaimsEndpoint, { query: {} })).toMatchObject({ status: 401 });
   });
 
-  it("of the member's other sessions survive a sign-out", async () => {
+  it("of the member's other sessions stay valid after a sign-out", async () => {
     const { email, password, client } = await createTestMember(server);
     const otherTokens = await server.client.call(signInEndpoint, { body: { email, password } });
 

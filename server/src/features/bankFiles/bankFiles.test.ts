@@ -144,7 +144,7 @@ describe('POST /back-office/bank-files', () => {
     expect(bankFiles.slice(0, 2)).toMatchObject([{ fileCreationNo: 1 }, { fileCreationNo: 9999 }]);
   });
 
-  it('leaves out the debit of a cancelled mandate', async () => {
+  it('excludes the debit of a cancelled mandate', async () => {
     const member = await createContributingMember(server);
     await submitContribution(member, 2500);
     await member.client.call(cancelMandateEndpoint, { params: { mandateId: member.mandateId } });
@@ -152,7 +152,7 @@ describe('POST /back-office/bank-files', () => {
     expect((await sendBankFileRequest()).body).toMatchObject({ code: 'nothing_to_export' });
   });
 
-  it('leaves out the payout of a plan without a deposit account', async () => {
+  it('excludes the payout of a plan without a deposit account', async () => {
     await createDecidedClaim(server, await createInsuredMember(server));
 
     expect((await sendBankFileRequest()).body).toMatchObject({ code: 'nothing_to_export' });

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { buildReceiptKey, listClaimsEndpoint, submitClaimEndpoint, withdrawClaimEndpoint } from '@tandem/core';
 import { startClaimReviewEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
-import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
+import { createInsuredMember } from '../../../test/createInsuredMember';
 import { createTestServer } from '../../../test/createTestServer';
 import { sendAgainstPlanLock } from '../../../test/sendAgainstPlanLock';
 import {
   buildClaimRequest,
   createClaimInReview,
   HSA_CLAIM,
+  sendClaim,
   submitTestClaim,
   uploadTestReceipt,
   type ClaimBody,
@@ -19,10 +20,6 @@ const sharedMember = await createInsuredMember(server);
 
 function createMemberWithHsa(allotmentCents: number) {
   return createInsuredMember(server, { plan: { hsaAllotments: [{ startsOn: '2020-01-01', allotmentCents }] } });
-}
-
-async function sendClaim(member: InsuredMember, overrides: Partial<ClaimBody>) {
-  return member.client.send(submitClaimEndpoint, await buildClaimRequest(member, overrides));
 }
 
 describe('POST /claims', () => {

@@ -9,7 +9,7 @@ import { removePlanLinkEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import { buildDepositAccountRequest } from '../../../dev/depositRequests';
 import type { SignedInMember } from '../../../dev/LocalApi';
-import { createInsuredMember } from '../../../test/createInsuredMember';
+import { createInsuredMember, getHomeInsurancePlan } from '../../../test/createInsuredMember';
 import { createTestSavingsPlan } from '../../../test/createSavingsMember';
 import { createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
@@ -17,8 +17,7 @@ import { createTestServer } from '../../../test/createTestServer';
 const server = await createTestServer();
 
 async function getInsuranceDepositAccount(member: SignedInMember) {
-  const { insurancePlans } = await member.client.call(getHomeEndpoint, {});
-  return insurancePlans[0]?.depositAccount;
+  return (await getHomeInsurancePlan(member)).depositAccount;
 }
 
 describe('PUT /plans/:planId/deposit-account', () => {

@@ -106,7 +106,7 @@ describe('PUT /files/{key}', () => {
     expect((await downloadStoredImage(photo)).exif).toBeUndefined();
   });
 
-  it('accepts the same bytes several times at once', async () => {
+  it('accepts concurrent uploads of the same bytes', async () => {
     const storageKey = buildNewKey();
 
     const responses = await Promise.all([1, 2, 3].map(() => member.client.upload(storageKey, JPEG)));

@@ -2,12 +2,10 @@ import {
   calculateBenefitUsage,
   calculateRemainderCents,
   findHsaYear,
-  getHomeEndpoint,
   getPostalAreaEndpoint,
   linkPlanEndpoint,
   searchProvidersEndpoint,
   suggestProvidersEndpoint,
-  type InsurancePlan,
 } from '@tandem/core';
 import {
   importDependantsEndpoint,
@@ -23,6 +21,7 @@ import {
 } from '@tandem/core/back-office';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createSampleReferences, readSample, SAMPLE_CONTRACT_NO, SAMPLE_GROUP_NO } from '../../../dev/importSamples';
+import { getHomeInsurancePlan } from '../../../test/createInsuredMember';
 import { getHomeSavingsPlan } from '../../../test/createSavingsMember';
 import { createTestMember } from '../../../test/createTestMember';
 import { createTestServer, TEST_TODAY } from '../../../test/createTestServer';
@@ -65,14 +64,6 @@ function importRow(endpoint: ImportEndpoint, row: string, query?: Record<string,
   return server.backOffice.importCsv(endpoint, `${header}\n${row}`, query);
 }
 
-async function getHomeInsurancePlan(): Promise<InsurancePlan> {
-  const [plan] = (await member.client.call(getHomeEndpoint, {})).insurancePlans;
-  if (!plan) {
-    throw new Error('the member has no insurance plan');
-  }
-  return plan;
-}
-
 it.each(SAMPLES)('changes nothing when $endpoint.path is repeated', async ({ endpoint, rowCount }) => {
   const response = await server.backOffice.importCsv(endpoint, readSample(endpoint));
 
@@ -81,7 +72,7 @@ it.each(SAMPLES)('changes nothing when $endpoint.path is repeated', async ({ end
 
 describe('insurance plans', () => {
   it('have their holder and dependants', async () => {
-    expect(await getHomeInsurancePlan()).toMatchObject({
+    expect(await getHomeInsurancePlan(member)).toMatchObject({
       certificateNo: '00731045',
       holderName: 'Maëlle O’Brien-Côté',
       dependants: [{ name: 'Noé Lebœuf', birthDate: '1987-04-09' }, { name: 'Zoé Côté' }],
@@ -94,7 +85,7 @@ describe('insurance plans', () => {
       '0451200,00731045,Maëlle,O’Brien-Côté,maelle@example.com,QC,2021-03-15,,1400,2027-01-01',
     );
 
-    expect((await getHomeInsurancePlan()).hsaAllotments).toEqual([
+    expect((await getHomeInsurancePlan(member)).hsaAllotments).toEqual([
       { startsOn: '2026-01-01', allotmentCents: 125_000 },
       { startsOn: '2027-01-01', allotmentCents: 140_000 },
     ]);
@@ -103,7 +94,7 @@ describe('insurance plans', () => {
 
 describe('paid claims', () => {
   it("count toward the patient's maximum", async () => {
-    const plan = await getHomeInsurancePlan();
+    const plan = await getHomeInsurancePlan(member);
 
     const dentalUsage = plan.benefits
       .filter(({ code }) => code === 'basicDental')
@@ -113,11 +104,11 @@ describe('paid claims', () => {
   });
 
   it('count toward the HSA', async () => {
-    expect(findHsaYear(await getHomeInsurancePlan(), TEST_TODAY)?.remainingCents).toBe(93_975);
+    expect(findHsaYear(await getHomeInsurancePlan(member), TEST_TODAY)?.remainingCents).toBe(93_975);
   });
 
   it('offer no remainder to claim from the HSA', async () => {
-    const plan = await getHomeInsurancePlan();
+    const plan = await getHomeInsurancePlan(member);
 
     const physioClaims = plan.claims.filter(({ benefitCode }) => benefitCode === 'physiotherapy');
     expect(physioClaims.map((claim) => calculateRemainderCents(plan, claim, TEST_TODAY))).toEqual([0]);
@@ -252,7 +243,7 @@ it.each([
   [importFundPricesEndpoint, 'BOND,2026-05-29,9.9', 'unit_price', 'another price'],
   [importProvidersEndpoint, 'P1,Spa,massage,1 Test St,ON,416 555-0188,43.6,79.3,no', 'lng', 'Canada spans'],
   [importProvidersEndpoint, 'P1,Spa,massage,1 Test St,ON,555-0188,43.6,-79.3,no', 'phone', 'ten digits'],
-])('refuses bad row %#', async (endpoint, row, column, messagePart) => {
+])('refuses a bad row of $path', async (endpoint, row, column, messagePart) => {
   const response = await importRow(endpoint, row);
 
   expect(response.body).toHaveProperty('lines', [

@@ -1,4 +1,3 @@
-import { getHomeEndpoint, submitClaimEndpoint } from '@tandem/core';
 import { saveInsuranceContractEndpoint, saveInsurancePlanEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import {
@@ -6,9 +5,9 @@ import {
   buildInsurancePlanRequest,
   type InsurancePlanRequest,
 } from '../../../dev/backOfficeRequests';
-import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
+import { createInsuredMember, getHomeInsurancePlan, type InsuredMember } from '../../../test/createInsuredMember';
 import { createTestServer } from '../../../test/createTestServer';
-import { buildClaimRequest, createDecidedClaim, HSA_CLAIM, type ClaimBody } from '../../../test/testClaims';
+import { createDecidedClaim, HSA_CLAIM, sendClaim, type ClaimBody } from '../../../test/testClaims';
 
 const server = await createTestServer();
 
@@ -21,14 +20,6 @@ const CHILD = {
   startsOn: '2020-01-01',
 } as const;
 
-async function readPlan(member: InsuredMember) {
-  return (await member.client.call(getHomeEndpoint, {})).insurancePlans[0];
-}
-
-async function sendClaim(member: InsuredMember, overrides: Partial<ClaimBody>) {
-  return (await member.client.send(submitClaimEndpoint, await buildClaimRequest(member, overrides))).body;
-}
-
 function updatePlan({ numbers }: InsuredMember, overrides: Partial<InsurancePlanRequest['body']>) {
   const { body } = buildInsurancePlanRequest(numbers.contractNo, overrides);
   return server.backOffice.send(saveInsurancePlanEndpoint, { params: numbers, body });
@@ -40,7 +31,7 @@ describe('PUT /back-office/insurance-contracts/:contractNo/plans/:certificateNo'
 
     await updatePlan(member, { holderLastName: 'Côté' });
 
-    expect(await readPlan(member)).toMatchObject({
+    expect(await getHomeInsurancePlan(member)).toMatchObject({
       id: member.planId,
       holderName: 'Camille Côté',
       dependants: member.dependantIds.map((id) => ({ id })),
@@ -63,7 +54,7 @@ describe('PUT /back-office/insurance-contracts/:contractNo/plans/:certificateNo'
     [{ endsOn: '2019-12-31' }, { endsOn: 'date_invalid' }],
     [{ dependants: [{ ...CHILD, endsOn: '2019-12-31' }] }, { 'dependants.0.endsOn': 'date_invalid' }],
     [{ dependants: [CHILD, CHILD] }, { dependants: 'invalid' }],
-  ])('refuses an inconsistent record %#', async (overrides, fields) => {
+  ])('refuses the inconsistent record %j', async (overrides, fields) => {
     const response = await updatePlan(await createInsuredMember(server), overrides);
 
     expect(response).toMatchObject({ status: 422, body: { fields } });
@@ -82,11 +73,11 @@ describe('features', () => {
     ['ON', ['dental', 'hsa']],
     ['QC', ['dental']],
   ] as const)('in %s are %j', async (province, features) => {
-    expect(await readPlan(await createMemberIn(province))).toMatchObject({ features });
+    expect(await getHomeInsurancePlan(await createMemberIn(province))).toMatchObject({ features });
   });
 
   it('that are absent leave no card, benefit or allotment in Home', async () => {
-    const plan = await readPlan(await createMemberIn('QC'));
+    const plan = await getHomeInsurancePlan(await createMemberIn('QC'));
 
     expect(plan).toMatchObject({ card: null, benefits: [{ code: 'basicDental' }], hsaAllotments: [] });
   });
@@ -94,7 +85,7 @@ describe('features', () => {
   it.each<Partial<ClaimBody>>([HSA_CLAIM, { type: 'vision', benefitCode: 'glasses' }])(
     'that are absent refuse a $type claim',
     async (claim) => {
-      expect(await sendClaim(await createMemberIn('QC'), claim)).toMatchObject({ code: 'feature_unavailable' });
+      expect((await sendClaim(await createMemberIn('QC'), claim)).body).toMatchObject({ code: 'feature_unavailable' });
     },
   );
 });
@@ -128,18 +119,20 @@ describe('a new benefit year', () => {
 
     server.clock.set('2027-01-01T16:00:00Z');
 
-    expect(await sendClaim(member, { ...claim, serviceDate: '2027-01-01' })).toMatchObject({ status: 'Submitted' });
+    expect((await sendClaim(member, { ...claim, serviceDate: '2027-01-01' })).body).toMatchObject({
+      status: 'Submitted',
+    });
   });
 
   it.each([
     ['2027-03-31', { status: 'Submitted' }],
     ['2027-04-01', { code: 'run_out_ended' }],
-  ])("answers a claim on last year's HSA on %s with %j", async (today, expectedBody) => {
+  ])("on %s returns %j for a claim on last year's HSA", async (today, expectedBody) => {
     const member = await createInsuredMember(server);
 
     server.clock.set(`${today}T16:00:00Z`);
 
-    expect(await sendClaim(member, { ...HSA_CLAIM, serviceDate: '2026-12-31' })).toMatchObject(expectedBody);
+    expect((await sendClaim(member, { ...HSA_CLAIM, serviceDate: '2026-12-31' })).body).toMatchObject(expectedBody);
   });
 });
 
@@ -148,29 +141,28 @@ describe('coverage that ended on May 31', () => {
     { today: '2026-08-29', serviceDate: '2026-05-31', expectedBody: { status: 'Submitted' } },
     { today: '2026-08-30', serviceDate: '2026-05-31', expectedBody: { code: 'run_out_ended' } },
     { today: '2026-06-15', serviceDate: '2026-06-01', expectedBody: { code: 'patient_not_covered' } },
-  ])(
-    'on $today answers an expense of $serviceDate with $expectedBody',
-    async ({ today, serviceDate, expectedBody }) => {
-      const member = await createInsuredMember(server, { plan: { endsOn: '2026-05-31' } });
+  ])('on $today returns $expectedBody for an expense of $serviceDate', async ({ today, serviceDate, expectedBody }) => {
+    const member = await createInsuredMember(server, { plan: { endsOn: '2026-05-31' } });
 
-      server.clock.set(`${today}T16:00:00Z`);
+    server.clock.set(`${today}T16:00:00Z`);
 
-      expect(await sendClaim(member, { serviceDate })).toMatchObject(expectedBody);
-    },
-  );
+    expect((await sendClaim(member, { serviceDate })).body).toMatchObject(expectedBody);
+  });
 
   it('removes a dependant from the card', async () => {
     const member = await createInsuredMember(server);
 
     await updatePlan(member, { dependants: [{ ...CHILD, endsOn: '2026-05-31' }] });
 
-    expect((await readPlan(member))?.card?.dependants).toEqual([{ name: 'Noor Haddad', relation: 'spouse' }]);
+    expect((await getHomeInsurancePlan(member)).card?.dependants).toEqual([
+      { name: 'Noor Haddad', relation: 'spouse' },
+    ]);
   });
 
   it("refuses a dependant's later expense", async () => {
     const member = await createInsuredMember(server, { plan: { dependants: [{ ...CHILD, endsOn: '2026-05-31' }] } });
 
-    const body = await sendClaim(member, { patientId: member.dependantIds[0] ?? null, serviceDate: '2026-06-01' });
+    const { body } = await sendClaim(member, { patientId: member.dependantIds[0] ?? null, serviceDate: '2026-06-01' });
 
     expect(body).toMatchObject({ code: 'patient_not_covered' });
   });

@@ -98,7 +98,7 @@ describe('POST /link', () => {
     expect(await client.call(linkPlanEndpoint, { body: numbers })).toMatchObject({ planId });
   });
 
-  it('links one of two members who send the same certificate at once', async () => {
+  it('links one of two members who send the same certificate concurrently', async () => {
     const members = [await createTestMember(server), await createTestMember(server)];
     const { planId, numbers } = await createTestInsurancePlan(server);
 
@@ -225,7 +225,7 @@ describe('unlinking', () => {
     expect(await client.call(getHomeEndpoint, {})).toMatchObject({ insurancePlans: [{ id: planId }] });
   });
 
-  it('tells the member when the back office unlinks the plan', async () => {
+  it('emails the member when the back office unlinks the plan', async () => {
     const { email, planId } = await createInsuredMember(server);
 
     await server.backOffice.call(removePlanLinkEndpoint, { params: { planId } });

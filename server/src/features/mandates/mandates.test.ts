@@ -42,7 +42,7 @@ describe('POST /mandates', () => {
     });
   });
 
-  it('emails the agreement in the language accepted, without the account number', async () => {
+  it('emails the agreement in the language accepted', async () => {
     const member = await createTestMember(server);
     const request = buildMandateRequest(member);
 
@@ -52,6 +52,17 @@ describe('POST /mandates', () => {
 
     const [email] = await server.listEmails(member.email);
     expect(email?.text).toContain('Vous autorisez Tandem Life');
+  });
+
+  it('emails no full account number', async () => {
+    const member = await createTestMember(server);
+    const request = buildMandateRequest(member);
+
+    await member.client.call(createMandateEndpoint, {
+      body: { ...request, agreement: { ...request.agreement, language: 'fr' } },
+    });
+
+    const [email] = await server.listEmails(member.email);
     expect(email?.text).not.toContain('0734821');
   });
 
@@ -121,7 +132,7 @@ describe('activateMandatesJob', () => {
 });
 
 describe('POST /mandates/:mandateId/cancel', () => {
-  it('fails a contribution that has not gone to the bank', async () => {
+  it('fails a contribution whose payment is not exported', async () => {
     const member = await createContributingMember(server);
     const transactionId = await submitContribution(member, 5000);
 
@@ -130,7 +141,7 @@ describe('POST /mandates/:mandateId/cancel', () => {
     expect(await getMemberTransaction(member, transactionId)).toMatchObject({ status: 'Failed' });
   });
 
-  it('leaves a contribution that has gone to the bank Pending', async () => {
+  it('leaves a contribution Pending once its payment is exported', async () => {
     const member = await createContributingMember(server);
     const transactionId = await submitContribution(member, 5000);
     await exportPendingPayments();
@@ -178,7 +189,7 @@ describe('account deletion', () => {
     expect(mandate).toEqual({ status: 'Cancelled' });
   });
 
-  it('lets a payment that has gone to the bank settle', async () => {
+  it('lets an exported payment settle', async () => {
     const member = await createContributingMember(server);
     const transactionId = await submitContribution(member, 5000);
     await exportPendingPayments();

@@ -61,7 +61,7 @@ describe.each([
     expect(await checkPassword(member.memberId, NEW_PASSWORD)).toMatchObject({ status: 200 });
   });
 
-  it("ends the caller's earlier tokens at once", async () => {
+  it("revokes the caller's earlier tokens", async () => {
     const member = await createTestMember(server);
 
     await replacePassword(member);
@@ -71,7 +71,7 @@ describe.each([
     expect(await server.client.send(refreshTokensEndpoint, { body })).toMatchObject({ status: 401 });
   });
 
-  it('ends the other sessions at once', async () => {
+  it('revokes the other sessions', async () => {
     const member = await createTestMember(server);
     const { email, password } = member;
     const { accessToken } = await server.client.call(signInEndpoint, { body: { email, password } });

@@ -66,13 +66,21 @@ describe('POST /savings/contributions', () => {
     expect(await sendContribution(member, { id })).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
   });
 
-  it('marks a refused payment Failed and notifies the member', async () => {
+  it('marks a refused payment Failed', async () => {
     const member = await createContributingMember(server);
     server.dependencies.fakePaymentGateway.refuseNextPayment();
 
     const response = await sendContribution(member);
 
     expect(response.body).toMatchObject({ status: 'Failed' });
+  });
+
+  it('notifies the member of a refused payment', async () => {
+    const member = await createContributingMember(server);
+    server.dependencies.fakePaymentGateway.refuseNextPayment();
+
+    await sendContribution(member);
+
     expect(await countEmails(server, member, 'Your contribution didn’t go through')).toBe(1);
   });
 

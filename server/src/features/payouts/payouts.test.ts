@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { getClaimEndpoint, getHomeEndpoint, saveDepositAccountEndpoint, type BankAccount } from '@tandem/core';
+import { getClaimEndpoint, saveDepositAccountEndpoint, type BankAccount } from '@tandem/core';
 import { decideClaimEndpoint, recordCardClaimEndpoint } from '@tandem/core/back-office';
 import { describe, expect, it } from 'vitest';
 import { buildDepositAccountRequest } from '../../../dev/depositRequests';
-import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
+import { createInsuredMember, getHomeInsurancePlan, type InsuredMember } from '../../../test/createInsuredMember';
 import { createTestServer, TEST_TODAY } from '../../../test/createTestServer';
 import { countEmails } from '../../../test/savingsPayments';
 import { createClaimInReview, createDecidedClaim } from '../../../test/testClaims';
@@ -40,11 +40,6 @@ async function getPayout(member: InsuredMember, claimId: string) {
   return claim.payout;
 }
 
-async function getPlan(member: InsuredMember) {
-  const { insurancePlans } = await member.client.call(getHomeEndpoint, {});
-  return insurancePlans[0];
-}
-
 /** A $72 payout to the account ending in 4821. */
 async function createPendingPayout() {
   const member = await createInsuredMember(server);
@@ -66,14 +61,14 @@ describe('a claim decision', () => {
     expect(await getPayout(member, claimId)).toEqual({ status: 'Pending', accountLast4: '4821' });
   });
 
-  it('creates one payout when it is sent five times at once', async () => {
+  it('creates one payout when it is sent five times concurrently', async () => {
     const member = await createInsuredMember(server);
     const claim = await createClaimInReview(server, member);
     const request = { params: { claimId: claim.id }, body: { status: 'Paid' as const } };
 
     await Promise.all(Array.from({ length: 5 }, () => server.backOffice.call(decideClaimEndpoint, request)));
 
-    expect(await getPlan(member)).toMatchObject({ pendingPayoutCents: 7200 });
+    expect(await getHomeInsurancePlan(member)).toMatchObject({ pendingPayoutCents: 7200 });
   });
 
   it('asks for an account when the plan has none', async () => {
@@ -189,7 +184,7 @@ describe('failPayout', () => {
 
     await recordReturn(payoutId);
 
-    expect(await getPlan(member)).toMatchObject({ depositAccount: null });
+    expect(await getHomeInsurancePlan(member)).toMatchObject({ depositAccount: null });
   });
 
   it('keeps an account that the member entered after the export', async () => {
@@ -198,15 +193,22 @@ describe('failPayout', () => {
 
     await recordReturn(payoutId);
 
-    expect(await getPlan(member)).toMatchObject({ depositAccount: { accountLast4: '0099' } });
+    expect(await getHomeInsurancePlan(member)).toMatchObject({ depositAccount: { accountLast4: '0099' } });
   });
 
-  it('replaces the payout and notifies the member once when the return is repeated', async () => {
+  it('replaces the payout once when the return is repeated', async () => {
     const { member, payoutId } = await createExportedPayout();
 
     await Promise.all([recordReturn(payoutId), recordReturn(payoutId)]);
 
-    expect(await getPlan(member)).toMatchObject({ pendingPayoutCents: 7200 });
+    expect(await getHomeInsurancePlan(member)).toMatchObject({ pendingPayoutCents: 7200 });
+  });
+
+  it('notifies the member once when the return is repeated', async () => {
+    const { member, payoutId } = await createExportedPayout();
+
+    await Promise.all([recordReturn(payoutId), recordReturn(payoutId)]);
+
     expect(await countEmails(server, member, 'Your bank returned a deposit')).toBe(1);
   });
 

@@ -1,5 +1,5 @@
 import { buildYearlySummaryPath, listYearlySummariesEndpoint, saveLanguageEndpoint } from '@tandem/core';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import type { SignedInMember } from '../../../dev/LocalApi';
 import { createInsuredMember } from '../../../test/createInsuredMember';
 import { createSavingsMember, recordPayroll } from '../../../test/createSavingsMember';
@@ -8,8 +8,6 @@ import { extractPdfText } from '../../../test/extractPdfText';
 import { createDecidedClaim } from '../../../test/testClaims';
 
 const server = await createTestServer();
-
-beforeEach(() => server.clock.set('2026-06-15T16:00:00Z'));
 
 async function listSummaries({ client }: SignedInMember) {
   return (await client.call(listYearlySummariesEndpoint, {})).summaries;

@@ -94,7 +94,7 @@ describe('GET /back-office/transactions.csv', () => {
 });
 
 describe('POST /back-office/transactions/:transactionId/reversal', () => {
-  it('takes a payroll contribution back once, however often it is requested', async () => {
+  it('reverses a payroll contribution once for two concurrent requests', async () => {
     const member = await createSavingsMember(server, { balanceCents: 30_000 });
     await recordPayroll(server, member, 5000);
 

@@ -81,13 +81,21 @@ describe('POST /back-office/payroll-contributions', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
   });
 
-  it('records nothing from a batch with bad rows, and names each one', async () => {
+  it('names each bad row of a batch', async () => {
     const member = await createSavingsMember(server);
     const validRow = buildPayrollRow(member, 10_000);
 
     const response = await sendPayroll([validRow, { ...buildPayrollRow(member, 100), memberNo: 'UNKNOWN' }, validRow]);
 
     expect(response.body).toHaveProperty('fields', { 'rows.1.memberNo': 'invalid', 'rows.2.externalId': 'invalid' });
+  });
+
+  it('records nothing from a batch with bad rows', async () => {
+    const member = await createSavingsMember(server);
+    const validRow = buildPayrollRow(member, 10_000);
+
+    await sendPayroll([validRow, { ...buildPayrollRow(member, 100), memberNo: 'UNKNOWN' }, validRow]);
+
     expect(await getHomeSavingsPlan(member)).toMatchObject({ balanceCents: 0 });
   });
 

@@ -29,7 +29,7 @@ async function createWithdrawingMember(overrides: SavingsOverrides = {}) {
 }
 
 describe('POST /savings/withdrawals', () => {
-  it('sells the gross amount at once and withholds tax', async () => {
+  it('returns a Pending withdrawal with its withholding', async () => {
     const member = await createWithdrawingMember();
 
     const response = await sendWithdrawal(member, 200_000);
@@ -39,6 +39,13 @@ describe('POST /savings/withdrawals', () => {
       withholding: { federalCents: 10_000, provincialCents: 28_000, netCents: 162_000 },
       bankAccountLast4: '4821',
     });
+  });
+
+  it('sells the gross amount and creates a payout of the net amount', async () => {
+    const member = await createWithdrawingMember();
+
+    await sendWithdrawal(member, 200_000);
+
     expect(await getHomeSavingsPlan(member)).toMatchObject({ balanceCents: 800_000, pendingPayoutCents: 162_000 });
   });
 

@@ -7,6 +7,7 @@ import { extractPdfText } from '../../../../test/extractPdfText';
 import { createDecidedClaim, submitTestClaim } from '../../../../test/testClaims';
 
 const server = await createTestServer();
+const sharedMember = await createInsuredMember(server);
 
 async function readExplanation(member: InsuredMember, claimId: string) {
   const response = await member.client.download(buildClaimExplanationPath(claimId));
@@ -45,10 +46,9 @@ describe('GET /claims/:claimId/explanation', () => {
   });
 
   it.each(['Nguyễn Thị Ánh', 'O’Brien-Côté', '<b>x</b>', '=1+1'])('prints the provider %s as text', async (name) => {
-    const member = await createInsuredMember(server);
-    const claim = await createDecidedClaim(server, member, { providerName: name });
+    const claim = await createDecidedClaim(server, sharedMember, { providerName: name });
 
-    expect(await readExplanation(member, claim.id)).toContain(name);
+    expect(await readExplanation(sharedMember, claim.id)).toContain(name);
   });
 
   it('returns 404 for a claim that is not decided', async () => {
