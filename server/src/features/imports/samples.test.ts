@@ -173,7 +173,7 @@ describe('the directory', () => {
   });
 
   it('suggests an imported provider by a word that follows an apostrophe', async () => {
-    const query = { planId: (await getHomeInsurancePlan()).id, name: 'erable' };
+    const query = { planId: (await getHomeInsurancePlan(member)).id, name: 'erable' };
 
     expect(await member.client.call(suggestProvidersEndpoint, { query })).toMatchObject({
       providers: [{ name: 'Physio de l’Érable' }],
