@@ -14,7 +14,6 @@ export interface BiometricControls {
   queueBiometricOutcomes: (...outcomes: BiometricOutcome[]) => void;
   /** Adds a face or a finger, which invalidates the app's key. */
   changeBiometricEnrolment: () => void;
-  countBiometricPrompts: () => number;
 }
 
 /** The DER encoding of a P-256 SubjectPublicKeyInfo up to its uncompressed point (RFC 5480). */
@@ -26,11 +25,9 @@ export function createFakeBiometrics(
   platform: PlatformOSType,
 ): { biometrics: Biometrics; controls: BiometricControls } {
   const queuedOutcomes: BiometricOutcome[] = [];
-  let promptCount = 0;
   let isLockedOut = false;
 
   function showPrompt(): BiometricOutcome {
-    promptCount += 1;
     // Android draws the prompt over the app without pausing it.
     if (platform === 'ios') {
       showSystemView();
@@ -79,7 +76,6 @@ export function createFakeBiometrics(
         phone.setState(({ biometricKey }) => ({
           biometricKey: biometricKey && { ...biometricKey, isInvalidated: true },
         })),
-      countBiometricPrompts: () => promptCount,
     },
   };
 }

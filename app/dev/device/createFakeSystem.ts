@@ -1,4 +1,3 @@
-import type { Language } from '@tandem/core';
 import type { Device, LocationResult } from '../../src/device/Device';
 import type { LifecycleControls } from './createFakeLifecycle';
 import type { FakeFile, FakePhone, Permission, PhoneState } from './fakePhone';
@@ -8,7 +7,6 @@ interface SharedFile extends FakeFile {
 }
 
 export interface SystemControls {
-  setLanguage: (language: Language) => void;
   setPermission: (permission: Permission, status: 'granted' | 'denied') => void;
   /** `undefined` leaves the phone without a position fix. */
   setLocation: (location: PhoneState['location']) => void;
@@ -88,7 +86,6 @@ export function createFakeSystem(
       },
     },
     controls: {
-      setLanguage: (language) => phone.setState({ language }),
       setPermission: (permission, status) =>
         phone.setState(({ permissions }) => ({ permissions: { ...permissions, [permission]: status } })),
       setLocation: (location) => phone.setState({ location }),
