@@ -54,6 +54,17 @@ export const goalEntries: CatalogueEntry[] = [
     steps: ({ app }) => fillGoal(app),
   },
   {
+    name: 'goals-saved',
+    route: 'Savings',
+    start: 'newMember',
+    arrange: linkSavingsPlan,
+    async steps({ app }) {
+      await fillGoal(app);
+      await app.press('common.save');
+      await app.waitForText('states.saved');
+    },
+  },
+  {
     name: 'goals-waiting',
     route: 'Goals',
     start: 'newMember',

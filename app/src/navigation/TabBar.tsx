@@ -1,12 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pressable, RADIUS, SPACING, Text, useTheme } from '../ui';
+import { Pressable, RADIUS, SPACING, Text, useTheme, useToastOffset } from '../ui';
 
 const ICON_SIZE = 22;
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const [height, setHeight] = useState<number>();
+  const isFocused = useIsFocused();
+  useToastOffset(isFocused ? height : undefined);
   const barStyle = {
     backgroundColor: colors.surface,
     borderTopColor: colors.outlineVariant,
@@ -14,7 +18,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   };
 
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View
+      role="tablist"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, barStyle]}
+    >
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
         const isSelected = index === state.index;
@@ -25,7 +33,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             role="tab"
             aria-label={options?.title}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => navigation.navigate(route.name, route.params)}
             style={styles.tab}
           >
             <View aria-hidden style={[styles.icon, isSelected && { backgroundColor: colors.primaryContainer }]}>

@@ -61,6 +61,7 @@ export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { OptionSheet } from './overlays/OptionSheet';
 export { OverlayHost } from './overlays/OverlayHost';
 export { useToast } from './overlays/useToast';
+export { useToastOffset } from './overlays/useToastOffset';
 
 export { FieldFrame } from './inputs/FieldFrame';
 export { FieldRow } from './inputs/FieldRow';

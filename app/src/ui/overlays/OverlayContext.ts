@@ -11,6 +11,7 @@ interface Overlays {
   /** Returns the function that removes the sheet. */
   addSheet: (sheetId: string) => () => void;
   showToast: ShowToast;
+  setToastOffset: (bottomOffset: number | undefined) => void;
 }
 
 export const OverlayContext = createContext<Overlays | undefined>(undefined);

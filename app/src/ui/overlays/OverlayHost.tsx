@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { OverlayContext } from './OverlayContext';
@@ -14,6 +14,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   // An object, so that repeating a message restarts the timeout.
   const [toast, setToast] = useState<ToastProps>();
+  const [toastOffset, setToastOffset] = useState<number>();
+  const hasOpenSheet = openSheetIds.length > 0;
 
   useEffect(() => {
     if (!toast) {
@@ -30,17 +32,19 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
     },
     showToast: (message: string, outcome: ToastProps['outcome'] = 'success') => setToast({ message, outcome }),
+    setToastOffset,
   }));
+  const overlays = useMemo(() => ({ openSheetIds, ...actions }), [openSheetIds, actions]);
 
   return (
-    <OverlayContext value={{ openSheetIds, ...actions }}>
+    <OverlayContext value={overlays}>
       <View style={styles.fill}>
         <Portal.Host>
-          <View aria-hidden={openSheetIds.length > 0} collapsable={false} style={styles.fill}>
+          <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.fill}>
             {children}
           </View>
         </Portal.Host>
-        {toast && <Toast {...toast} />}
+        {toast && <Toast {...toast} bottomOffset={hasOpenSheet ? undefined : toastOffset} />}
       </View>
     </OverlayContext>
   );

@@ -2,32 +2,40 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useAnnouncement } from '../primitives/useAnnouncement';
-import { ANIMATION_DURATION_MS, HEADER_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
+import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 const ICONS = { success: CircleCheck, failure: CircleAlert };
+const HEADER_BUTTON_INSET = 56;
 
 export interface ToastProps {
   message: string;
   outcome: keyof typeof ICONS;
 }
 
-/** Below the header, clear of the back button, the keyboard and a footer. Touches pass through. */
-export function Toast({ message, outcome }: ToastProps): ReactElement {
+/**
+ * Above a bar of height `bottomOffset`. Without one, it covers the header's title, which keeps it clear of the header's
+ * buttons, the main figure, the keyboard and a footer. Touches pass through.
+ */
+export function Toast({ message, outcome, bottomOffset }: ToastProps & { bottomOffset?: number }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const position =
+    bottomOffset === undefined
+      ? { top: insets.top, left: HEADER_BUTTON_INSET, right: HEADER_BUTTON_INSET }
+      : { bottom: bottomOffset + SPACING.md, left: SPACING.xl, right: SPACING.xl };
   useAnnouncement(message);
 
   return (
     <Animated.View
-      entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
+      entering={FadeIn.duration(ANIMATION_DURATION_MS)}
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
-      style={[styles.toast, { top: insets.top + HEADER_HEIGHT + SPACING.xs, backgroundColor: colors.onSurface }]}
+      style={[styles.toast, position, { backgroundColor: colors.onSurface }]}
     >
       <Icon icon={ICONS[outcome]} color="background" />
       <Text variant="secondaryStrong" color="background" style={styles.message}>
@@ -40,12 +48,12 @@ export function Toast({ message, outcome }: ToastProps): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SPACING.xl,
-    right: SPACING.xl,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    padding: 14,
+    minHeight: 48,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
     borderRadius: RADIUS.field,
     pointerEvents: 'none',
   },
