@@ -3,8 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { OpenClaimItem } from './OpenClaimItem';
 import type { PanelProps } from './PanelProps';
+import { returnToApp } from './returnToApp';
 
-export function ClaimsSection({ api }: Pick<PanelProps, 'api'>): ReactElement {
+export function ClaimsSection({ api, controls }: Pick<PanelProps, 'api' | 'controls'>): ReactElement {
   const { data, error } = useQuery({
     queryKey: ['openClaims'],
     queryFn: () => api.callBackOffice(listOpenClaimsEndpoint, { query: {} }),
@@ -16,7 +17,7 @@ export function ClaimsSection({ api }: Pick<PanelProps, 'api'>): ReactElement {
       {data?.claims.length === 0 && <small>Submitted claims wait here for a decision.</small>}
       <ul>
         {data?.claims.toReversed().map((claim) => (
-          <OpenClaimItem key={claim.id} api={api} claim={claim} />
+          <OpenClaimItem key={claim.id} api={api} claim={claim} onChanged={() => returnToApp(controls)} />
         ))}
       </ul>
     </section>

@@ -14,9 +14,10 @@ const DOCUMENT_REQUEST_MESSAGE = 'Please send the referral from your doctor.';
 interface OpenClaimItemProps {
   api: DevApi;
   claim: ClaimSummary & { certificateNo: string };
+  onChanged: () => void;
 }
 
-export function OpenClaimItem({ api, claim }: OpenClaimItemProps): ReactElement {
+export function OpenClaimItem({ api, claim, onChanged }: OpenClaimItemProps): ReactElement {
   const params = { claimId: claim.id };
 
   async function startReview(): Promise<void> {
@@ -28,12 +29,14 @@ export function OpenClaimItem({ api, claim }: OpenClaimItemProps): ReactElement 
   async function decideClaim(decision: ClaimDecision): Promise<void> {
     await startReview();
     await api.callBackOffice(decideClaimEndpoint, { params, body: decision });
+    onChanged();
   }
 
   async function requestDocument(): Promise<void> {
     await startReview();
     const body = { id: crypto.randomUUID(), message: DOCUMENT_REQUEST_MESSAGE };
     await api.callBackOffice(requestClaimDocumentsEndpoint, { params, body });
+    onChanged();
   }
 
   return (
@@ -42,7 +45,7 @@ export function OpenClaimItem({ api, claim }: OpenClaimItemProps): ReactElement 
       <small>
         {claim.certificateNo} · {claim.benefitCode ?? claim.type} · {claim.status}
       </small>
-      {claim.status === 'Submitted' && <ActionButton label="Review" action={startReview} />}
+      {claim.status === 'Submitted' && <ActionButton label="Review" action={() => startReview().then(onChanged)} />}
       <ActionButton label="Pay" action={() => decideClaim({ status: 'Paid' })} />
       <ActionButton
         label="Reject"

@@ -25,7 +25,7 @@ export function Panel({ phone, controls, api }: PanelProps): ReactElement {
       <div>
         <InboxSection api={api} />
         <PaymentsSection api={api} controls={controls} />
-        <ClaimsSection api={api} />
+        <ClaimsSection api={api} controls={controls} />
       </div>
     </QueryClientProvider>
   );

@@ -8,6 +8,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActionButton } from './ActionButton';
 import type { PanelProps } from './PanelProps';
+import { returnToApp } from './returnToApp';
 
 export function PaymentsSection({ api, controls }: Pick<PanelProps, 'api' | 'controls'>): ReactElement {
   const { data, error } = useQuery({
@@ -15,19 +16,14 @@ export function PaymentsSection({ api, controls }: Pick<PanelProps, 'api' | 'con
     queryFn: () => api.callBackOffice(listOpenPaymentsEndpoint, { query: {} }),
   });
 
-  // The preview has no pull to refresh. A screen that waits for the bank refetches on a return to the foreground.
-  function returnToApp(): void {
-    controls.spendTimeInBackground(0);
-  }
-
   async function sendPaymentEvent(transactionId: string, outcome: 'confirmed' | 'failed'): Promise<void> {
     await api.callBackOffice(sendPaymentEventEndpoint, { params: { transactionId, outcome } });
-    returnToApp();
+    returnToApp(controls);
   }
 
   async function sendMandateEvent(mandateId: string, outcome: 'activated' | 'cancelled' | 'failed'): Promise<void> {
     await api.callBackOffice(sendMandateEventEndpoint, { params: { mandateId, outcome } });
-    returnToApp();
+    returnToApp(controls);
   }
 
   return (

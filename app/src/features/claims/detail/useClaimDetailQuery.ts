@@ -1,13 +1,16 @@
-import { getClaimEndpoint, type Claim } from '@tandem/core';
+import { getClaimEndpoint, isOpenClaim, type Claim } from '@tandem/core';
 import { useEffect } from 'react';
 import { invalidateEndpoints } from '../../../query/invalidateEndpoints';
 import type { QueryState } from '../../../query/QueryState';
 import { useApiQuery } from '../../../query/useApiQuery';
+import { useRefetchOnReturn } from '../../../query/useRefetchOnReturn';
 import { useSession } from '../../../session/SessionContext';
 import { useHomeQuery } from '../../plans/queries';
 import { CLAIM_ENDPOINTS } from '../claimMutations';
 import type { ListedClaim, MergedPlan } from '../mergeOutbox';
 import { useMergedPlans } from '../useMergedPlan';
+
+const RECORD_ENDPOINTS = [getClaimEndpoint];
 
 export interface ClaimDetail {
   plan: MergedPlan;
@@ -39,6 +42,7 @@ export function useClaimDetailQuery(claimId: string): QueryState<ClaimDetail> {
   const isRecordNewer = recordQuery.dataUpdatedAt > homeQuery.dataUpdatedAt && !listedClaim?.outboxEntry;
   const claim = isRecordNewer ? record : (listedClaim ?? record);
   const plan = plans.find(({ id }) => id === claim?.planId);
+  useRefetchOnReturn(RECORD_ENDPOINTS, !isDraft && claim !== undefined && isOpenClaim(claim));
 
   const isInconsistent = Boolean(plan && record && listedClaim && hasDiverged(record, listedClaim, plan));
   useEffect(() => {
