@@ -102,6 +102,16 @@ export const contributionEntries: CatalogueEntry[] = [
     },
   },
   {
+    name: 'savings-contribution-failed',
+    route: 'Savings',
+    start: 'newMember',
+    arrange: async ({ api, member }) => {
+      const savings = await arrangeSavings(api, member, { mandateStatus: 'Active', balanceCents: 250_000 });
+      await savings.sendPaymentEvent(await savings.contribute(7500), 'failed');
+    },
+    steps: ({ app }) => app.press('tabs.savings'),
+  },
+  {
     name: 'transaction-returned-by-bank',
     route: 'TransactionDetail',
     start: 'newMember',

@@ -8,12 +8,13 @@ import { AmountRow, Banner, Card } from '../../ui';
 import { LEDGER_ENDPOINTS } from './ledgerEndpoints';
 import { TradeList } from './TradeList';
 import { TransactionHero } from './TransactionHero';
+import { isFailedDebit, isReversedByInsurer } from './transactionLabels';
 import { WithholdingCard } from './WithholdingCard';
 
 export function TransactionDetail({ transaction }: { transaction: Transaction }): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatLongDate } = useFormat();
-  const { kind, source, status, bankAccountLast4, shortfallCents, withholding, trades } = transaction;
+  const { kind, status, bankAccountLast4, shortfallCents, withholding, trades } = transaction;
   const isWithdrawal = kind === 'Withdrawal';
   useRefetchOnReturn(LEDGER_ENDPOINTS, status === 'Pending');
 
@@ -27,12 +28,8 @@ export function TransactionDetail({ transaction }: { transaction: Transaction })
           message={t(isWithdrawal ? 'transactions.withdrawalPending' : 'transactions.contributionPending')}
         />
       )}
-      {status === 'Failed' && source === 'member' && (
-        <Banner tone="error" message={t('transactions.contributionFailed')} />
-      )}
-      {status === 'Failed' && source !== 'member' && (
-        <Banner tone="info" message={t('transactions.reversedByInsurer')} />
-      )}
+      {isFailedDebit(transaction) && <Banner tone="error" message={t('transactions.contributionFailed')} />}
+      {isReversedByInsurer(transaction) && <Banner tone="info" message={t('transactions.reversedByInsurer')} />}
       {shortfallCents > 0 && (
         <Banner tone="warning" message={t('transactions.shortfall', { amount: formatAmount(shortfallCents) })} />
       )}

@@ -6,8 +6,11 @@ import { OutboxEntryNotice } from '../../outbox/OutboxEntryNotice';
 import { QueryBoundary } from '../../query/QueryBoundary';
 import { useApiQuery } from '../../query/useApiQuery';
 import { Screen, Skeleton, SkeletonRows } from '../../ui';
+import { useHomeQuery } from '../plans/queries';
+import { RetryContributionButton } from './RetryContributionButton';
 import { TransactionDetail } from './TransactionDetail';
 import { TransactionHero } from './TransactionHero';
+import { isFailedDebit } from './transactionLabels';
 import { useQueuedContributions } from './useQueuedContributions';
 
 /** Shows a contribution from the outbox until the server holds it. */
@@ -16,6 +19,8 @@ export function TransactionDetailScreen({ route, navigation }: StackScreenProps<
   const { transactionId } = route.params;
   const queued = useQueuedContributions().find(({ id }) => id === transactionId);
   const transactionQuery = useApiQuery(getTransactionEndpoint, { params: { transactionId } }, { isEnabled: !queued });
+  const transaction = transactionQuery.data;
+  const plan = useHomeQuery().data?.savingsPlans.find(({ id }) => id === transaction?.planId);
 
   if (queued) {
     const { planId, accountId, amountCents } = queued;
@@ -38,10 +43,13 @@ export function TransactionDetailScreen({ route, navigation }: StackScreenProps<
       <SkeletonRows hasIcon={false} />
     </>
   );
+  const footer = plan && transaction && isFailedDebit(transaction) && (
+    <RetryContributionButton plan={plan} transaction={transaction} />
+  );
   return (
-    <Screen title={t('transactions.detailTitle')} onRefresh={transactionQuery.refetch}>
+    <Screen title={t('transactions.detailTitle')} footer={footer} onRefresh={transactionQuery.refetch}>
       <QueryBoundary query={transactionQuery} skeleton={skeleton}>
-        {(transaction) => <TransactionDetail transaction={transaction} />}
+        {(data) => <TransactionDetail transaction={data} />}
       </QueryBoundary>
     </Screen>
   );

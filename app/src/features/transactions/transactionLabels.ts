@@ -37,7 +37,19 @@ export function getTransactionType({ kind, source }: TransactionSummary): Transa
   return kind === 'Contribution' ? (source ?? 'member') : kind;
 }
 
-export function getTransactionBadge(t: TFunction, { status, entry }: ListedTransaction): StatusBadgeProps {
+export function isFailedDebit({ kind, source, status }: TransactionSummary): boolean {
+  return status === 'Failed' && kind === 'Contribution' && source === 'member';
+}
+
+export function isReversedByInsurer(transaction: TransactionSummary): boolean {
+  return transaction.status === 'Failed' && !isFailedDebit(transaction);
+}
+
+export function getTransactionBadge(t: TFunction, transaction: ListedTransaction): StatusBadgeProps {
+  const { status, entry } = transaction;
+  if (isReversedByInsurer(transaction)) {
+    return { label: t('transactions.reversedBadge'), tone: 'neutral' };
+  }
   return getEntryBadge(t, entry) ?? { label: t(`transactions.statuses.${status}`), tone: STATUS_TONES[status] };
 }
 

@@ -21,8 +21,9 @@ export const transactions: typeof en.transactions = {
     Settled: 'Réglée',
     Failed: 'Échouée',
   },
+  reversedBadge: 'Annulée',
   date: 'Date',
-  debitedFrom: 'Compte débité',
+  debitedFrom: 'Compte bancaire',
   paidTo: 'Compte de dépôt',
   maskedAccount: '···· {{last4}}',
   funds: 'Fonds',
@@ -33,6 +34,7 @@ export const transactions: typeof en.transactions = {
     'Nous l’investirons dès que votre institution aura confirmé le débit, habituellement d’ici 3 jours ouvrables.',
   contributionFailed:
     'Le débit n’a pas été effectué : ce montant n’est pas dans votre épargne. Vérifiez auprès de votre institution.',
+  contributeAgain: 'Cotiser de nouveau',
   reversedByInsurer: 'Cette opération a été inscrite par erreur. Votre assureur l’a annulée.',
   withdrawalPending: 'Votre argent est en route. Il arrive habituellement d’ici 5 jours ouvrables.',
   shortfall: 'Vous devez encore {{amount}}, une somme déjà sortie du compte. Appelez votre assureur pour la régler.',
