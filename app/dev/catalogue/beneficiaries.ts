@@ -59,6 +59,17 @@ export const beneficiaryEntries: CatalogueEntry[] = [
     steps: ({ app }) => fillSpouse(app),
   },
   {
+    name: 'beneficiaries-fractional-share',
+    route: 'Beneficiaries',
+    start: 'newMember',
+    arrange: linkSavingsPlan,
+    async steps({ app }) {
+      await fillSpouse(app);
+      await app.fill('beneficiaries.share', '2.5');
+      await app.press('common.done');
+    },
+  },
+  {
     name: 'beneficiaries-confirm-irrevocable',
     route: 'Beneficiaries',
     start: 'newMember',

@@ -176,7 +176,7 @@ describe('New Claim', () => {
     await restartSignedInApp(phone);
     await pressButton('Claim');
 
-    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('45,50');
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('45.50');
     expect(screen.getByRole('button', { name: 'View receipt 1' })).toBeOnTheScreen();
   });
 

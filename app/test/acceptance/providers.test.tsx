@@ -53,6 +53,15 @@ describe('Find a Provider', () => {
     expect(screen.getByText('Sample data')).toBeOnTheScreen();
   });
 
+  it('formats the postal code after editing', async () => {
+    await openProviderSearch(LOCATION_DENIED);
+
+    await fillField('Postal code', ' g1r4p5');
+
+    await screen.findByText('Québec, QC');
+    expect(screen.getByLabelText('Postal code')).toHaveDisplayValue('G1R 4P5');
+  });
+
   it('links to Settings when location is denied', async () => {
     const { controls } = await openProviderSearch(LOCATION_DENIED);
 

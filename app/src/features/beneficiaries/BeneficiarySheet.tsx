@@ -42,6 +42,7 @@ export function BeneficiarySheet({
 
   const footer = (
     <>
+      {share.fieldState.invalid && <Banner tone="error" message={t('fieldErrors.share_invalid')} />}
       <Button label={t('common.done')} onPress={handleSubmit(onDone)} />
       {onRemove && <Button variant="destructiveText" label={t('beneficiaries.remove')} onPress={onRemove} />}
     </>
@@ -70,7 +71,6 @@ export function BeneficiarySheet({
           control={control}
           name="relation"
           label={t('beneficiaries.relation')}
-          isScrollable
           options={BENEFICIARY_RELATIONS.map((value) => ({ value, label: t(`beneficiaries.relations.${value}`) }))}
           onChange={(chosenRelation) => revocable.onChange(isRevocableByDefault(chosenRelation, province))}
         />
@@ -83,7 +83,6 @@ export function BeneficiarySheet({
             onChange={revocable.onChange}
           />
         </RowGroup>
-        {share.fieldState.invalid && <Banner tone="error" message={t('fieldErrors.share_invalid')} />}
         {!revocable.value && (
           <Banner
             tone="warning"

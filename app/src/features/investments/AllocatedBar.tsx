@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { Column, getFundColor, Row, SegmentedBar, Text, useAnnouncement } from '../../ui';
 import { getAllocatedPct, getDraftAllocation, type AllocationDraft } from './allocationDraft';
 
-/** Goes above the button that it explains: the allocation is incomplete, or its total is not 100%. */
+/** Goes above the button that it explains: the allocation is incomplete, has a fraction, or its total is not 100%. */
 export function AllocatedBar({ funds, draft }: { funds: Fund[]; draft: AllocationDraft }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
@@ -24,6 +24,7 @@ export function AllocatedBar({ funds, draft }: { funds: Fund[]; draft: Allocatio
   }
 
   const isExcessive = totalPct > 100;
+  const hasFraction = allocation.some(({ pct }) => !Number.isInteger(pct));
   return (
     <Column gap="sm">
       <Row gap="xs" justify="space-between" isWrapping>
@@ -36,6 +37,11 @@ export function AllocatedBar({ funds, draft }: { funds: Fund[]; draft: Allocatio
           </Text>
         )}
       </Row>
+      {hasFraction && (
+        <Text variant="secondary" color="error">
+          {t('fieldErrors.percent_invalid')}
+        </Text>
+      )}
       <SegmentedBar
         label={totalText}
         segments={funds.map((fund, index) => ({

@@ -1,3 +1,4 @@
+import { formatPostalCode } from '@tandem/core';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -37,6 +38,10 @@ export function SearchOriginInput({ origin }: { origin: SearchOrigin }): ReactEl
     return isInvalid ? t('fieldErrors.postal_code_invalid') : undefined;
   }
 
+  function formatText(text: string): string {
+    return areaCode === undefined ? text : formatPostalCode(text.toUpperCase().replace(/[^A-Z\d]/g, '')).trim();
+  }
+
   const trailing = (
     <>
       {!hasLargeText && (
@@ -61,6 +66,7 @@ export function SearchOriginInput({ origin }: { origin: SearchOrigin }): ReactEl
       icon={MapPin}
       value={postalCodeText}
       onChangeText={origin.setPostalCodeText}
+      formatText={formatText}
       hint={getHint()}
       errorText={getErrorText()}
       autoCapitalize="characters"

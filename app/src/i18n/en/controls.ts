@@ -7,6 +7,8 @@ export const controls = {
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
   percentSuffix: '%',
+  percentInvalid: 'Enter a number from 0 to {{max}}.',
+  percentTooHigh: 'The maximum is {{max}}.',
   amountPlaceholder: '0.00',
   numberPadReturn: 'OK',
   stepStates: {

@@ -9,6 +9,8 @@ export const controls: typeof en.controls = {
   increase: 'Augmenter : {{label}}',
   decrease: 'Diminuer : {{label}}',
   percentSuffix: ' %',
+  percentInvalid: 'Entrez un nombre de 0 à {{max}}.',
+  percentTooHigh: 'Le maximum est de {{max}}.',
   amountPlaceholder: '0,00',
   numberPadReturn: 'OK',
   stepStates: {

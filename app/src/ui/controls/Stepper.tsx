@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { AutoWidthInput } from '../inputs/AutoWidthInput';
 import { useFieldScope } from '../inputs/FieldScopeContext';
+import { useToast } from '../overlays/useToast';
 import { announceMessage } from '../primitives/announceMessage';
 import { FONTS, INPUT_FONT } from '../theme/typography';
 import { IconButton } from './IconButton';
 
 const BUTTON_SIZE = 36;
-const WHOLE_PERCENT_TEXT = /^\d{0,3}$/;
-const DECIMAL_PERCENT_TEXT = /^\d{0,3}([.,]\d{0,2})?$/;
+const PERCENT_TEXT = /^\d{0,3}([.,]\d{0,2})?$/;
 
 interface StepperProps {
   /** For screen readers only. */
@@ -21,7 +21,7 @@ interface StepperProps {
   onChange: (valuePct: number) => void;
   maxPct?: number;
   stepPct?: number;
-  /** Accepts up to two typed decimals. */
+  /** Without it, a typed fraction is marked invalid. It still reaches `onChange`, so that the form can refuse it. */
   hasDecimals?: boolean;
 }
 
@@ -37,15 +37,14 @@ export function Stepper({
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormat();
   const { setFocusedField } = useFieldScope();
+  const showToast = useToast();
   const frameRef = useRef<View>(null);
   const [typedText, setTypedText] = useState<string>();
-
-  function clampPct(pct: number): number {
-    return Math.min(maxPct, Math.max(0, Math.round(pct * 100) / 100));
-  }
+  const isInvalid = !hasDecimals && !Number.isInteger(valuePct);
 
   function stepBy(deltaPct: number): void {
-    const steppedPct = clampPct(valuePct + deltaPct);
+    const roundedPct = Number((valuePct + deltaPct).toFixed(hasDecimals ? 2 : 0));
+    const steppedPct = Math.min(maxPct, Math.max(0, roundedPct));
     setTypedText(undefined);
     onChange(steppedPct);
     announceMessage(formatPercent(steppedPct));
@@ -53,11 +52,16 @@ export function Stepper({
 
   function changeText(text: string): void {
     const numberText = text.replace(/[\s%]/g, '');
-    if ((hasDecimals ? DECIMAL_PERCENT_TEXT : WHOLE_PERCENT_TEXT).test(numberText)) {
-      const typedPct = Number(`0${numberText.replace(',', '.')}`);
-      setTypedText(typedPct > maxPct ? undefined : numberText);
-      onChange(clampPct(typedPct));
+    if (!PERCENT_TEXT.test(numberText)) {
+      showToast(t('controls.percentInvalid', { max: formatPercent(maxPct) }), 'failure');
+      return;
     }
+    const typedPct = Number(`0${numberText.replace(',', '.')}`);
+    if (typedPct > maxPct) {
+      showToast(t('controls.percentTooHigh', { max: formatPercent(maxPct) }), 'failure');
+    }
+    setTypedText(typedPct > maxPct ? undefined : numberText);
+    onChange(Math.min(maxPct, typedPct));
   }
 
   return (
@@ -75,6 +79,7 @@ export function Stepper({
         value={typedText ?? formatNumber(valuePct)}
         suffix={t('controls.percentSuffix')}
         font={{ ...INPUT_FONT, fontFamily: FONTS.semiBold }}
+        color={isInvalid ? 'error' : 'onSurface'}
         maxFontSizeMultiplier={1.5}
         inputMode={hasDecimals ? 'decimal' : 'numeric'}
         enterKeyHint="done"

@@ -1,4 +1,4 @@
-import { formatShortAmount, getLocale, parseAmountCents, type Locale } from '@tandem/core';
+import { formatShortAmount, getLocale } from '@tandem/core';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,6 +8,7 @@ import { FieldFrame } from '../inputs/FieldFrame';
 import { useInputFocus } from '../inputs/useInputFocus';
 import { SPACING } from '../theme/metrics';
 import { FONTS } from '../theme/typography';
+import { formatTypedAmount } from './formatTypedAmount';
 import { useField, type FieldProps } from './useField';
 
 const MAX_FONT_SIZE = 56;
@@ -25,12 +26,6 @@ interface HeroAmountFieldProps<Values extends FieldValues, Output> extends Field
   autoFocus?: boolean;
 }
 
-/** Returns the amount in `text` with its thousands separators and no currency sign, or `text` when it is invalid. */
-function groupThousands(text: string, locale: Locale): string {
-  const amountCents = parseAmountCents(text, locale);
-  return amountCents === null ? text : formatShortAmount(amountCents, locale).replace('$', '').trim();
-}
-
 /** The large centred amount of a screen, typed directly. It holds text, like `AmountField`. */
 export function HeroAmountField<Values extends FieldValues, Output>({
   label,
@@ -43,7 +38,7 @@ export function HeroAmountField<Values extends FieldValues, Output>({
   const language = useLanguage();
   const isSignFirst = language === 'en';
   // Separators that appeared during typing would move the caret.
-  const shownText = isFocused ? text : groupThousands(text, getLocale(language));
+  const shownText = isFocused ? text : formatTypedAmount(text, getLocale(language), formatShortAmount);
   const availableWidth = useWindowDimensions().width - 2 * SPACING.xl;
   const fontSize = Math.min(MAX_FONT_SIZE, availableWidth / ((shownText.length + SIGN_LENGTH) * DIGIT_WIDTH));
 

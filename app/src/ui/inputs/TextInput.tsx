@@ -15,6 +15,8 @@ export interface TextInputProps extends Omit<NativeTextInputProps, keyof InputFo
   errorText?: string;
   /** Draws the error border when a `Banner`, rather than `errorText`, explains the error. */
   isInvalid?: boolean;
+  /** Formats `value` while the input is not focused; formatting during typing would move the caret. */
+  formatText?: (text: string) => string;
   icon?: IconComponent;
   leading?: ReactNode;
   /** Text, or an `InputButton`. */
@@ -27,6 +29,8 @@ export function TextInput({
   hint,
   errorText,
   isInvalid = false,
+  value,
+  formatText,
   icon,
   leading,
   trailing,
@@ -48,6 +52,7 @@ export function TextInput({
           ref={inputRef}
           aria-label={label}
           accessibilityHint={errorText ?? hint}
+          value={formatText && !isFocused ? formatText(value ?? '') : value}
           style={[styles.input, style]}
           {...focusProps}
           {...input}
