@@ -98,8 +98,8 @@ function createFormat(locale: Locale, currentYear: number): Format {
     formatMonthTitle: (date) => formatMonthYear(date).replace(/^./, (initial) => initial.toUpperCase()),
     formatDateTime: (timestamp) => {
       const time = parseDateInput(timestamp).toLocaleString(DateTime.TIME_SIMPLE, { locale });
-      // No-break spaces keep "19 h 05" on one line.
-      return `${formatShortDate(timestamp)}, ${time.replaceAll(' ', '\u00A0')}`;
+      // Intl pads the French hour ("01 h 37"), which Quebec usage does not. No-break spaces keep the time on one line.
+      return `${formatShortDate(timestamp)}, ${time.replace(/^0(?=\d)/, '').replaceAll(' ', '\u00A0')}`;
     },
   };
 }

@@ -33,7 +33,7 @@ export const account: typeof en.account = {
       detail: 'Toutes vos sessions sont fermées, et vos données sont effacées de ce téléphone.',
     },
     debits: {
-      title: 'Les prélèvements sont annulés',
+      title: 'Les débits préautorisés sont annulés',
       detail: 'Les paiements en cours seront traités. Les retenues sur la paie continuent.',
     },
     plans: {

@@ -8,7 +8,7 @@ export const claimReview: typeof en.claimReview = {
   planCovers: 'Couvert à {{percent}}',
   planCoversUpTo: 'Couvert à {{percent}} sur {{limit}}',
   fromHsa: 'De votre compte santé',
-  restFromHsa: 'Reste au compte santé',
+  restFromHsa: 'Réclamer le reste au compte santé',
   yourCost: 'À vos frais',
   afterDeductible: 'Une franchise de {{amount}} s’applique d’abord.',
   maximumLeft: 'Il reste {{amount}} sur votre maximum pour ce service.',

@@ -19,7 +19,7 @@ export const notifications: typeof en.notifications = {
     emailChanged: 'Courriel modifié',
     sessionRevoked: 'Session fermée à distance',
     dataExported: 'Données exportées',
-    planUnlinked: 'Régime retiré',
+    planUnlinked: 'Régime dissocié',
     claimPaid: 'Réclamation payée',
     claimRejected: 'Réclamation refusée',
     claimDocumentsRequested: 'Document requis pour une réclamation',
@@ -29,7 +29,7 @@ export const notifications: typeof en.notifications = {
     beneficiariesChanged: 'Bénéficiaires modifiés',
     contributionFailed: 'Une cotisation a échoué',
     mandateActivated: 'Vous pouvez cotiser depuis votre banque',
-    mandateCancelled: 'Prélèvement autorisé annulé',
-    mandateFailed: 'Le prélèvement n’a pas pu être établi',
+    mandateCancelled: 'Débit préautorisé annulé',
+    mandateFailed: 'Le débit préautorisé n’a pas pu être établi',
   },
 };

@@ -11,14 +11,14 @@ export const plans: typeof en.plans = {
   planCount_one: '{{count}} régime',
   planCount_other: '{{count}} régimes',
   noneLinked: 'Aucun régime associé',
-  unlink: 'Retirer',
-  unlinkTitle: 'Retirer ce régime?',
-  unlinkThisPlan: 'Retirer ce régime',
-  unlinked: 'Le régime est retiré.',
+  unlink: 'Dissocier',
+  unlinkTitle: 'Dissocier ce régime?',
+  unlinkThisPlan: 'Dissocier ce régime',
+  unlinked: 'Le régime est dissocié.',
   unlinkedDrafts_one:
-    'Une réclamation ou une cotisation sur ce téléphone concerne un régime retiré. Associez de nouveau le régime et nous l’enverrons.',
+    'Une réclamation ou une cotisation sur ce téléphone concerne un régime dissocié. Associez de nouveau le régime et nous l’enverrons.',
   unlinkedDrafts_other:
-    '{{count}} réclamations ou cotisations sur ce téléphone concernent un régime retiré. Associez de nouveau le régime et nous les enverrons.',
+    '{{count}} réclamations ou cotisations sur ce téléphone concernent un régime dissocié. Associez de nouveau le régime et nous les enverrons.',
   discardDraftsTitle_one: 'Supprimer ce brouillon?',
   discardDraftsTitle_other: 'Supprimer ces {{count}} brouillons?',
   discardDraftsMessage:
@@ -33,7 +33,7 @@ export const plans: typeof en.plans = {
     emptyTitle: 'Ajoutez votre assurance collective',
     emptyMessage: 'Associez-la pour faire vos réclamations, présenter votre carte et suivre vos garanties.',
     unlinkMessage:
-      'Votre carte et vos réclamations de {{groupName}} seront retirées de l’application, et les réclamations non envoyées ne pourront pas partir. Votre couverture continue, et vous pourrez associer de nouveau ce régime.',
+      'La carte et les réclamations de ce régime ({{groupName}}) n’apparaîtront plus dans l’application, et les réclamations non envoyées ne pourront pas partir. Votre couverture continue, et vous pourrez associer le régime de nouveau.',
   },
   savings: {
     name: 'Épargne',
@@ -41,7 +41,7 @@ export const plans: typeof en.plans = {
     emptyTitle: 'Ajoutez votre épargne collective',
     emptyMessage: 'Associez votre régime pour suivre votre solde, cotiser et choisir vos placements.',
     unlinkMessage:
-      'Votre épargne de {{groupName}} sera retirée de l’application. Votre argent reste investi, les retenues sur la paie continuent et vous pourrez associer de nouveau ce régime.',
+      'L’épargne de ce régime ({{groupName}}) n’apparaîtra plus dans l’application. Votre argent reste investi, les retenues sur la paie continuent et vous pourrez associer le régime de nouveau.',
   },
   fields: {
     contractNo: 'Numéro de contrat',

@@ -21,7 +21,7 @@ export const savings: typeof en.savings = {
   endedMessage: 'Il n’accepte plus de cotisations. Votre épargne reste investie.',
   noBalance: 'Votre solde commencera à croître dès votre première cotisation.',
   notEnrolled: 'Vous n’avez pas adhéré',
-  notEnrolledMessage: 'Demandez à {{groupName}} comment adhérer à son régime d’épargne.',
+  notEnrolledMessage: 'Demandez à votre employeur, {{groupName}}, comment adhérer à son régime d’épargne.',
   invitation: 'Épargnez pour la retraite',
   invitationMessage: 'L’adhésion prend environ cinq minutes.',
   resumeInvitation: 'Terminez votre adhésion',

@@ -21,13 +21,14 @@ interface AmountRowProps {
 /** One line of a breakdown, as a direct child of a `Card`. */
 export function AmountRow({ label, value, valueColor, isTotal = false, trailing }: AmountRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const isCentered = !hasLargeText && trailing !== undefined;
   const variant = isTotal ? 'bodyStrong' : 'body';
 
   return (
     <Column>
       {isTotal && <Divider />}
       <Row>
-        <View accessible style={[styles.line, !hasLargeText && styles.oneLine]}>
+        <View accessible style={[styles.line, !hasLargeText && styles.oneLine, isCentered && styles.centered]}>
           <Text
             variant={variant}
             color={isTotal ? 'onSurface' : 'onSurfaceVariant'}
@@ -48,6 +49,7 @@ export function AmountRow({ label, value, valueColor, isTotal = false, trailing 
 const styles = StyleSheet.create({
   line: { flex: 1 },
   oneLine: { flexDirection: 'row', gap: SPACING.md },
+  centered: { alignItems: 'center' },
   label: { flex: 1 },
   value: { maxWidth: '62%', textAlign: 'right' },
 });

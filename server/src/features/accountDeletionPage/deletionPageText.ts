@@ -80,7 +80,7 @@ export function getDeletionPageText(language: Language, insurerName: string): De
             'Cela comprend votre courriel, votre mot de passe et vos notifications. Toutes vos sessions sont fermées. Cette action est définitive.',
         },
         {
-          title: 'Les prélèvements sont annulés',
+          title: 'Les débits préautorisés sont annulés',
           detail: 'Les paiements en cours seront traités. Les retenues sur la paie continuent.',
         },
         {

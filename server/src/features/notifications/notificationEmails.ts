@@ -101,7 +101,7 @@ export const NOTIFICATION_EMAILS: Record<NotificationKind, TranslatedEmailConten
     fr: {
       subject: 'Votre cotisation a échoué',
       paragraphs: [
-        'Nous n’avons pas pu prélever une cotisation dans votre compte bancaire. Elle ne fait donc pas partie de votre épargne. Ouvrez Tandem pour la voir et cotiser de nouveau.',
+        'Le débit préautorisé d’une cotisation a échoué. Celle-ci ne fait donc pas partie de votre épargne. Ouvrez Tandem pour la voir et cotiser de nouveau.',
       ],
     },
   },

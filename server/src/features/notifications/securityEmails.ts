@@ -84,7 +84,7 @@ export const SECURITY_EMAILS = {
       message: 'Its records stay with your insurer, and come back if you link the plan again.',
     },
     fr: {
-      subject: 'Un régime a été retiré de votre compte Tandem',
+      subject: 'Un régime a été dissocié de votre compte Tandem',
       message: 'Votre assureur conserve son dossier, que vous retrouverez si vous associez de nouveau ce régime.',
     },
   }),
