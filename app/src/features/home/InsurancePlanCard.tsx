@@ -5,12 +5,14 @@ import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { BrandCard, Column, ProgressBar, Row, Text } from '../../ui';
 import { useMergedPlan } from '../claims/useMergedPlan';
-import { usePlanToday } from '../plans/queries';
+import { getPlanLabel } from '../plans/planLabels';
+import { useHomeQuery, usePlanToday } from '../plans/queries';
 
 export function InsurancePlanCard({ plan }: { plan: InsurancePlan }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useStackNavigation();
+  const plans = useHomeQuery().data?.insurancePlans ?? [];
   const today = usePlanToday(plan);
   const [hsaYear] = listOpenHsaYears(useMergedPlan(plan), today);
   const coveredCount = 1 + listCoveredDependants(plan, today).length;
@@ -26,7 +28,7 @@ export function InsurancePlanCard({ plan }: { plan: InsurancePlan }): ReactEleme
           {t('home.groupInsurance')}
         </Text>
         <Text variant="secondary" color="onBrandVariant">
-          {plan.groupName} · {coverageText}
+          {plans.length > 1 ? `${getPlanLabel(plan, plans)}\n${coverageText}` : `${plan.groupName} · ${coverageText}`}
         </Text>
       </Column>
       {hsaYear && <HsaBalance year={hsaYear} />}

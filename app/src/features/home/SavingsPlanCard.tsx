@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Card, Column, Icon, IconTile, Row, SPACING, Text } from '../../ui';
+import { getPlanLabel } from '../plans/planLabels';
 import { useHomeQuery } from '../plans/queries';
 import { formatAccountList } from '../savings/accountLabels';
 import { getGrowthColor } from '../savings/getGrowthColor';
@@ -16,16 +17,16 @@ import { Sparkline } from './Sparkline';
 export function SavingsPlanCard({ plan }: { plan: SavingsPlan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const hasSeveralPlans = (useHomeQuery().data?.savingsPlans.length ?? 0) > 1;
+  const plans = useHomeQuery().data?.savingsPlans ?? [];
   const canEnrol = useCanEnrol(plan);
-  const subtitleParts = [hasSeveralPlans && plan.groupName, formatAccountList(t, plan.accounts)];
 
   return (
     <Card padding="xl" onPress={() => navigation.navigate('Tabs', { screen: 'Savings', params: { planId: plan.id } })}>
       <Row>
         <Column gap="xxs" isFlexible>
           <Text variant="bodyStrong">{t('home.retirementSavings')}</Text>
-          <Text variant="secondary">{subtitleParts.filter(Boolean).join(' · ')}</Text>
+          {plans.length > 1 && <Text variant="secondary">{getPlanLabel(plan, plans)}</Text>}
+          <Text variant="secondary">{formatAccountList(t, plan.accounts)}</Text>
         </Column>
         <Icon icon={ChevronRight} size={18} color="onSurfaceVariant" />
       </Row>

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ChipGroup, EmptyState } from '../../ui';
-import { getPlanNumber, type Plan } from './planLabels';
+import { getPlanLabel, type Plan } from './planLabels';
 import { PLAN_TYPE_ICONS } from './PlanTypeRows';
 
 interface PlanSelectorProps<P extends Plan> {
@@ -37,11 +37,7 @@ export function PlanSelector<P extends Plan>({
     );
   }
 
-  const hasRepeatedName = new Set(plans.map(({ groupName }) => groupName)).size < plans.length;
-  const options = plans.map((option) => ({
-    value: option.id,
-    label: hasRepeatedName ? `${option.groupName} · ${getPlanNumber(option)}` : option.groupName,
-  }));
+  const options = plans.map((option) => ({ value: option.id, label: getPlanLabel(option, plans) }));
 
   return (
     <>

@@ -12,4 +12,7 @@ export const home = {
   leftInHsa: 'left in your HSA',
   retirementSavings: 'Retirement savings',
   recentActivity: 'Recent activity',
+  allActivity: 'All activity',
+  claimHistory: 'Insurance claims',
+  savingsHistory: 'Savings transactions',
 };

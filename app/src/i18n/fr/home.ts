@@ -14,4 +14,7 @@ export const home: typeof en.home = {
   leftInHsa: 'au compte santé',
   retirementSavings: 'Épargne-retraite',
   recentActivity: 'Activité récente',
+  allActivity: 'Toute l’activité',
+  claimHistory: 'Réclamations d’assurance',
+  savingsHistory: 'Opérations d’épargne',
 };

@@ -27,8 +27,7 @@ export function RadioGroup<Value extends OptionValue>({
           <Pressable
             key={String(option.value)}
             role="radio"
-            aria-label={option.label}
-            accessibilityHint={option.description}
+            aria-label={option.description === undefined ? option.label : `${option.label}, ${option.description}`}
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
             style={ROW_STYLE}
