@@ -6,6 +6,15 @@ export const claimListEntries: CatalogueEntry[] = [
   { name: 'claim-list', route: 'Claims', start: 'demoMember', steps: openClaimList },
   { name: 'claim-list-empty', route: 'Claims', start: 'newMember', arrange: linkInsurancePlan, steps: openClaimList },
   {
+    name: 'claim-list-unreachable',
+    route: 'Claims',
+    start: 'demoMember',
+    async steps(context) {
+      await context.app.controlDevice('setServerReachable', false);
+      await openClaimList(context);
+    },
+  },
+  {
     name: 'claim-list-loading',
     route: 'Claims',
     start: 'newMember',

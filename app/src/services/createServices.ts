@@ -1,7 +1,7 @@
 import { languageSchema, termsAcceptanceSchema } from '@tandem/core';
 import type { i18n } from 'i18next';
 import * as v from 'valibot';
-import type { StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import { createApiClient, type ApiClient } from '../api/createApiClient';
 import { createTransport, type Transport } from '../api/createTransport';
 import type { Device } from '../device/Device';
@@ -20,6 +20,8 @@ const preferencesSchema = v.object({
 /** The objects that live as long as the app. */
 export interface Services {
   preferences: StoreApi<v.InferOutput<typeof preferencesSchema>>;
+  /** Whether the phone reports a network connection. */
+  connectivity: StoreApi<{ isConnected: boolean }>;
   reachability: Transport['reachability'];
   publicApi: ApiClient;
   sessionManager: SessionManager;
@@ -45,13 +47,16 @@ export async function createServices(device: Device, apiUrl: string, i18n: i18n)
       lastEvent === 'deletion' ? { hasSignedIn: false, termsAcceptance: undefined } : { hasSignedIn: true },
     ),
   );
+  const connectivity = createStore(() => ({ isConnected: true }));
   // A reported disconnection shows at once; the next response, if there is one, corrects it.
-  const unsubscribeConnectivity = device.subscribeToConnectivity((isConnected) =>
-    transport.reachability.setState({ isReachable: isConnected }),
-  );
+  const unsubscribeConnectivity = device.subscribeToConnectivity((isConnected) => {
+    connectivity.setState({ isConnected });
+    transport.reachability.setState({ isReachable: isConnected });
+  });
 
   return {
     preferences,
+    connectivity,
     reachability: transport.reachability,
     publicApi,
     sessionManager,

@@ -1,5 +1,6 @@
 import { getToday, shiftDate } from '@tandem/core';
 import { screen } from '@testing-library/react-native';
+import { arrangeSavings } from '../../dev/api/arrangeSavings';
 import { createClaim, decideClaim } from '../../dev/api/createClaim';
 import type { InsuranceOverrides } from '../../dev/api/createPlans';
 import { fillClaimForm, queueClaim } from '../claimSteps';
@@ -120,12 +121,12 @@ describe('action items', () => {
     const phone = await renderSignedInApp(await createInsuredMember(MID_YEAR));
     await changeDevice(() => phone.controls.setOnline(false));
     await queueClaim({ amount: '200' });
-    expect(screen.getByText('Your $200 claim wasn’t sent')).toBeOnTheScreen();
+    expect(screen.getByText('Your $200 claim is saved')).toBeOnTheScreen();
 
     await changeDevice(() => phone.controls.setOnline(true));
 
     expect(await screen.findByText('Submitted')).toBeOnTheScreen();
-    expect(screen.queryByText('Your $200 claim wasn’t sent')).toBeNull();
+    expect(screen.queryByText('Your $200 claim is saved')).toBeNull();
   });
 
   it('lists a form that a restart interrupted until it is discarded', async () => {
@@ -138,5 +139,18 @@ describe('action items', () => {
     await pressButton('Leave');
 
     expect(screen.queryByText('Finish your $200 claim')).toBeNull();
+  });
+});
+
+describe('recent activity', () => {
+  it('leads to the savings transactions of a member who also has claims', async () => {
+    const member = await createMemberWithPaidClaim();
+    await arrangeSavings(testApi, member, { balanceCents: 50_000 });
+    await renderSignedInApp(member);
+
+    await pressButton('See all');
+    await pressButton('Savings transactions');
+
+    expect(await screen.findByRole('heading', { name: 'Transactions' })).toBeOnTheScreen();
   });
 });

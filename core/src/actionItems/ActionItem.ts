@@ -2,7 +2,11 @@ import type { IsoDate } from '../dates';
 import type { BenefitCode } from '../insurance/benefits';
 
 type ActionItemSubject =
-  | { kind: 'hsaRemainder' | 'documentsRequested' | 'unsentDraft'; claimId: string; providerName: string }
+  | {
+      kind: 'hsaRemainder' | 'documentsRequested' | 'refusedDraft' | 'waitingDraft';
+      claimId: string;
+      providerName: string;
+    }
   | { kind: 'hsaExpiring' | 'hsaRunOutEnding' | 'depositAccountMissing' | 'unfinishedEnrolment' | 'unfinishedClaim' }
   | { kind: 'benefitExpiring'; benefitCode: BenefitCode; patientId: string | null }
   | { kind: 'unclaimedMatch'; ratePct: number }

@@ -1,6 +1,7 @@
 import type { ActionItem, Home } from '@tandem/core';
 import type { TFunction } from 'i18next';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Gift from 'lucide-react-native/icons/gift';
@@ -19,7 +20,8 @@ import { openActionItem } from './openActionItem';
 
 const APPEARANCES: Record<ActionItem['kind'], { icon: IconComponent; tone: Tone }> = {
   documentsRequested: { icon: FilePlus, tone: 'warning' },
-  unsentDraft: { icon: CloudOff, tone: 'warning' },
+  refusedDraft: { icon: CircleAlert, tone: 'warning' },
+  waitingDraft: { icon: CloudOff, tone: 'primary' },
   depositAccountMissing: { icon: Landmark, tone: 'warning' },
   unfinishedClaim: { icon: Pencil, tone: 'primary' },
   hsaRemainder: { icon: Wallet, tone: 'primary' },

@@ -7,7 +7,8 @@ export function openActionItem(navigation: StackNavigation, item: ActionItem): v
   switch (item.kind) {
     case 'hsaRemainder':
     case 'documentsRequested':
-    case 'unsentDraft':
+    case 'refusedDraft':
+    case 'waitingDraft':
       navigation.navigate('ClaimDetail', { claimId: item.claimId });
       break;
     case 'hsaExpiring':

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { parseAmountCents, type ActionItem, type Locale } from '@tandem/core';
 import { useEffect, useState } from 'react';
 import { useFormat } from '../../i18n/useFormat';
-import { useIsOffline } from '../../services/ServicesContext';
+import { useIsServerUnreachable } from '../../services/ServicesContext';
 import type { Session } from '../../session/createSession';
 import { useSession } from '../../session/SessionContext';
 import { getClaimFormStorage, isBlankClaimForm } from '../claims/form/storedClaimForm';
 import type { MergedPlan } from '../claims/mergeOutbox';
 
 /** Online, a waiting draft is being sent and needs no action. */
-function listUnsentDrafts(plan: MergedPlan, isOffline: boolean): ActionItem[] {
+function listUnsentDrafts(plan: MergedPlan, isServerUnreachable: boolean): ActionItem[] {
   return plan.listedClaims
-    .filter((claim) => claim.isDraft && (isOffline || claim.outboxEntry?.refusal))
-    .map(({ id: claimId, providerName, amountCents }) => ({
-      kind: 'unsentDraft',
+    .filter((claim) => claim.isDraft && (isServerUnreachable || claim.outboxEntry?.refusal))
+    .map(({ id: claimId, providerName, amountCents, outboxEntry }) => ({
+      kind: outboxEntry?.refusal ? 'refusedDraft' : 'waitingDraft',
       id: `unsentDraft/${claimId}`,
       planId: plan.id,
       claimId,
@@ -50,7 +50,7 @@ export function useDraftActionItems(plans: MergedPlan[]): ActionItem[] {
   const session = useSession();
   const navigation = useNavigation();
   const { locale } = useFormat();
-  const isOffline = useIsOffline();
+  const isServerUnreachable = useIsServerUnreachable();
   // Stored forms change only on a screen above Home, so they are read again when Home regains focus.
   const [formItems, setFormItems] = useState(() => listUnfinishedForms(session, plans, locale));
   useEffect(
@@ -58,5 +58,5 @@ export function useDraftActionItems(plans: MergedPlan[]): ActionItem[] {
     [navigation, session, plans, locale],
   );
 
-  return [...plans.flatMap((plan) => listUnsentDrafts(plan, isOffline)), ...formItems];
+  return [...plans.flatMap((plan) => listUnsentDrafts(plan, isServerUnreachable)), ...formItems];
 }

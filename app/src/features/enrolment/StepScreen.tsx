@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { UnreachableError } from '../../api/ApiError';
 import { ErrorBanner } from '../../api/ErrorBanner';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { useIsOffline } from '../../services/ServicesContext';
+import { useIsServerUnreachable } from '../../services/ServicesContext';
 import { Banner, Intro, Screen } from '../../ui';
 
 /** What the flow gives each of its steps. */
@@ -31,7 +31,7 @@ interface StepScreenProps {
 export function StepScreen({ control, message, error, footer, children }: StepScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const needsConnection = useIsOffline() || error instanceof UnreachableError;
+  const needsConnection = useIsServerUnreachable() || error instanceof UnreachableError;
   const notice = needsConnection ? (
     <Banner tone="warning" icon={CloudOff} lead={t('enrolment.offline')} message={t('enrolment.offlineMessage')} />
   ) : (

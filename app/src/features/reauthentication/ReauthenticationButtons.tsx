@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { AsyncAction } from '../../forms/useAsyncAction';
-import { useIsOffline } from '../../services/ServicesContext';
+import { useConnectionFailure } from '../../services/ServicesContext';
 import { getUsableBiometryType } from '../../session/createBiometricKey';
 import { useSession } from '../../session/SessionContext';
 import { Banner, Button } from '../../ui';
@@ -31,7 +31,7 @@ export function ReauthenticationButtons({
   isDestructive = false,
 }: ReauthenticationButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const connectionFailure = useConnectionFailure();
   const biometryType = useStore(useSession().biometricKey.state, getUsableBiometryType);
 
   function runAction(method: Reauthentication['method']): void {
@@ -42,7 +42,9 @@ export function ReauthenticationButtons({
   // Offline does not disable the buttons, because reported connectivity can be wrong.
   return (
     <>
-      {isOffline && !action.error && <Banner tone="warning" icon={CloudOff} message={t('reauthentication.offline')} />}
+      {connectionFailure && !action.error && (
+        <Banner tone="warning" icon={CloudOff} message={t(`reauthentication.${connectionFailure}`)} />
+      )}
       <Button
         label={biometryType ? t(`reauthentication.confirmWith.${biometryType}`) : label}
         icon={biometryType && BIOMETRY_ICONS[biometryType]}

@@ -6,7 +6,11 @@ export const actionItems = {
     title: 'Send a document',
     subtitle: '{{amount}} claim · {{providerName}}',
   },
-  unsentDraft: {
+  waitingDraft: {
+    title: 'Your {{amount}} claim is saved',
+    subtitle: 'We’ll send it once we can connect',
+  },
+  refusedDraft: {
     title: 'Your {{amount}} claim wasn’t sent',
     subtitle: '{{providerName}}',
   },

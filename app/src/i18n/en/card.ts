@@ -13,6 +13,7 @@ export const card = {
     other: 'Other',
   },
   offline: 'Offline. Card as of {{date}}.',
+  unreachable: 'We can’t reach Tandem. Card as of {{date}}.',
   refreshFailed: 'We couldn’t refresh. Card as of {{date}}.',
   coverageEnded: 'This coverage ended on {{date}}.',
   coverageStarts: 'This coverage starts on {{date}}.',

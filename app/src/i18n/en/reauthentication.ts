@@ -10,6 +10,7 @@ export const reauthentication = {
   },
   usePassword: 'Use my password',
   offline: 'You’re offline. You need a connection to confirm this.',
+  unreachable: 'We can’t reach Tandem right now, so this may not go through.',
   tooManyFailures: 'We couldn’t recognize you. Use your password this time.',
   enrolmentChanged:
     'The faces or fingerprints saved on this phone changed, so we turned off biometric sign-in. You can turn it back on in More.',

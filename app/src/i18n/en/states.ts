@@ -1,6 +1,7 @@
 export const states = {
   loadFailed: 'This didn’t load',
   offline: 'You’re offline.',
+  unreachable: 'We can’t reach Tandem.',
   refreshFailed: 'We couldn’t refresh.',
   asOf: 'As of {{date}}',
   waiting: 'Waiting to be sent.',

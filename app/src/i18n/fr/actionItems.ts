@@ -8,7 +8,11 @@ export const actionItems: typeof en.actionItems = {
     title: 'Envoyez un document',
     subtitle: '{{amount}} · {{providerName}}',
   },
-  unsentDraft: {
+  waitingDraft: {
+    title: 'Réclamation de {{amount}} enregistrée',
+    subtitle: 'Envoi dès le retour de la connexion',
+  },
+  refusedDraft: {
     title: 'Réclamation de {{amount}} non envoyée',
     subtitle: '{{providerName}}',
   },

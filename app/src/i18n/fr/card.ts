@@ -15,6 +15,7 @@ export const card: typeof en.card = {
     other: 'Autre',
   },
   offline: 'Hors ligne. Carte en date du {{date}}.',
+  unreachable: 'Impossible de joindre Tandem. Carte en date du {{date}}.',
   refreshFailed: 'Actualisation impossible. Carte en date du {{date}}.',
   coverageEnded: 'Cette protection a pris fin le {{date}}.',
   coverageStarts: 'Cette protection commence le {{date}}.',

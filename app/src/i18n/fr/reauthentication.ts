@@ -12,6 +12,7 @@ export const reauthentication: typeof en.reauthentication = {
   },
   usePassword: 'Utiliser mon mot de passe',
   offline: 'Vous êtes hors ligne. Une connexion est nécessaire pour confirmer.',
+  unreachable: 'Impossible de joindre Tandem pour le moment. La confirmation pourrait échouer.',
   tooManyFailures: 'Nous n’avons pas pu vous reconnaître. Utilisez votre mot de passe cette fois-ci.',
   enrolmentChanged:
     'Les visages ou les empreintes enregistrés sur ce téléphone ont changé. Nous avons donc désactivé la connexion biométrique. Vous pouvez la réactiver dans Plus.',

@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const states: typeof en.states = {
   loadFailed: 'Le chargement a échoué',
   offline: 'Vous êtes hors ligne.',
+  unreachable: 'Impossible de joindre Tandem.',
   refreshFailed: 'Actualisation impossible.',
   asOf: 'À jour au {{date}}',
   waiting: 'En attente d’envoi.',

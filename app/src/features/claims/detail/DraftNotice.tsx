@@ -5,15 +5,15 @@ import { useStackNavigation } from '../../../navigation/useStackNavigation';
 import type { OutboxEntry } from '../../../outbox/OutboxEntry';
 import { OutboxEntryNotice } from '../../../outbox/OutboxEntryNotice';
 import { useUploadProgress } from '../../../outbox/useQueuedMutations';
-import { useIsOffline } from '../../../services/ServicesContext';
+import { useIsServerUnreachable } from '../../../services/ServicesContext';
 import { Card, ProgressBar, Text } from '../../../ui';
 
 export function DraftNotice({ claim, entry }: { claim: ClaimSummary; entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isOffline = useIsOffline();
+  const isServerUnreachable = useIsServerUnreachable();
   const uploadProgress = useUploadProgress(entry.id);
-  const isSending = !isOffline && !entry.refusal && (uploadProgress !== undefined || entry.wasSent);
+  const isSending = !isServerUnreachable && !entry.refusal && (uploadProgress !== undefined || entry.wasSent);
   // A remainder claim has no form: its details come from the original claim.
   const hasForm = claim.originalClaimId === null;
 
