@@ -1,8 +1,11 @@
-import { getHomeEndpoint } from '@tandem/core';
+import { getHomeEndpoint, listTransactionsEndpoint } from '@tandem/core';
 import { act } from '@testing-library/react-native';
-import { createSavingsMember } from './createTestMember';
+import { arrangeSavings, type SavingsArrangement } from '../dev/api/arrangeSavings';
+import type { Credentials } from '../dev/api/createDevApi';
+import { createSavingsMember, createTestMember } from './createTestMember';
 import { fillField, pressButton, pressControl } from './interactions';
 import { renderSignedInApp } from './renderApp';
+import { testApi } from './testApi';
 
 export type SavingsMember = Awaited<ReturnType<typeof createSavingsMember>>;
 
@@ -17,10 +20,23 @@ export const ADDRESS = {
   postalCode: 'G1R4P5',
 } as const;
 
-export async function openSavings(member: SavingsMember) {
+export async function openSavings(member: Credentials) {
   const phone = await renderSignedInApp(member);
   await pressControl('tab', 'Savings');
   return phone;
+}
+
+/** Signs in a new member with one savings plan and opens the Savings tab. */
+export async function openArrangedSavings(arrangement?: SavingsArrangement) {
+  const member = await createTestMember();
+  const savings = await arrangeSavings(testApi, member, arrangement);
+  const phone = await openSavings(member);
+
+  async function listTransactions(kind: 'Contribution' | 'Withdrawal') {
+    const { transactions } = await member.callApi(listTransactionsEndpoint, { query: {} });
+    return transactions.filter((transaction) => transaction.kind === kind);
+  }
+  return { ...savings, member, phone, listTransactions };
 }
 
 // Requests made while the app is mounted run in `act`, because the app keeps rendering during them.

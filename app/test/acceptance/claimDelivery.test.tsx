@@ -17,6 +17,7 @@ import {
 import { createInsuredMember } from '../createTestMember';
 import { changeDevice, pressButton, pressButtonTwice, pullToRefresh } from '../interactions';
 import { renderSignedInApp, restartSignedInApp } from '../renderApp';
+import { openMoreRow } from '../securitySteps';
 import { testApi } from '../testApi';
 
 async function renderOfflineApp(member: Awaited<ReturnType<typeof createInsuredMember>>) {
@@ -186,7 +187,7 @@ describe('drafts', () => {
     expect(screen.getByText('You have $50.00 left in your HSA.')).toBeOnTheScreen();
   });
 
-  it('explains a queued withdrawal that came after the review started', async () => {
+  async function withdrawAfterReviewStarts() {
     const member = await createInsuredMember();
     const claimId = await createClaim(testApi, member);
     const phone = await renderOfflineApp(member);
@@ -194,11 +195,24 @@ describe('drafts', () => {
     await pressButton('Withdraw claim');
     await pressButton('Yes, withdraw it');
     await testApi.callBackOffice(startClaimReviewEndpoint, { params: { claimId } });
-
     await changeDevice(() => phone.controls.setOnline(true));
+  }
+
+  it('explains a queued withdrawal that came after the review started', async () => {
+    await withdrawAfterReviewStarts();
 
     expect(await screen.findByText(/so it can’t be withdrawn/)).toBeOnTheScreen();
     expect(await screen.findByLabelText(/^In review, in progress/)).toBeOnTheScreen();
+  });
+
+  it('does not count a refused withdrawal as an unsent draft', async () => {
+    await withdrawAfterReviewStarts();
+    await screen.findByText(/so it can’t be withdrawn/);
+    await pressButton('Back');
+
+    await openMoreRow('Delete my account');
+
+    expect(screen.queryByText(/draft/)).toBeNull();
   });
 });
 

@@ -1,6 +1,6 @@
 import { CLAIM_PAGE_SIZE, getHomeEndpoint, getToday } from '@tandem/core';
 import { recordCardClaimEndpoint } from '@tandem/core/back-office';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { DateTime, Settings } from 'luxon';
 import { FlatList } from 'react-native';
 import { createClaim, decideClaim, requestDocuments } from '../../dev/api/createClaim';
@@ -50,6 +50,17 @@ describe('claims list', () => {
     expect(await screen.findByText(/1 claim will be sent when you’re back online\./)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Dentaire Cartier' })).toHaveTextContent(/Draft/);
     expect(screen.getByRole('button', { name: 'Clinique Rivière' })).toHaveTextContent(/Submitted/);
+  });
+
+  it('does not say that a connected phone is offline when the server is unreachable', async () => {
+    const member = await createInsuredMember();
+    await createClaim(testApi, member);
+    const { controls } = await renderSignedInApp(member);
+    controls.setServerReachable(false);
+
+    await openClaimList();
+
+    expect(await screen.findByText(/^We can’t reach Tandem\./)).toBeOnTheScreen();
   });
 
   it.each([
@@ -144,6 +155,15 @@ describe('Claim Detail', () => {
     expect(await screen.findByLabelText(/^Withdrawn, cancelled, \w+/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Withdraw claim' })).toBeNull();
     expect(await listServerClaims(member)).toMatchObject([{ status: 'Withdrawn' }]);
+  });
+
+  it('shows a decision on a return to the app while the cache is fresh', async () => {
+    const { phone, claimId } = await openClaim();
+    await act(() => payClaim(claimId));
+
+    await changeDevice(() => phone.controls.spendTimeInBackground(1000));
+
+    expect(await screen.findByText('How we got to $72.00')).toBeOnTheScreen();
   });
 
   it('leads from the billed amount to an adjusted payment', async () => {

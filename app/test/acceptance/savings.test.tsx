@@ -1,20 +1,14 @@
-import {
-  cancelMandateEndpoint,
-  formatAmount,
-  getHomeEndpoint,
-  listStatementsEndpoint,
-  listTransactionsEndpoint,
-} from '@tandem/core';
+import { cancelMandateEndpoint, formatAmount, getHomeEndpoint, listStatementsEndpoint } from '@tandem/core';
 import { DEMO_MEMBER } from '@tandem/server/dev/demo/demoAccounts';
 import { screen } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 // The app imports it lazily. Loading it here keeps its compilation out of a test's timeout.
 import 'react-native-wagmi-charts';
 import { arrangeReversal } from '../../dev/api/arrangeReversal';
-import { arrangeSavings, type SavingsArrangement } from '../../dev/api/arrangeSavings';
 import { createTestMember } from '../createTestMember';
 import { changeDevice, fillField, pressButton, pressButtonTwice, pressControl, waitUntilLoaded } from '../interactions';
 import { renderSignedInApp, restartSignedInApp } from '../renderApp';
+import { openArrangedSavings, openSavings } from '../savingsSteps';
 import { confirmWithPassword, openMoreRow } from '../securitySteps';
 import { testApi } from '../testApi';
 
@@ -22,20 +16,6 @@ import { testApi } from '../testApi';
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const WITHDRAWABLE = { balanceCents: 500_000, hasDepositAccount: true };
-
-/** Signs in a new member with one savings plan and opens the Savings tab. */
-async function openArrangedSavings(arrangement?: SavingsArrangement) {
-  const member = await createTestMember();
-  const savings = await arrangeSavings(testApi, member, arrangement);
-  const phone = await renderSignedInApp(member);
-  await pressControl('tab', 'Savings');
-
-  async function listTransactions(kind: 'Contribution' | 'Withdrawal') {
-    const { transactions } = await member.callApi(listTransactionsEndpoint, { query: {} });
-    return transactions.filter((transaction) => transaction.kind === kind);
-  }
-  return { ...savings, member, phone, listTransactions };
-}
 
 async function enterAmount(action: 'Contribute' | 'Withdraw', text: string) {
   await pressButton(action);
@@ -239,8 +219,7 @@ describe('a contribution that the insurer reversed after a withdrawal', () => {
   async function openSavingsAfterReversal() {
     const member = await createTestMember();
     await arrangeReversal(testApi, member);
-    await renderSignedInApp(member);
-    await pressControl('tab', 'Savings');
+    await openSavings(member);
   }
 
   it('shows the reversal and the shortfall', async () => {

@@ -1,6 +1,7 @@
 import { getAddressEndpoint, saveBeneficiariesEndpoint, saveGoalEndpoint, type Beneficiary } from '@tandem/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createSavingsMember } from '../createTestMember';
+import { arrangeSavings } from '../../dev/api/arrangeSavings';
+import { createSavingsMember, createTestMember } from '../createTestMember';
 import { changeDevice, fillField, pressButton, pressControl } from '../interactions';
 import { renderSignedInApp } from '../renderApp';
 import {
@@ -14,6 +15,7 @@ import {
   openSavings,
   type SavingsMember,
 } from '../savingsSteps';
+import { testApi } from '../testApi';
 
 const NOOR: Beneficiary = {
   id: crypto.randomUUID(),
@@ -42,6 +44,15 @@ describe('beneficiaries', () => {
 
     expect(await screen.findByText('Shares must total 100%.')).toBeOnTheScreen();
     expect(await getServerPlan(member)).toMatchObject({ beneficiaries: [] });
+  });
+
+  it('refuses a share of 2.5%', async () => {
+    await openSavings(await createSavingsMember());
+    await pressButton(/Beneficiaries/);
+
+    await addBeneficiary('Léo Tremblay', 'Child', '2.5');
+
+    expect(await screen.findByText('Enter a whole percent from 1 to 100.')).toBeOnTheScreen();
   });
 
   it('saves a married spouse in Quebec as irrevocable, after a confirmation', async () => {
@@ -149,6 +160,30 @@ describe('goals', () => {
 });
 
 describe('the Savings tab', () => {
+  it('keeps the selected plan after a visit to another tab', async () => {
+    const member = await createSavingsMember();
+    await arrangeSavings(testApi, member, { group: { groupName: 'Transport Laurentien' } });
+    await openSavings(member);
+    await pressControl('radio', 'Transport Laurentien');
+    await pressControl('tab', 'More');
+
+    await pressControl('tab', 'Savings');
+
+    expect(screen.getByRole('radio', { name: 'Transport Laurentien' })).toBeChecked();
+  });
+
+  it('leads from a failed contribution to a new one of the same amount', async () => {
+    const member = await createTestMember();
+    const { contribute, sendPaymentEvent } = await arrangeSavings(testApi, member, { mandateStatus: 'Active' });
+    await sendPaymentEvent(await contribute(7500), 'failed');
+    await openSavings(member);
+
+    await pressButton('Failed');
+    await pressButton('Contribute again');
+
+    expect(await screen.findByRole('button', { name: 'Contribute $75' })).toBeEnabled();
+  });
+
   it('leads from the match banner to the rate that earns the whole match', async () => {
     await openSavings(await createSavingsMember());
 

@@ -117,6 +117,15 @@ describe('Stepper', () => {
     expect(onChange).toHaveBeenLastCalledWith(expectedPct);
   });
 
+  it('keeps a typed decimal separator in a whole percent', async () => {
+    const onChange = jest.fn();
+    renderUi(<ui.Stepper label="Share" valuePct={2} onChange={onChange} />);
+
+    await userEvent.type(screen.getByLabelText('Share'), '.5');
+
+    expect(onChange).toHaveBeenLastCalledWith(2.5);
+  });
+
   it('stops a step at maxPct', async () => {
     const onChange = jest.fn();
     renderUi(<ui.Stepper label="Share" valuePct={98} onChange={onChange} />);
@@ -124,6 +133,26 @@ describe('Stepper', () => {
     await pressButton('Increase Share');
 
     expect(onChange).toHaveBeenCalledWith(100);
+  });
+});
+
+describe('RadioGroup', () => {
+  it('includes the description in an option’s label', () => {
+    const options = [{ value: 1, label: 'Atelier Boréal', description: 'CT300001' }];
+
+    renderUi(<ui.RadioGroup label="Plan" options={options} value={1} onChange={jest.fn()} />);
+
+    expect(screen.getByLabelText('Atelier Boréal, CT300001')).toBeOnTheScreen();
+  });
+});
+
+describe('AmountField', () => {
+  it('formats the amount after editing', async () => {
+    renderUi(<TestForm>{(field) => <ui.AmountField {...field} label="Amount" />}</TestForm>);
+
+    await userEvent.type(screen.getByLabelText('Amount'), '20000');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20,000.00');
   });
 });
 
@@ -251,6 +280,7 @@ describe('useFormat', () => {
     ['fr', '1er mars 2027', (format) => format.formatLongDate('2027-03-01')],
     ['fr', 'Décembre 2026', (format) => format.formatMonthTitle('2026-12-18')],
     ['en', 'Jan 4, 5:12 p.m.', (format) => format.formatDateTime(new Date(2027, 0, 4, 17, 12).toISOString())],
+    ['fr', '4 janv., 1 h 37', (format) => format.formatDateTime(new Date(2027, 0, 4, 1, 37).toISOString())],
   ])('writes, in %s, "%s"', (language, expectedText, getText) => {
     const { result } = renderHook(useFormat, { wrapper: createUiWrapper(language) });
 
