@@ -12,13 +12,15 @@ const TRANSFORMED_PACKAGES = [
 const BABEL_PLUGINS = ['@babel/plugin-transform-dynamic-import'];
 
 function createProject(platform) {
+  // What Metro passes to Babel for a phone.
+  const caller = { platform, unstable_transformProfile: 'hermes-stable' };
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     resolver: '<rootDir>/test/resolveModule.js',
-    transform: { '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller: { platform }, plugins: BABEL_PLUGINS }] },
+    transform: { '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller, plugins: BABEL_PLUGINS, inputSourceMap: false }] },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpTests.ts'],
@@ -29,5 +31,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/test/startServer.ts',
   globalTeardown: '<rootDir>/test/stopServer.ts',
+  // The default leaves one core free, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Credentials } from '../dev/api/createDevApi';
+import { buildSignedOutStorage } from '../dev/device/buildSignedOutStorage';
 import { createFakeDevice, type FakeDevice } from '../dev/device/createFakeDevice';
 import { App } from '../src/App';
 import type { DeviceViews } from '../src/device/DeviceViews';
@@ -48,13 +49,12 @@ export async function signIn(member: Credentials) {
   await waitUntilLoaded();
 }
 
-/** Installs the app, signs `member` in and waits for Home. */
-export async function renderSignedInApp(member: Credentials, phone?: FakeDevice): Promise<FakeDevice> {
-  const launchedPhone = await renderApp(phone);
-  await pressButton('Accept');
-  await pressButton('I already have an account');
+/** Launches the app with its terms accepted, signs `member` in and waits for Home. */
+export async function renderSignedInApp(member: Credentials, phone = createFakeDevice()): Promise<FakeDevice> {
+  phone.controls.setPhoneState({ storage: buildSignedOutStorage('en') });
+  await renderApp(phone);
   await signIn(member);
-  return launchedPhone;
+  return phone;
 }
 
 /** Ends the app's process and launches it again. A signed-in app is then locked. */

@@ -1,5 +1,6 @@
-import { TERMS_VERSION, type Language } from '@tandem/core';
+import type { Language } from '@tandem/core';
 import type { Page } from 'playwright-core';
+import { buildSignedOutStorage } from '../device/buildSignedOutStorage';
 import type { PhoneState } from '../device/fakePhone';
 import { PHONE_STORAGE_KEY } from '../preview/previewWindow';
 import { createAppDriver, LOAD_TIMEOUT_MS, type AppDriver } from './createAppDriver';
@@ -17,11 +18,10 @@ export interface LaunchOptions {
 /** Opens the phone's frame in `page`, replacing what the phone held. */
 export async function launchApp(page: Page, options: LaunchOptions): Promise<AppDriver> {
   const { previewUrl, language, fontScale, hasSignedInBefore } = options;
-  const termsAcceptance = { version: TERMS_VERSION, language, acceptedAt: new Date().toISOString() };
   const phoneState: Partial<PhoneState> = {
     language,
     fontScale,
-    storage: hasSignedInBefore ? { preferences: JSON.stringify({ termsAcceptance, hasSignedIn: true }) } : {},
+    storage: hasSignedInBefore ? buildSignedOutStorage(language) : {},
   };
 
   page.setDefaultTimeout(STEP_TIMEOUT_MS);

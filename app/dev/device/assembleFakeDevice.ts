@@ -25,6 +25,7 @@ export interface FakeDeviceControls
     SystemControls {
   /** Returns everything that the phone holds. */
   getPhoneState: () => PhoneState;
+  setPhoneState: (changes: Partial<PhoneState>) => void;
 }
 
 export interface FakeDevice {
@@ -60,6 +61,7 @@ export function assembleFakeDevice(phone: FakePhone, platform: PlatformOSType): 
     device,
     controls: {
       getPhoneState: phone.getState,
+      setPhoneState: phone.setState,
       ...storage.controls,
       ...network.controls,
       ...system.controls,

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { loadConfig, mergeConfig, type MetroConfig } from 'metro';
 
@@ -24,6 +25,7 @@ export async function loadPreviewMetroConfig(port: number): ReturnType<typeof lo
       asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
     },
     server: { port },
+    maxWorkers: availableParallelism(),
     reporter: {
       update(event) {
         if (event.type === 'bundling_error') {
