@@ -14,6 +14,8 @@ export function buildServerEnvironment({
 }: ServerResources): Record<string, string> {
   const { insurer, bankOriginator, encryptionKeys, limits } = DEV_CONFIG;
   return {
+    // As in npm start.
+    MALLOC_MMAP_THRESHOLD_: '131072',
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpUrl,
     FILE_DIRECTORY: fileDirectory,

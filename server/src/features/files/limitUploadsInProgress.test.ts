@@ -9,13 +9,13 @@ import { limitUploadsInProgress } from './limitUploadsInProgress';
 const LARGEST_BODY_HEADERS = { 'content-length': String(MAX_ATTACHMENT_BYTES) };
 const CHUNKED_BODY_HEADERS = { 'transfer-encoding': 'chunked' };
 
-/** Starts a server with five uploads in progress, whose handlers return once `finishHandlers` is called. */
+/** Starts a server with an upload in progress for members 0 to 4, whose handlers return once `finishHandlers` is called. */
 async function startFiveUploads(headers: Record<string, string>, body?: string) {
   const app = Fastify({ bodyLimit: MAX_ATTACHMENT_BYTES, forceCloseConnections: true });
   const handlerController = new AbortController();
   const counts = { accepted: 0, handled: 0, closed: 0 };
   app.setErrorHandler(handleError);
-  limitUploadsInProgress(app);
+  limitUploadsInProgress(app, (request) => Promise.resolve(request.headers.authorization ?? ''));
   app.addHook('onRequest', (_request, reply, done) => {
     counts.accepted += 1;
     reply.raw.on('close', () => (counts.closed += 1));
@@ -30,8 +30,11 @@ async function startFiveUploads(headers: Record<string, string>, body?: string) 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => app.close());
 
-  const requests = Array.from({ length: 5 }, () =>
-    createHttpRequest(`${url}/held`, { method: 'PUT', headers: { 'content-type': 'text/plain', ...headers } })
+  const requests = Array.from({ length: 5 }, (_value, index) =>
+    createHttpRequest(`${url}/held`, {
+      method: 'PUT',
+      headers: { 'content-type': 'text/plain', authorization: `member ${index}`, ...headers },
+    })
       // Destroying a request emits an error.
       .on('error', () => undefined),
   );
@@ -39,7 +42,8 @@ async function startFiveUploads(headers: Record<string, string>, body?: string) 
   await vi.waitUntil(() => (body === undefined ? counts.accepted : counts.handled) === 5, 10_000);
 
   return {
-    sendSmallUpload: () => fetch(`${url}/small`, { method: 'PUT', body: 'receipt' }),
+    sendSmallUpload: (authorization = 'member 5') =>
+      fetch(`${url}/small`, { method: 'PUT', headers: { authorization }, body: 'receipt' }),
     finishHandlers: () => handlerController.abort(),
     disconnectClients: async () => {
       requests.forEach((request) => request.destroy());
@@ -63,6 +67,12 @@ it('accepts an upload during five smaller ones', async () => {
   const { sendSmallUpload } = await startFiveUploads({ 'content-length': '2000000' });
 
   expect(await sendSmallUpload()).toMatchObject({ status: 200 });
+});
+
+it("returns 429 when one member's uploads in progress total 20 MB", async () => {
+  const { sendSmallUpload } = await startFiveUploads({ 'content-length': '4194304', authorization: 'member 0' });
+
+  expect(await sendSmallUpload('member 0')).toMatchObject({ status: 429 });
 });
 
 it('releases the uploads whose clients disconnect before the end of the body', async () => {

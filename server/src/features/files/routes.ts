@@ -39,9 +39,10 @@ export function addFileRoutes(router: Router, dependencies: Dependencies): void 
   void app.register((uploadApp, _options, done) => {
     uploadApp.removeAllContentTypeParsers();
     uploadApp.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, next) => next(null, body));
-    // Refuses an anonymous request before its body is buffered.
-    uploadApp.addHook('onRequest', (request) => authenticateMember(database, request, clock.now()));
-    limitUploadsInProgress(uploadApp);
+    limitUploadsInProgress(
+      uploadApp,
+      async (request) => (await authenticateMember(database, request, clock.now())).memberId,
+    );
 
     uploadApp.route({
       ...toRouteOptions(uploadFileEndpoint),

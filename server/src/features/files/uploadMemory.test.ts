@@ -9,7 +9,7 @@ import { createFileVolume } from '../../../dev/production/createFileVolume';
 import { createServerBuild } from '../../../dev/production/createServerBuild';
 import { startServerProcess } from '../../../dev/production/startServerProcess';
 import { createInflatingPdf } from '../../../test/createInflatingPdf';
-import { createTestMember } from '../../../test/createTestMember';
+import { createTestMember, type TestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
 import { createTestImage } from '../../../test/testClaims';
 import { MAX_BASELINE_JPEG_PIXEL_COUNT, MAX_OTHER_PIXEL_COUNT, MAX_SIDE_PIXELS } from './reencodeImage';
@@ -19,6 +19,11 @@ const MAX_RSS_MEBIBYTES = 512;
 
 const testServer = await createTestServer();
 const member = await createTestMember(testServer);
+// These sign up before the server process starts, whose worker would take their email jobs.
+const otherMembers: TestMember[] = [];
+for (let index = 0; index < 5; index += 1) {
+  otherMembers.push(await createTestMember(testServer));
+}
 const fileVolume = await createFileVolume();
 const build = await createServerBuild();
 const server = await startServerProcess(build.mainPath, {
@@ -32,10 +37,11 @@ afterAll(async () => {
   await Promise.all([fileVolume.delete(), build.delete()]);
 });
 
-const HEADERS = { authorization: `Bearer ${member.accessToken}`, 'content-type': 'image/jpeg' };
-
-function buildUploadUrl() {
-  return server.url + buildFilePath(buildReceiptKey(member.memberId, randomUUID()));
+function buildUpload({ memberId, accessToken }: TestMember) {
+  return {
+    url: server.url + buildFilePath(buildReceiptKey(memberId, randomUUID())),
+    headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'image/jpeg' },
+  };
 }
 
 async function readPeakRssMebibytes() {
@@ -44,8 +50,9 @@ async function readPeakRssMebibytes() {
 }
 
 /** Streams 1 GB until the server answers or closes the connection. */
-async function uploadGigabyte(headers: Record<string, string>) {
-  const request = createRequest(buildUploadUrl(), { method: 'PUT', headers: { ...HEADERS, ...headers } });
+async function uploadGigabyte(sizeHeaders: Record<string, string>) {
+  const { url, headers } = buildUpload(member);
+  const request = createRequest(url, { method: 'PUT', headers: { ...headers, ...sizeHeaders } });
   const body = Readable.from(Array<Buffer>(1024).fill(Buffer.alloc(MEBIBYTE)));
   body.pipe(request);
   const outcome = await new Promise<string>((resolve) => {
@@ -64,9 +71,10 @@ function createLargeImage(pixelCount: number, width = Math.floor(Math.sqrt(pixel
 }
 
 /** Pads `content` to the size limit: a decoder ignores the bytes that follow a file. */
-async function sendUpload(content: Buffer) {
+async function sendUpload(content: Buffer, uploader = member) {
   const body = Buffer.concat([content], MAX_ATTACHMENT_BYTES);
-  const response = await fetch(buildUploadUrl(), { method: 'PUT', headers: HEADERS, body });
+  const { url, headers } = buildUpload(uploader);
+  const response = await fetch(url, { method: 'PUT', headers, body });
   return { status: response.status, body: await response.json() };
 }
 
@@ -119,7 +127,7 @@ describe.runIf(process.platform === 'linux')('the server process stays under 512
         .toBuffer(),
     ]);
 
-    const responses = await Promise.all(images.map(sendUpload));
+    const responses = await Promise.all(images.map((image, index) => sendUpload(image, otherMembers[index])));
 
     await annotate(`peak RSS: ${await readPeakRssMebibytes()} MB`);
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200, 200]);
