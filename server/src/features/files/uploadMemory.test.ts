@@ -9,7 +9,7 @@ import { createFileVolume } from '../../../dev/production/createFileVolume';
 import { createServerBuild } from '../../../dev/production/createServerBuild';
 import { startServerProcess } from '../../../dev/production/startServerProcess';
 import { createInflatingPdf } from '../../../test/createInflatingPdf';
-import { createTestMember, type TestMember } from '../../../test/createTestMember';
+import { createTestMember } from '../../../test/createTestMember';
 import { createTestServer } from '../../../test/createTestServer';
 import { createTestImage } from '../../../test/testClaims';
 import { MAX_BASELINE_JPEG_PIXEL_COUNT, MAX_OTHER_PIXEL_COUNT, MAX_SIDE_PIXELS } from './reencodeImage';
@@ -20,7 +20,7 @@ const MAX_RSS_MEBIBYTES = 512;
 const testServer = await createTestServer();
 const member = await createTestMember(testServer);
 // These sign up before the server process starts, whose worker would take their email jobs.
-const otherMembers: TestMember[] = [];
+const otherMembers: (typeof member)[] = [];
 for (let index = 0; index < 5; index += 1) {
   otherMembers.push(await createTestMember(testServer));
 }
@@ -37,7 +37,7 @@ afterAll(async () => {
   await Promise.all([fileVolume.delete(), build.delete()]);
 });
 
-function buildUpload({ memberId, accessToken }: TestMember) {
+function buildUpload({ memberId, accessToken }: typeof member) {
   return {
     url: server.url + buildFilePath(buildReceiptKey(memberId, randomUUID())),
     headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'image/jpeg' },
