@@ -33,5 +33,7 @@ module.exports = {
   globalTeardown: '<rootDir>/test/stopServer.ts',
   // The default leaves one core free, which is half of a two-core machine.
   maxWorkers: '100%',
+  // A worker's heap grows with each file, and one of 2 GB misses Jest's deadline for exiting.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 60_000,
 };

@@ -8,3 +8,9 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// React captures a stack for each element that it creates, and Jest raises this limit to 100 frames.
+Error.stackTraceLimit = 10;
+
+// The preset's mock records each call, and React makes one for each component that it renders.
+performance.now = Date.now;
