@@ -34,6 +34,7 @@ export function buildClaim(overrides: Partial<ClaimSummary> = {}): ClaimSummary 
     source: 'member',
     originalClaimId: null,
     shouldClaimRemainder: false,
+    isSeparateExpense: false,
     hasOpenDocumentRequest: false,
     submittedAt: '2026-06-15T16:00:00.000Z',
     ...overrides,

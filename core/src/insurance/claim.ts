@@ -39,6 +39,8 @@ export const claimSummarySchema = v.object({
   /** Set on an HSA claim for the remainder of another claim. */
   originalClaimId: v.nullable(v.string()),
   shouldClaimRemainder: v.boolean(),
+  /** The back office confirmed that an identical claim is for another expense. */
+  isSeparateExpense: v.boolean(),
   hasOpenDocumentRequest: v.boolean(),
   submittedAt: v.string(),
 });

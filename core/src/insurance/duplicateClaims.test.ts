@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildClaim, buildHsaClaim } from '../../test/insuranceFixtures';
 import type { ClaimSummary } from './claim';
-import { calculateUnreimbursedCents, findDuplicateClaim } from './duplicateClaims';
+import { calculateUnreimbursedCents, findDuplicateClaim, findPaidDuplicate } from './duplicateClaims';
 
 const REJECTED_CLAIM = buildClaim({ status: 'Rejected', rejectionReason: 'notCovered' });
 const PAID_CLAIM = buildClaim({ status: 'Paid', paidCents: 8000 });
@@ -40,32 +40,47 @@ describe('findDuplicateClaim', () => {
   });
 });
 
+describe('findPaidDuplicate', () => {
+  const remainderClaim = buildHsaClaim({ id: 'remainder', originalClaimId: 'claim', amountCents: 2000 });
+
+  it.each<[string, ClaimSummary, ClaimSummary]>([
+    ['a claim repeats a Paid one', buildClaim({ id: 'resubmission' }), PAID_CLAIM],
+    ['a claim repeats one that was Paid $0', buildClaim({ id: 'resubmission' }), { ...PAID_CLAIM, paidCents: 0 }],
+    ['a claim repeats an HSA claim', buildClaim(), buildPaidHsaClaim(10_000, null)],
+    ['a remainder repeats an HSA claim', remainderClaim, buildPaidHsaClaim(2000, null)],
+    ['an HSA claim repeats a remainder', buildHsaClaim({ amountCents: 2000 }), buildPaidHsaClaim(2000, 'claim')],
+  ])('matches when %s', (_case, claim, paidClaim) => {
+    expect(findPaidDuplicate([paidClaim], claim)).toBe(paidClaim);
+  });
+
+  it.each<[string, ClaimSummary, ClaimSummary]>([
+    ['an open claim', buildClaim({ id: 'resubmission' }), buildClaim()],
+    ['the remainders of two expenses', remainderClaim, buildPaidHsaClaim(2000, 'secondVisit')],
+    ['a claim and an equal remainder', buildClaim({ amountCents: 2000 }), buildPaidHsaClaim(2000, 'claim')],
+  ])('does not match %s', (_case, claim, otherClaim) => {
+    expect(findPaidDuplicate([otherClaim], claim)).toBeUndefined();
+  });
+});
+
 describe('calculateUnreimbursedCents of a $100 claim', () => {
   it.each<[string, ClaimSummary[], number]>([
     ['an open duplicate', [buildClaim()], 10_000],
-    ['a payment of $80', [PAID_CLAIM], 2000],
-    ['a payment of $80 and its remainder', [PAID_CLAIM, buildPaidHsaClaim(2000, 'claim')], 0],
     ['a rejection and a remainder of $40', [REJECTED_CLAIM, buildPaidHsaClaim(4000, 'claim')], 6000],
-    ['a payment of $80 and $15 from another plan', [{ ...PAID_CLAIM, otherPlanPaidCents: 1500 }], 500],
-    ['an HSA claim for the whole expense', [buildPaidHsaClaim(10_000, null)], 0],
+    ['a rejection with $15 from another plan', [{ ...REJECTED_CLAIM, otherPlanPaidCents: 1500 }], 8500],
   ])('after %s', (_history, claims, expectedCents) => {
     expect(calculateUnreimbursedCents(claims, buildClaim({ id: 'resubmission' }))).toBe(expectedCents);
   });
 });
 
 describe('calculateUnreimbursedCents of a remainder claim', () => {
-  it('subtracts the payment of a resubmission of its original claim', () => {
-    const claims = [REJECTED_CLAIM, { ...PAID_CLAIM, id: 'resubmission' }];
+  const remainderClaim = buildHsaClaim({ originalClaimId: 'claim', amountCents: 4000 });
+  const separateClaim = { ...PAID_CLAIM, id: 'secondVisit', isSeparateExpense: true };
 
-    expect(calculateUnreimbursedCents(claims, buildHsaClaim({ originalClaimId: 'claim', amountCents: 4000 }))).toBe(
-      2000,
-    );
-  });
-
-  it('subtracts an HSA claim that the member submitted for the same amount', () => {
-    const claims = [PAID_CLAIM, buildPaidHsaClaim(2000, null)];
-    const remainderClaim = buildHsaClaim({ id: 'remainder', originalClaimId: 'claim', amountCents: 2000 });
-
-    expect(calculateUnreimbursedCents(claims, remainderClaim)).toBe(0);
+  it.each<[string, ClaimSummary[], number]>([
+    ['a rejection and a payment of $80', [REJECTED_CLAIM, { ...PAID_CLAIM, id: 'resubmission' }], 2000],
+    ['a rejection and a separate expense', [REJECTED_CLAIM, separateClaim], 10_000],
+    ['a payment of $80 and a separate expense', [PAID_CLAIM, separateClaim], 2000],
+  ])('after %s', (_history, claims, expectedCents) => {
+    expect(calculateUnreimbursedCents(claims, remainderClaim)).toBe(expectedCents);
   });
 });

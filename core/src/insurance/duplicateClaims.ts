@@ -11,7 +11,7 @@ function isSameProviderName(first: string, second: string): boolean {
   return collator.compare(first.replace(SPACES_AND_PUNCTUATION, ''), second.replace(SPACES_AND_PUNCTUATION, '')) === 0;
 }
 
-function isSameExpense(claim: ExpenseIdentity, expense: ExpenseIdentity): boolean {
+function hasSameIdentity(claim: ExpenseIdentity, expense: ExpenseIdentity): boolean {
   return (
     claim.patientId === expense.patientId &&
     claim.serviceDate === expense.serviceDate &&
@@ -20,15 +20,45 @@ function isSameExpense(claim: ExpenseIdentity, expense: ExpenseIdentity): boolea
   );
 }
 
-/** Returns the claims that describe `expense`, and their remainder claims. */
-function listExpenseClaims(claims: ClaimSummary[], expense: ExpenseIdentity): ClaimSummary[] {
-  const matchingIds = claims.filter((claim) => isSameExpense(claim, expense)).map(({ id }) => id);
-  return claims.filter((claim) => matchingIds.some((id) => id === claim.id || id === claim.originalClaimId));
+function isRemainderClaim({ originalClaimId }: ClaimSummary): boolean {
+  return originalClaimId !== null;
+}
+
+/** Returns the remainder claims of `originalClaims`. */
+function listRemainders(claims: ClaimSummary[], originalClaims: ClaimSummary[]): ClaimSummary[] {
+  return claims.filter(({ originalClaimId }) => originalClaims.some(({ id }) => id === originalClaimId));
 }
 
 /** Returns a claim that has paid `expense` or may still, also through the HSA after a rejection. */
 export function findDuplicateClaim(claims: ClaimSummary[], expense: ExpenseIdentity): ClaimSummary | undefined {
-  return listExpenseClaims(claims, expense).find(isActiveClaim);
+  const identicalClaims = claims.filter((claim) => hasSameIdentity(claim, expense));
+  return [...identicalClaims, ...listRemainders(claims, identicalClaims)].find(isActiveClaim);
+}
+
+/** A remainder's amount is no billed amount, so only an HSA claim that the member filled in can repeat it. */
+function canBeDuplicates(first: ClaimSummary, second: ClaimSummary): boolean {
+  const remainderCount = [first, second].filter(isRemainderClaim).length;
+  return remainderCount === 0 || (remainderCount === 1 && first.type === 'hsa' && second.type === 'hsa');
+}
+
+/** Returns a Paid claim that the open `claim` repeats. */
+export function findPaidDuplicate(claims: ClaimSummary[], claim: ClaimSummary): ClaimSummary | undefined {
+  return claims.find(
+    (other) => other.status === 'Paid' && canBeDuplicates(other, claim) && hasSameIdentity(other, claim),
+  );
+}
+
+/** Returns the other submissions of the expense of `claim`: a Rejected claim and an identical one share an expense. */
+function listResubmissions(claims: ClaimSummary[], claim: ClaimSummary): ClaimSummary[] {
+  return claims.filter(
+    (other) =>
+      (claim.status === 'Rejected' || other.status === 'Rejected') &&
+      !claim.isSeparateExpense &&
+      !other.isSeparateExpense &&
+      other.id !== claim.id &&
+      !isRemainderClaim(other) &&
+      hasSameIdentity(other, claim),
+  );
 }
 
 function isSubmittedBefore(first: ClaimSummary, second: ClaimSummary): boolean {
@@ -42,28 +72,25 @@ function isSubmittedBefore(first: ClaimSummary, second: ClaimSummary): boolean {
 export function isRejectedDuplicate(claim: ClaimSummary, claims: ClaimSummary[]): boolean {
   return (
     claim.status === 'Rejected' &&
-    claims
-      .filter((other) => other.originalClaimId === null && isSameExpense(other, claim))
-      .some((other) => isActiveClaim(other) || (isConfirmedExpense(other) && isSubmittedBefore(other, claim)))
+    listResubmissions(claims, claim).some(
+      (other) => isActiveClaim(other) || (isConfirmedExpense(other) && isSubmittedBefore(other, claim)),
+    )
   );
 }
 
-/** Returns the remainder claims of `claim` and of the Rejected claims for the same expense. */
+/** Returns the remainder claims of `claim` and of the other submissions of its expense. */
 export function listRemainderClaims(claims: ClaimSummary[], claim: ClaimSummary): ClaimSummary[] {
-  const rejectedClaims = claims.filter((other) => other.status === 'Rejected' && isSameExpense(other, claim));
-  return claims.filter(({ originalClaimId }) => [claim, ...rejectedClaims].some(({ id }) => id === originalClaimId));
-}
-
-function calculateExpenseBalanceCents(claims: ClaimSummary[], claim: ClaimSummary): number {
-  const confirmedClaims = listExpenseClaims(claims, claim).filter(isConfirmedExpense);
-  // Each claim for the expense reports the same payment by another plan, or omits it.
-  const otherPlanPaidCents = Math.max(...[claim, ...confirmedClaims].map((other) => other.otherPlanPaidCents));
-  const paidCents = sumCents(confirmedClaims.map((other) => other.paidCents ?? 0));
-  return Math.max(0, claim.amountCents - otherPlanPaidCents - paidCents);
+  return listRemainders(claims, [claim, ...listResubmissions(claims, claim)]);
 }
 
 /** Returns the most that the open `claim` can be paid, after every payment that `claims` made for its expense. */
 export function calculateUnreimbursedCents(claims: ClaimSummary[], claim: ClaimSummary): number {
   const originalClaim = claims.find(({ id }) => id === claim.originalClaimId) ?? claim;
-  return Math.min(calculateExpenseBalanceCents(claims, claim), calculateExpenseBalanceCents(claims, originalClaim));
+  const submissions = [originalClaim, ...listResubmissions(claims, originalClaim).filter(isConfirmedExpense)];
+  // Each submission reports the same payment by another plan, or omits it.
+  const otherPlanPaidCents = Math.max(...submissions.map((submission) => submission.otherPlanPaidCents));
+  const paidCents = sumCents(
+    [...submissions, ...listRemainders(claims, submissions)].map((other) => other.paidCents ?? 0),
+  );
+  return Math.max(0, originalClaim.amountCents - otherPlanPaidCents - paidCents);
 }

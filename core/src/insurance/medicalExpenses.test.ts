@@ -62,6 +62,16 @@ describe('listMedicalExpenses', () => {
     expect(listMedicalExpenses(claims)).toMatchObject([{ billedCents: 10_000, outOfPocketCents: 0 }]);
   });
 
+  it('counts a separate expense apart from an identical rejected one', () => {
+    const claims = [
+      buildClaim({ status: 'Rejected', rejectionReason: 'notCovered' }),
+      buildHsaClaim({ status: 'Paid', originalClaimId: 'claim', paidCents: 10_000 }),
+      buildClaim({ id: 'secondVisit', status: 'Paid', paidCents: 8000, isSeparateExpense: true }),
+    ];
+
+    expect(listMedicalExpenses(claims)).toMatchObject([{ outOfPocketCents: 0 }, { outOfPocketCents: 2000 }]);
+  });
+
   it.each([
     buildClaim({ status: 'InReview' }),
     buildClaim({ status: 'Withdrawn' }),

@@ -29,7 +29,8 @@ export function listMedicalExpenses(claims: ClaimSummary[]): MedicalExpense[] {
       const { patientId, serviceDate, providerName, amountCents, otherPlanPaidCents } = claim;
       const relatedClaims = [claim, ...listRemainderClaims(claims, claim)];
       const reimbursedCents = otherPlanPaidCents + sumCents(relatedClaims.map(({ paidCents }) => paidCents ?? 0));
-      const outOfPocketCents = amountCents - reimbursedCents;
+      // A card claim is recorded even when the HSA has paid its expense already.
+      const outOfPocketCents = Math.max(0, amountCents - reimbursedCents);
       return { patientId, serviceDate, providerName, billedCents: amountCents, reimbursedCents, outOfPocketCents };
     });
 }

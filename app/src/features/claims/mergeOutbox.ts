@@ -64,6 +64,7 @@ function addDraft(plan: MergedPlan, outboxEntry: OutboxEntry, fields: DraftField
     paidCents: null,
     deductibleCents: 0,
     rejectionReason: null,
+    isSeparateExpense: false,
     hasOpenDocumentRequest: false,
     submittedAt: now.toISOString(),
     isDraft: true,

@@ -22,6 +22,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       amount_cents integer NOT NULL CHECK (amount_cents BETWEEN 1 AND 1000000),
       other_plan_paid_cents integer NOT NULL CHECK (other_plan_paid_cents BETWEEN 0 AND amount_cents - 1),
       should_claim_remainder boolean NOT NULL DEFAULT false,
+      is_separate_expense boolean NOT NULL DEFAULT false,
       original_claim_id uuid CHECK (original_claim_id IS NULL OR type = 'hsa'),
       status claim_status NOT NULL DEFAULT 'Submitted',
       paid_cents integer CHECK (paid_cents BETWEEN 0 AND amount_cents - other_plan_paid_cents),

@@ -9,6 +9,7 @@ import {
 import { describe, expect, it } from 'vitest';
 import { createInsuredMember, type InsuredMember } from '../../../test/createInsuredMember';
 import { createTestServer } from '../../../test/createTestServer';
+import { sendAgainstPlanLock } from '../../../test/sendAgainstPlanLock';
 import {
   createClaimInReview,
   createDecidedClaim,
@@ -198,23 +199,25 @@ describe('a second claim for one expense', () => {
     const member = await createInsuredMember(server);
     const claims = [await createClaimInReview(server, member), await createClaimInReview(server, member)];
 
-    const responses = await Promise.all(claims.map((claim) => sendDecision(claim, PAID)));
+    const responses = await sendAgainstPlanLock(server, member.planId, () =>
+      claims.map((claim) => sendDecision(claim, PAID)),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
-  it('can be paid what the first claim left unpaid', async () => {
+  it('is not paid with an adjustment either', async () => {
     const adjustment = { paidCents: 2300, reason: 'Exception' };
 
     const response = await sendDecision(await createDuplicateInReview(), { status: 'Paid', adjustment });
 
-    expect(response.body).toMatchObject({ status: 'Paid', paidCents: 2300 });
+    expect(response).toMatchObject({ status: 409, body: { code: 'expense_already_reimbursed' } });
   });
 
   it('is paid in full with isSeparateExpense', async () => {
     const response = await sendDecision(await createDuplicateInReview(), { status: 'Paid', isSeparateExpense: true });
 
-    expect(response.body).toMatchObject({ status: 'Paid', paidCents: 7200 });
+    expect(response.body).toMatchObject({ status: 'Paid', paidCents: 7200, isSeparateExpense: true });
   });
 });
 

@@ -1,4 +1,10 @@
-import { calculateUnreimbursedCents, canTransition, type Claim } from '@tandem/core';
+import {
+  calculateUnreimbursedCents,
+  canTransition,
+  findPaidDuplicate,
+  type Claim,
+  type ClaimSummary,
+} from '@tandem/core';
 import type { ClaimDecision } from '@tandem/core/back-office';
 import type { DatabaseTransaction } from '../../db/Database';
 import { ApiError } from '../../http/ApiError';
@@ -23,6 +29,19 @@ function isRepeatedDecision(claim: Claim, decision: ClaimDecision): boolean {
     : claim.reason === null;
 }
 
+function assertExpenseUnpaid(claims: ClaimSummary[], claim: Claim, paidCents: number): void {
+  const duplicate = findPaidDuplicate(claims, claim);
+  if (duplicate) {
+    const message = `claim ${duplicate.id} is Paid and has the same patient, service date, provider and amount`;
+    throw new ApiError('expense_already_reimbursed', message, { remainingCents: 0 });
+  }
+  const remainingCents = calculateUnreimbursedCents(claims, claim);
+  if (paidCents > remainingCents) {
+    const message = `paidCents (${paidCents}) exceeds remainingCents (${remainingCents}), which other claims left unpaid`;
+    throw new ApiError('expense_already_reimbursed', message, { remainingCents });
+  }
+}
+
 async function buildDecisionUpdate(
   transaction: DatabaseTransaction,
   claim: Claim,
@@ -34,15 +53,11 @@ async function buildDecisionUpdate(
   // Reading as of the submission includes the claim's whole benefit period, however long the review took.
   const plan = await getInsurancePlan(transaction, claim.planId, new Date(claim.submittedAt));
   const update = buildPaidClaimUpdate(plan, claim, decision.adjustment);
-  const remainingCents = calculateUnreimbursedCents(plan.claims, claim);
-  if (update.paidCents > remainingCents && !decision.isSeparateExpense) {
-    throw new ApiError(
-      'expense_already_reimbursed',
-      `paidCents (${update.paidCents}) exceeds remainingCents (${remainingCents}), which other claims for the same expense left unpaid`,
-      { remainingCents },
-    );
+  const { isSeparateExpense = false } = decision;
+  if (!isSeparateExpense) {
+    assertExpenseUnpaid(plan.claims, claim, update.paidCents);
   }
-  return update;
+  return { ...update, isSeparateExpense };
 }
 
 export async function decideClaim(

@@ -21,6 +21,7 @@ export const CLAIM_SUMMARY_SQL = sql<ClaimSummary>`(
       claims.source,
       claims.original_claim_id AS "originalClaimId",
       claims.should_claim_remainder AS "shouldClaimRemainder",
+      claims.is_separate_expense AS "isSeparateExpense",
       claims.status = 'InReview' AND EXISTS (
         SELECT FROM document_requests WHERE claim_id = claims.id AND fulfilled_at IS NULL
       ) AS "hasOpenDocumentRequest",
