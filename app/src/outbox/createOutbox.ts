@@ -19,7 +19,10 @@ export interface Mutation<E extends Endpoint> {
 export interface Outbox extends Pick<EntrySender, 'flush' | 'stop'> {
   state: StoreApi<OutboxState>;
   findEntry(id: string): OutboxEntry | undefined;
-  /** Stores the mutation for the next `flush`, replacing an editable entry with the same id. Throws when it cannot. */
+  /**
+   * Stores the mutation for the next `flush`, and throws when storage fails. It replaces an entry with the same id,
+   * or does nothing when that entry is not editable.
+   */
   save<E extends Endpoint>(mutation: Mutation<E>): void;
   /** `save`, then `flush`. Resolves with the entry if it is still waiting or was refused. */
   enqueue<E extends Endpoint>(mutation: Mutation<E>): Promise<OutboxEntry | undefined>;

@@ -57,7 +57,8 @@ export const suggestProvidersEndpoint = {
   method: 'GET',
   path: '/providers/suggestions',
   access: 'member',
-  summary: "List a few providers in the plan's province whose name has every word of `name`, whatever the accents",
+  summary:
+    "List a few providers in the plan's province whose name has a word that starts like `name`, and its other words",
   query: v.object({ planId: uuidSchema, name: v.pipe(nameSchema, v.minLength(MIN_PROVIDER_NAME_LENGTH)) }),
   response: providerListSchema,
 } satisfies Endpoint;

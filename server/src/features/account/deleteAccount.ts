@@ -3,6 +3,7 @@ import { enqueueEmail } from '../../email/sendEmailJob';
 import { ApiError } from '../../http/ApiError';
 import { buildSecurityEmail } from '../notifications/securityEmails';
 import { cancelOpenMandate } from '../payments/cancelMandate';
+import { lockPlans } from '../plans/lockPlan';
 
 const ACCOUNT_DELETED_EMAIL = buildSecurityEmail({
   en: {
@@ -27,14 +28,12 @@ export async function deleteAccount(transaction: DatabaseTransaction, memberId: 
     .select(['email', 'language'])
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `member ${memberId} does not exist`));
+  const plans = await transaction.selectFrom('plans').select('id').where('memberId', '=', memberId).execute();
   // A contribution locks its plan and then the mandate; the same order here prevents a deadlock.
-  await transaction
-    .selectFrom('plans')
-    .select('id')
-    .where('memberId', '=', memberId)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  await lockPlans(
+    transaction,
+    plans.map(({ id }) => id),
+  );
   await cancelOpenMandate(transaction, memberId, now);
   await enqueueEmail(transaction, recipient, ACCOUNT_DELETED_EMAIL);
   await transaction.deleteFrom('members').where('id', '=', memberId).execute();

@@ -6,6 +6,7 @@ import type { DatabaseTransaction } from '../../db/Database';
 import { mapChunks } from '../../db/mapChunks';
 import { flagDuplicates, getValidRows, type RowError } from '../../http/rowErrors';
 import { calculateValueCents } from '../ledger/units';
+import { lockPlans } from '../plans/lockPlan';
 
 /** A back-office row that moves money. `fundId` is the fund that paid a distribution or receives a transfer. */
 export type BatchRow =
@@ -39,19 +40,14 @@ interface Match {
   isSameContent: boolean | null;
 }
 
-/** Locks in the order of the ids, so that two batches cannot deadlock. */
-async function lockPlans(transaction: DatabaseTransaction, rows: BatchRow[]): Promise<void> {
-  await sql`
-    SELECT count(*) FROM (
-      SELECT FROM plans WHERE id IN (
-        SELECT plan_id
-        FROM unnest(${rows.map(({ groupNo }) => groupNo)}::text[], ${rows.map(({ memberNo }) => memberNo)}::text[])
-          AS input (group_no, member_no)
-        JOIN savings_plans USING (group_no, member_no)
-      )
-      ORDER BY id FOR NO KEY UPDATE
-    ) locked
+async function listPlanIds(transaction: DatabaseTransaction, rows: BatchRow[]): Promise<string[]> {
+  const result = await sql<{ planId: string }>`
+    SELECT DISTINCT plan_id
+    FROM unnest(${rows.map(({ groupNo }) => groupNo)}::text[], ${rows.map(({ memberNo }) => memberNo)}::text[])
+      AS input (group_no, member_no)
+    JOIN savings_plans USING (group_no, member_no)
   `.execute(transaction);
+  return result.rows.map(({ planId }) => planId);
 }
 
 async function listMatches(transaction: DatabaseTransaction, rows: BatchRow[]): Promise<Match[]> {
@@ -132,7 +128,7 @@ export async function resolveBatchRows(
   rows: BatchRow[],
   now: Date,
 ): Promise<ResolvedRow[]> {
-  await lockPlans(transaction, rows);
+  await lockPlans(transaction, await listPlanIds(transaction, rows));
   const duplicateFlags = flagDuplicates(rows.map(({ externalId }) => externalId));
   const duplicateRows = new Set(rows.filter((_row, index) => duplicateFlags[index]));
   // A time zone conversion per row would dominate a large batch.
