@@ -1,7 +1,6 @@
-import type { CompiledQuery } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { ApiError } from '../http/ApiError';
-import { camelCasePlugin, type Database } from './Database';
-import { toPreparedStatement } from './preparedStatements';
+import type { Database } from './Database';
 
 /** An access token that a request presented and that is not verified yet. */
 export interface MemberCredentials {
@@ -9,36 +8,24 @@ export interface MemberCredentials {
   presentedAt: Date;
 }
 
-const SET_MEMBER_SQL = `SELECT set_config('app.member_id', member_id::text, true) FROM find_session($1, $2)`;
-
 /**
- * Verifies `credentials` and runs one read as that member, in a single round trip: the four statements are pipelined.
- * Compile `query` with `database.member`.
+ * Verifies `credentials` and runs `scalarQuery` as that member, in one statement. PostgreSQL evaluates the subquery
+ * for the row of `session`, so after `set_config`, whose value ends with the statement.
  */
-export async function executeMemberQuery<Row>(
+export async function executeMemberQuery<Value>(
   database: Database,
-  credentials: MemberCredentials,
-  query: CompiledQuery<Row>,
-): Promise<Row[]> {
-  const client = await database.memberPool.connect();
-  // Corking the socket sends the statements in one write.
-  client.connection.stream.cork();
-  const statements = [
-    client.query('BEGIN READ ONLY'),
-    client.query(toPreparedStatement(SET_MEMBER_SQL, [credentials.accessTokenHash, credentials.presentedAt])),
-    client.query<Record<string, unknown>>(toPreparedStatement(query.sql, query.parameters)),
-    client.query('COMMIT'),
-  ] as const;
-  client.connection.stream.uncork();
-  // The connection returns to the pool only after COMMIT, also when an earlier statement failed.
-  await Promise.allSettled(statements);
-  client.release();
-
-  const [, session, result] = await Promise.all(statements);
-  if (session.rowCount === 0) {
+  { accessTokenHash, presentedAt }: MemberCredentials,
+  scalarQuery: RawBuilder<Value>,
+): Promise<Value> {
+  const { rows } = await sql<{ value: Value }>`
+    WITH session AS MATERIALIZED (
+      SELECT set_config('app.member_id', member_id::text, true) FROM find_session(${accessTokenHash}, ${presentedAt})
+    )
+    SELECT (${scalarQuery}) AS value FROM session
+  `.execute(database.member);
+  const [row] = rows;
+  if (!row) {
     throw new ApiError('unauthenticated', 'access token is unknown, expired or revoked');
   }
-  const { rows } = await camelCasePlugin.transformResult({ queryId: query.queryId, result: { rows: result.rows } });
-  // pg returns untyped rows; Kysely derived Row from the query.
-  return rows as Row[];
+  return row.value;
 }

@@ -75,17 +75,23 @@ describe('row-level security', () => {
 });
 
 describe('executeMemberQuery', () => {
+  const credentials = { accessTokenHash: hashSha256(memberWithoutPlans.accessToken), presentedAt: server.clock.now() };
+  const memberIdsQuery = sql`SELECT json_agg(id) FROM members`;
+
+  it("limits its query to the member's rows", async () => {
+    expect(await executeMemberQuery(database, credentials, memberIdsQuery)).toEqual([memberWithoutPlans.memberId]);
+  });
+
+  it('leaves no member on its connection', async () => {
+    await executeMemberQuery(database, credentials, memberIdsQuery);
+
+    expect(await database.member.selectFrom('members').select('id').execute()).toEqual([]);
+  });
+
   it('leaves its connection usable after a failed query', async () => {
-    const credentials = {
-      accessTokenHash: hashSha256(memberWithoutPlans.accessToken),
-      presentedAt: server.clock.now(),
-    };
-    const failure = executeMemberQuery(database, credentials, sql`SELECT 1 / 0`.compile(database.member));
-    await expect(failure).rejects.toThrow('division by zero');
+    await expect(executeMemberQuery(database, credentials, sql`SELECT 1 / 0`)).rejects.toThrow('division by zero');
 
-    const query = database.member.selectFrom('members').select('termsLanguage').compile();
-
-    expect(await executeMemberQuery(database, credentials, query)).toEqual([{ termsLanguage: 'en' }]);
+    expect(await executeMemberQuery(database, credentials, memberIdsQuery)).toEqual([memberWithoutPlans.memberId]);
   });
 });
 

@@ -1,4 +1,3 @@
-import assert from 'node:assert';
 import {
   CLAIM_PAGE_SIZE,
   STATUSES_BY_FILTER,
@@ -39,13 +38,13 @@ function buildConditions({ planId, status, patient, search, cursor }: ClaimFilte
 }
 
 /** Returns the response body as JSON text. PostgreSQL builds it, so Node neither parses nor serializes the page. */
-export async function listClaims(
+export function listClaims(
   database: Database,
   credentials: MemberCredentials,
   filters: ClaimFilters,
 ): Promise<string> {
   const pageSize = sql.lit(CLAIM_PAGE_SIZE);
-  const query = sql<{ body: string }>`
+  const query = sql<string>`
     WITH page AS MATERIALIZED (
       SELECT ARRAY(
         SELECT ${CLAIM_SUMMARY_SQL} FROM claims
@@ -56,9 +55,7 @@ export async function listClaims(
     SELECT json_build_object(
       'claims', array_to_json(summaries[:${pageSize}]),
       'nextCursor', CASE WHEN cardinality(summaries) > ${pageSize} THEN summaries[${pageSize}] -> 'id' END
-    )::text AS body FROM page
+    )::text FROM page
   `;
-  const [page] = await executeMemberQuery(database, credentials, query.compile(database.member));
-  assert(page, 'the page query returned 0 rows, expected 1');
-  return page.body;
+  return executeMemberQuery(database, credentials, query);
 }
