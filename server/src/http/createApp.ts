@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Dependencies } from '../Dependencies';
 import { addRateLimits } from './addRateLimits';
 import { ApiError } from './ApiError';
@@ -43,11 +43,11 @@ export function createApp(dependencies: Dependencies): FastifyInstance {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
-  void app.register(helmet);
+  const setSecurityHeaders = helmet();
   app.addHook('onRequest', (request, reply, done) => {
     // Responses hold health and financial data, which the phone's HTTP cache would store unencrypted.
     void reply.header('cache-control', 'no-store').header(REQUEST_ID_HEADER, request.id);
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   addRateLimits(app, dependencies);
   addNestingLimit(app);
