@@ -87,6 +87,12 @@ describe('errors', () => {
   });
 });
 
+it('sets the security and cache headers on every response', async () => {
+  const response = await server.client.inject({ url: '/unknown' });
+
+  expect(response.headers).toMatchObject({ 'x-content-type-options': 'nosniff', 'cache-control': 'no-store' });
+});
+
 describe('request ids', () => {
   it("returns the caller's id", async () => {
     const response = await server.client.inject({ url: '/unknown', headers: { 'x-request-id': 'proxy-0001' } });
