@@ -53,7 +53,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await seedDirectory(database);
   // Building an index after the rows is faster than updating it for each.
   await sql`
-    CREATE INDEX ON providers (specialty, lat, lng);
+    CREATE INDEX ON providers (specialty, lat, lng) INCLUDE (id);
 
     -- One row for each word of each distinct name: the name from that word on. An import refreshes it.
     CREATE MATERIALIZED VIEW provider_name_suffixes AS

@@ -15,18 +15,22 @@ export async function searchProviders(
   const corners = getBoundsOfDistance({ lat, lng }, radiusMeters);
   const [minLat, maxLat] = corners.map(({ latitude }) => latitude);
   const [minLng, maxLng] = corners.map(({ longitude }) => longitude);
-  const candidates = await transaction
+  // Reads only the index, so the rows of a dense area that are not returned cost little.
+  const nearestIds = transaction
     .selectFrom('providers')
-    .select(PROVIDER_COLUMNS)
+    .select('id')
     .where('specialty', '=', specialty)
     .where(sql<boolean>`lat BETWEEN ${minLat} AND ${maxLat} AND lng BETWEEN ${minLng} AND ${maxLng}`)
     .orderBy(sql`(lat - ${lat}) ^ 2 + ((lng - ${lng}) * ${Math.cos(toRad(lat))}) ^ 2`)
     .orderBy('id')
-    .limit(MAX_PROVIDER_COUNT)
-    .execute();
+    .limit(sql.lit(MAX_PROVIDER_COUNT));
+  const [candidates, isSampleData] = await Promise.all([
+    transaction.selectFrom('providers').select(PROVIDER_COLUMNS).where('id', 'in', nearestIds).orderBy('id').execute(),
+    isSampleDirectory(transaction),
+  ]);
   const nearbyProviders = sortProvidersByDistance(candidates, { lat, lng });
   return {
     providers: nearbyProviders.filter(({ distanceMeters }) => distanceMeters <= radiusMeters),
-    isSampleData: await isSampleDirectory(transaction),
+    isSampleData,
   };
 }
