@@ -39,7 +39,7 @@ export async function createRecordHolder(server: TestServer) {
 
   const claim = { providerName: `Clinique ${secret}` };
   const paidClaim = await createDecidedClaim(server, insured, claim);
-  const reviewedClaim = await createClaimInReview(server, insured, claim);
+  const reviewedClaim = await createClaimInReview(server, insured, { ...claim, amountCents: 6000 });
   await server.backOffice.call(requestClaimDocumentsEndpoint, {
     params: { claimId: reviewedClaim.id },
     body: { id: documentRequestId, message: secret },
