@@ -38,11 +38,7 @@ function buildConditions({ planId, status, patient, search, cursor }: ClaimFilte
 }
 
 /** Returns the response body as JSON text. PostgreSQL builds it, so Node neither parses nor serializes the page. */
-export function listClaims(
-  database: Database,
-  credentials: MemberCredentials,
-  filters: ClaimFilters,
-): Promise<string> {
+export function listClaims(database: Database, credentials: MemberCredentials, filters: ClaimFilters): Promise<string> {
   const pageSize = sql.lit(CLAIM_PAGE_SIZE);
   const query = sql<string>`
     WITH page AS MATERIALIZED (
