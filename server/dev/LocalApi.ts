@@ -26,6 +26,7 @@ export class LocalApi {
   readonly client: ApiClient;
   readonly backOffice: ApiClient;
   readonly payments: PaymentSimulator;
+  private latestJobRun = Promise.resolve();
 
   constructor(
     readonly dependencies: DevDependencies & { clock: FakeClock },
@@ -38,8 +39,10 @@ export class LocalApi {
     this.payments = new PaymentSimulator(this.server.app, dependencies);
   }
 
+  /** Waits for the previous run first: a concurrent one could still hold a job that the caller needs finished. */
   runJobs(): Promise<void> {
-    return runDueJobs(this.dependencies, JOBS);
+    this.latestJobRun = Promise.allSettled([this.latestJobRun]).then(() => runDueJobs(this.dependencies, JOBS));
+    return this.latestJobRun;
   }
 
   /** Runs the pending jobs, then returns the emails sent to `to`, newest first. */
